@@ -1,0 +1,6 @@
+export * from './account';
+export * from './conversion';
+export * from './errors';
+export * from './fields';
+export * from './records';
+export * from './sync';

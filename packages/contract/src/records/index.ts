@@ -1,0 +1,15 @@
+import type {z} from 'zod';
+import {patternRecords} from './pattern';
+import {profileRecords} from './profile';
+import {projectRecords} from './project';
+
+export * from './pattern';
+export * from './profile';
+export * from './project';
+
+/** Every kind of record that a user owns, stores on the phone and syncs. */
+export const recordSchemas = {...profileRecords, ...patternRecords, ...projectRecords};
+
+export type RecordKind = keyof typeof recordSchemas;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof recordSchemas)[Kind]>;
+export const RECORD_KINDS = Object.keys(recordSchemas) as [RecordKind, ...RecordKind[]];

@@ -1,0 +1,6 @@
+export * from './counter';
+export * from './document';
+export * from './pattern';
+export * from './rows';
+export * from './steps';
+export * from './stitches';
