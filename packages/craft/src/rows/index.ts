@@ -1,1 +1,3 @@
+export {fabricOf} from './fabric';
+export * from './reader';
 export * from './reading';

@@ -1,14 +1,4 @@
-import type {WorkedStitch} from '../rows';
-
-export type Verdict =
-  | {kind: 'agreed'}
-  | {kind: 'unchecked'}
-  /** The row makes another total than the one printed. */
-  | {kind: 'disagreed'; fault: 'makes'; makes: number; printed: number}
-  /** The row cannot be worked on the stitches that the row below left. */
-  | {kind: 'disagreed'; fault: 'uses'; uses: number; available: number}
-  /** A repeat does not divide into the stitches available. */
-  | {kind: 'disagreed'; fault: 'repeat'; leftOver: number; available: number};
+import type {Verdict, WorkedStitch} from '../rows';
 
 export interface LineReading {
   text: string;
