@@ -1,3 +1,4 @@
+import {MAX_COUNT, MOVE_KINDS, type HistoryEntry, type StoredPosition} from '@loopling/craft';
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../fields';
 import {instructionsSchema, PATTERN_LIMITS} from './pattern';
@@ -6,26 +7,117 @@ import {stampedSchema} from './stamped';
 export const PROJECT_STATES = ['active', 'paused', 'finished'] as const;
 export type ProjectState = (typeof PROJECT_STATES)[number];
 
-const count = z.int().min(0).max(PATTERN_LIMITS.count);
+export const PROJECT_LIMITS = {
+  name: PATTERN_LIMITS.name,
+  detail: PATTERN_LIMITS.line,
+  notes: 20_000,
+  reminders: 50,
+  message: 120,
+  counters: 8,
+  counterName: 40,
+} as const;
 
-/** What a tap changes, kept small because every tap writes it. */
-export const projectSchema = stampedSchema.extend({
-  userId: idSchema.nullable(),
-  /** Null for a plain counter. */
-  patternId: idSchema.nullable(),
-  name: z.string().min(1).max(PATTERN_LIMITS.name),
-  state: z.enum(PROJECT_STATES),
+const count = z.int().min(0).max(MAX_COUNT);
+const leg = z.int().min(0);
+const listOf = <Entry extends z.ZodType>(entry: Entry) =>
+  z.array(entry).max(PATTERN_LIMITS.entries);
+
+export const positionSchema = z.object({
   stepIndex: count,
   row: count,
   stitch: count,
   repeat: count,
   resetRowOnRepeat: z.boolean(),
+  carried: count.optional(),
+  copy: count.optional(),
+  done: listOf(z.tuple([leg, leg])).optional(),
+  left: listOf(
+    z.object({leg, row: count, stitch: count, repeat: count, carried: count}),
+  ).optional(),
+}) satisfies z.ZodType<StoredPosition>;
+
+const historyEntrySchema = z.object({
+  at: z.int().min(0),
+  did: z.enum(MOVE_KINDS),
+  was: positionSchema.partial(),
+}) satisfies z.ZodType<HistoryEntry>;
+
+/** What a tap changes, kept small because every tap writes it. */
+export const projectSchema = stampedSchema.extend({
+  ...positionSchema.shape,
+  userId: idSchema.nullable(),
+  /** Null for a plain counter. */
+  patternId: idSchema.nullable(),
+  name: z.string().min(1).max(PROJECT_LIMITS.name),
+  state: z.enum(PROJECT_STATES),
   startedAt: instantSchema,
+  finishedAt: instantSchema.optional(),
+  /** The share of the work that is done, so that a list needs no reader. Absent with no target. */
+  progress: z.number().min(0).max(1).optional(),
+  secondsWorked: z.int().min(0).optional(),
+  /** Recent stitches and the seconds that they took. */
+  pace: z.object({stitches: z.number().min(0), seconds: z.number().min(0)}).optional(),
+  /** Newest first. It travels with the position, so that undo always fits it. */
+  history: listOf(historyEntrySchema).optional(),
+  /** The stitch that reaches a row's target also counts the row. */
+  stitchesTurnRow: z.boolean().optional(),
+  /** The pieces, by first leg, whose right and wrong sides the maker has exchanged. */
+  turnedPieces: listOf(leg).optional(),
 });
 export type Project = z.infer<typeof projectSchema>;
 
-/** A project's own copy of its pattern's steps, in the chosen size. Its id is the project's. */
-export const projectStepsSchema = instructionsSchema.extend(stampedSchema.shape);
+// Each record below has its project's id.
+
+/** A project's own copy of its pattern's steps, in the chosen size. */
+export const projectStepsSchema = instructionsSchema.extend({
+  ...stampedSchema.shape,
+  /** The size that was chosen, and the pattern's version that was last taken or declined. */
+  source: z
+    .object({size: count, sizeName: z.string().max(PATTERN_LIMITS.name), updatedAt: instantSchema})
+    .optional(),
+});
 export type ProjectSteps = z.infer<typeof projectStepsSchema>;
 
-export const projectRecords = {project: projectSchema, projectSteps: projectStepsSchema};
+const detail = z.string().max(PROJECT_LIMITS.detail);
+
+export const projectDetailsSchema = stampedSchema.extend({
+  yarn: detail,
+  tool: detail,
+  gauge: detail,
+  notes: z.string().max(PROJECT_LIMITS.notes),
+});
+export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
+
+const rowNumber = count.min(1);
+
+export const reminderSchema = z.object({
+  id: idSchema,
+  message: z.string().min(1).max(PROJECT_LIMITS.message),
+  colour: z.string().regex(/^#([\da-f]{6}|[\da-f]{8})$/i),
+  every: rowNumber,
+  from: rowNumber,
+  until: rowNumber.nullable(),
+  times: rowNumber.nullable(),
+  /** The piece whose rows it follows; null for every piece. */
+  piece: z.string().max(PATTERN_LIMITS.name).nullable(),
+});
+export type Reminder = z.infer<typeof reminderSchema>;
+
+export const extraCounterSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(PROJECT_LIMITS.counterName),
+  value: count,
+});
+export type ExtraCounter = z.infer<typeof extraCounterSchema>;
+
+export const projectRecords = {
+  project: projectSchema,
+  projectSteps: projectStepsSchema,
+  projectDetails: projectDetailsSchema,
+  projectReminders: stampedSchema.extend({
+    reminders: z.array(reminderSchema).max(PROJECT_LIMITS.reminders),
+  }),
+  projectCounters: stampedSchema.extend({
+    counters: z.array(extraCounterSchema).max(PROJECT_LIMITS.counters),
+  }),
+};
