@@ -1,0 +1,22 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {COLUMN, LIST_PADDING} from '@styles/layout';
+import clsx from 'clsx';
+import {View} from 'react-native';
+
+const Gap = () => <View className="h-3" />;
+
+/** A virtualised column of cards. */
+export function CardList<Item>(props: FlashListProps<Item>) {
+  return (
+    <View className={clsx(COLUMN, 'flex-1')}>
+      <FlashList
+        contentContainerStyle={LIST_PADDING}
+        ItemSeparatorComponent={Gap}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a card that sorts to the top arrives out of sight.
+        maintainVisibleContentPosition={{disabled: true}}
+        {...props}
+      />
+    </View>
+  );
+}
