@@ -31,6 +31,10 @@ export const ERROR_CODES = [
   'code_wrong',
   'mail_failed',
   'conversions_used_up',
+  'request_too_large',
+  'account_full',
+  'server_full',
+  'server_unavailable',
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 

@@ -2,5 +2,6 @@ export * from './account';
 export * from './conversion';
 export * from './errors';
 export * from './fields';
+export * from './merges';
 export * from './records';
 export * from './sync';
