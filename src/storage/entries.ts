@@ -1,0 +1,156 @@
+import {instantSchema, RECORD_KINDS, type RecordKind, type RecordOf} from '@loopling/contract';
+import {z} from 'zod';
+import {parseJson} from './json';
+import {unlessFull, type KeyValues} from './keyValues';
+import {createTopics, type Listener} from './topics';
+import {isRecordKind, schemaOf, type Address, type Version} from './versions';
+
+/** What one key holds: a record's version, and where it stands on this device. */
+export interface Entry extends Version {
+  unsent: boolean;
+  /** This device's last mark in `edits`, kept even after that version has lost. */
+  ownEdit?: number;
+  /** Fields that show on this device alone, until the record next changes. */
+  overlay?: object;
+}
+
+interface Slot {
+  entry?: Entry;
+  shown?: RecordOf<RecordKind>;
+}
+
+const entrySchema = z.object({
+  updatedAt: instantSchema,
+  edits: z.record(z.string(), z.number()),
+  record: z.unknown(),
+  unsent: z.boolean(),
+  ownEdit: z.number().optional(),
+  overlay: z.looseObject({}).optional(),
+});
+
+function parseEntry(kind: RecordKind, text: string): Entry | undefined {
+  const entry = parseJson(text, entrySchema);
+  if (!entry) return undefined;
+  const record = entry.record === null ? null : schemaOf(kind).safeParse(entry.record).data;
+  return record === undefined ? undefined : {...entry, record};
+}
+
+const show = ({record, overlay}: Entry) =>
+  record && overlay ? {...record, ...overlay} : (record ?? undefined);
+
+const pathOf = ({kind, id}: Address) => `${kind}/${id}`;
+
+export type Entries = ReturnType<typeof createEntries>;
+
+/** One account's records and its queue: a key for each, parsed when first read. */
+export function createEntries(keyValues: KeyValues, onDamaged: (address: Address) => void) {
+  const slots = new Map<string, Slot>();
+  const lists = new Map<RecordKind, RecordOf<RecordKind>[]>();
+  const topics = createTopics();
+  let scanned: ReturnType<typeof scan> | undefined;
+
+  function scan() {
+    const ids = new Map(RECORD_KINDS.map(kind => [kind, new Set<string>()]));
+    const queue = new Map<string, Address>();
+    for (const key of keyValues.getAllKeys()) {
+      const [area, kind = '', id = ''] = key.split('/');
+      if (!isRecordKind(kind)) continue;
+      if (area === 'record') ids.get(kind)?.add(id);
+      if (area === 'queue') queue.set(pathOf({kind, id}), {kind, id});
+    }
+    return {ids, queue};
+  }
+  const index = () => (scanned ??= scan());
+  const addressesOf = (kind: RecordKind) =>
+    [...(index().ids.get(kind) ?? [])].map(id => ({kind, id}));
+  const addresses = () => RECORD_KINDS.flatMap(addressesOf);
+
+  function load(address: Address): Slot {
+    const path = pathOf(address);
+    const text = keyValues.getString(`record/${path}`);
+    if (text === undefined) return {};
+    const entry = parseEntry(address.kind, text);
+    if (entry) return {entry, shown: show(entry)};
+    unlessFull(() => {
+      onDamaged(address);
+      keyValues.set(`damaged/${path}`, text);
+      keyValues.remove(`record/${path}`);
+    });
+    return {};
+  }
+
+  function slotOf(address: Address) {
+    const path = pathOf(address);
+    let slot = slots.get(path);
+    if (!slot) slots.set(path, (slot = load(address)));
+    return slot;
+  }
+
+  function dequeue(address: Address) {
+    keyValues.remove(`queue/${pathOf(address)}`);
+    scanned?.queue.delete(pathOf(address));
+    topics.publish('queue');
+  }
+
+  function replace(address: Address, before: Slot, after: Slot) {
+    slots.set(pathOf(address), after);
+    if (after.shown === before.shown) return;
+    lists.delete(address.kind);
+    topics.publish(pathOf(address));
+    topics.publish(address.kind);
+  }
+
+  function put(address: Address, entry: Entry) {
+    const path = pathOf(address);
+    const before = slotOf(address);
+    // The queue's key goes first: a death between the two leaves a spare key, never a lost write.
+    if (entry.unsent && !before.entry?.unsent) keyValues.set(`queue/${path}`, '1');
+    keyValues.set(`record/${path}`, JSON.stringify(entry));
+    scanned?.ids.get(address.kind)?.add(address.id);
+    if (entry.unsent) scanned?.queue.set(path, address);
+
+    const alike = entry.record === before.entry?.record && entry.overlay === before.entry.overlay;
+    replace(address, before, {entry, shown: alike ? before.shown : show(entry)});
+    if (entry.unsent) topics.publish('queue');
+    else if (before.entry?.unsent) dequeue(address);
+  }
+
+  /** Leaves no deletion marker, so nothing is deleted anywhere else. */
+  function drop(address: Address) {
+    keyValues.remove(`record/${pathOf(address)}`);
+    scanned?.ids.get(address.kind)?.delete(address.id);
+    replace(address, slots.get(pathOf(address)) ?? {}, {});
+    dequeue(address);
+  }
+
+  return {
+    put,
+    drop,
+    /** Deletion markers included. */
+    addresses,
+    get: (address: Address) => slotOf(address).entry,
+    shown: (address: Address) => slotOf(address).shown,
+    listShown(kind: RecordKind) {
+      let list = lists.get(kind);
+      if (!list) lists.set(kind, (list = addressesOf(kind).flatMap(at => slotOf(at).shown ?? [])));
+      return list;
+    },
+    queueLength: () => index().queue.size,
+    /** Also clears the queue's spare keys. */
+    queued: () =>
+      [...index().queue.values()].flatMap(address => {
+        const {entry} = slotOf(address);
+        if (entry?.unsent) return {address, entry};
+        dequeue(address);
+        return [];
+      }),
+    subscribe: (kind: RecordKind, id: string | null, listener: Listener) =>
+      topics.subscribe(id === null ? kind : pathOf({kind, id}), listener),
+    subscribeToQueue: (listener: Listener) => topics.subscribe('queue', listener),
+    erase() {
+      addresses().forEach(drop);
+      for (const key of keyValues.getAllKeys()) keyValues.remove(key);
+      scanned = undefined;
+    },
+  };
+}

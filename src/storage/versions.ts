@@ -1,0 +1,58 @@
+import {recordSchemas, type Change, type RecordKind, type RecordOf} from '@loopling/contract';
+import type {z} from 'zod';
+
+/** A version vector: for each device, the time of its last write that a version builds on. */
+export type Edits = Record<string, number>;
+
+export interface Address {
+  kind: RecordKind;
+  id: string;
+}
+
+/** `updatedAt` decides which version wins; `edits` tells whether the winner had seen the loser. */
+export interface Version<Kind extends RecordKind = RecordKind> {
+  updatedAt: string;
+  edits: Edits;
+  /** Null marks a deletion. */
+  record: RecordOf<Kind> | null;
+}
+
+/** Keeps a tap small. Forgetting a device can only make a conflict out of a continuation. */
+const DEVICES_REMEMBERED = 8;
+
+export const withEdit = (edits: Edits, device: string, time: number): Edits =>
+  Object.fromEntries([
+    [device, time],
+    ...Object.entries(edits)
+      .filter(([other]) => other !== device)
+      .sort(([, one], [, other]) => other - one)
+      .slice(0, DEVICES_REMEMBERED - 1),
+  ]);
+
+export const buildsOn = (version: Version, other: Version) =>
+  Object.entries(other.edits).every(([device, time]) => (version.edits[device] ?? 0) >= time);
+
+export const isRecordKind = (kind: string): kind is RecordKind =>
+  Object.hasOwn(recordSchemas, kind);
+
+export const schemaOf = <Kind extends RecordKind>(kind: Kind) =>
+  recordSchemas[kind] as z.ZodType as z.ZodType<RecordOf<Kind>>;
+
+export const toChange = ({kind, id}: Address, {updatedAt, edits, record}: Version): Change => ({
+  kind,
+  id,
+  updatedAt,
+  body: record && {...record, edits},
+});
+
+/** Null for a change that this version of the app cannot read. */
+export function fromChange({kind, id, updatedAt, body}: Change): [Address, Version] | null {
+  if (!isRecordKind(kind)) return null;
+  const address = {kind, id};
+  if (!body) return [address, {updatedAt, edits: {}, record: null}];
+  const record = schemaOf(kind).safeParse({...body, id, updatedAt}).data;
+  if (!record) return null;
+  const edits = record.edits ?? {};
+  delete record.edits;
+  return [address, {updatedAt, edits, record}];
+}
