@@ -1,0 +1,67 @@
+import {uploadReplySchema} from '@loopling/contract';
+import {parseJson} from '@storage/json';
+import type {z} from 'zod';
+import type {Bytes} from '../services';
+import {ApiError, isApiError} from './ApiError';
+import type {Call, Transport} from './transport';
+
+/** Whose calls these are. */
+export interface Credentials {
+  /** The token at hand, if there is one. */
+  held(): Promise<string | null>;
+  /** Gets a token where none is held, or throws. */
+  obtain(): Promise<string>;
+  /** The server no longer knows this token. */
+  discard(token: string): Promise<void>;
+}
+
+interface ApiCall extends Call {
+  /** The route needs no token, so a guest is given none for it. */
+  public?: boolean;
+}
+
+/** Enough for the largest upload on a slow connection. */
+export const TRANSFER_TIMEOUT_MS = 300_000;
+
+export type Api = ReturnType<typeof createApi>;
+
+export function createApi(transport: Transport, credentials: Credentials) {
+  async function send(call: ApiCall, mayRetry = true): Promise<Bytes> {
+    const token = (await credentials.held()) ?? (call.public ? null : await credentials.obtain());
+    try {
+      return await transport(call, token);
+    } catch (error) {
+      if (!token || !mayRetry || !isApiError(error, 'signed_out')) throw error;
+      await credentials.discard(token);
+      return send(call, false);
+    }
+  }
+
+  /** Without `reply`, the reply's body is not read. */
+  async function request<Reply = void>({reply, ...call}: ApiCall & {reply?: z.ZodType<Reply>}) {
+    const bytes = await send(call);
+    if (call.signal?.aborted) throw new ApiError('offline', 'The call was cancelled.');
+    if (!reply) return undefined as Reply;
+    const parsed = parseJson(new TextDecoder().decode(bytes), reply);
+    if (parsed === undefined) throw new ApiError('server_fault', 'The reply was not understood.');
+    return parsed as Reply;
+  }
+
+  return {
+    request,
+    download: (path: string) => send({method: 'GET', path, timeoutMs: TRANSFER_TIMEOUT_MS}),
+    /** Gives the upload's media key. */
+    async upload(body: Uint8Array, contentType: string, signal?: AbortSignal) {
+      const {imageKey} = await request({
+        method: 'POST',
+        path: '/media',
+        body,
+        contentType,
+        signal,
+        timeoutMs: TRANSFER_TIMEOUT_MS,
+        reply: uploadReplySchema,
+      });
+      return imageKey;
+    },
+  };
+}

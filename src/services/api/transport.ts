@@ -1,0 +1,76 @@
+import {refusalSchema, SERVER_TIME_HEADER} from '@loopling/contract';
+import {clockOffset} from '@storage/bookkeeping';
+import {parseJson} from '@storage/json';
+import {unlessFull} from '@storage/keyValues';
+import type {Settings} from '@storage/settings';
+import type {Bytes, Services} from '../services';
+import {ApiError} from './ApiError';
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  /** Bytes go as they are, under `contentType`; anything else as JSON. */
+  body?: unknown;
+  contentType?: string;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export type Transport = (call: Call, token: string | null) => Promise<Bytes>;
+
+const TIMEOUT_MS = 20_000;
+
+function encode({body, contentType = 'application/octet-stream'}: Call) {
+  if (body === undefined) return null;
+  return body instanceof Uint8Array
+    ? {type: contentType, content: body as Bytes}
+    : {type: 'application/json', content: JSON.stringify(body)};
+}
+
+/** Makes one call: gives the bytes of a successful reply, or throws an ApiError. */
+export function createTransport({apiUrl, fetch, clock}: Services, settings: Settings): Transport {
+  /** The server read its clock between sending and now, which bounds the offset on both sides. */
+  function correctClock({headers}: Response, sentAt: number) {
+    const serverTime = Number(headers.get(SERVER_TIME_HEADER));
+    const mayBeCached = headers.get('cache-control')?.includes('max-age');
+    if (!serverTime || mayBeCached) return;
+    const known = settings.get(clockOffset);
+    const offset = Math.max(serverTime - clock.now(), Math.min(known, serverTime - sentAt));
+    if (offset !== known) unlessFull(() => settings.set(clockOffset, offset));
+  }
+
+  async function exchange(call: Call, token: string | null) {
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const cancelTimeout = clock.after(call.timeoutMs ?? TIMEOUT_MS, abort);
+    call.signal?.addEventListener('abort', abort);
+    if (call.signal?.aborted) abort();
+    const body = encode(call);
+    const sentAt = clock.now();
+    try {
+      const response = await fetch(apiUrl.replace(/\/$/, '') + call.path, {
+        method: call.method,
+        headers: {
+          ...(token && {authorization: `Bearer ${token}`}),
+          ...(body && {'content-type': body.type}),
+        },
+        body: body?.content,
+        signal: controller.signal,
+      });
+      correctClock(response, sentAt);
+      return {response, bytes: new Uint8Array(await response.arrayBuffer())};
+    } catch (cause) {
+      throw new ApiError('offline', 'The server did not answer.', cause);
+    } finally {
+      cancelTimeout();
+      call.signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  return async (call, token) => {
+    const {response, bytes} = await exchange(call, token);
+    if (response.ok) return bytes;
+    const refusal = parseJson(new TextDecoder().decode(bytes), refusalSchema);
+    throw new ApiError(refusal?.code ?? 'server_fault', refusal?.message ?? `${response.status}`);
+  };
+}

@@ -1,0 +1,23 @@
+import {randomUUID} from 'expo-crypto';
+import {createMMKV} from 'react-native-mmkv';
+import type {Services} from '../services';
+import {systemClock} from '../systemClock';
+import {deviceAppState} from './appState';
+import {deviceFiles} from './files';
+import {watchNetwork} from './network';
+import {deviceSharing} from './sharing';
+import {deviceTokenStore} from './tokenStore';
+
+/** The phone's own adapters. */
+export const deviceServices = ({apiUrl}: {apiUrl: string}): Services => ({
+  apiUrl,
+  keyValues: createMMKV({id: 'loopling'}),
+  tokenStore: deviceTokenStore,
+  network: watchNetwork(deviceAppState),
+  appState: deviceAppState,
+  files: deviceFiles,
+  sharing: deviceSharing,
+  clock: systemClock,
+  fetch: (url, init) => fetch(url, init),
+  newId: randomUUID,
+});

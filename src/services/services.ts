@@ -1,0 +1,58 @@
+import type {KeyValues} from '@storage/keyValues';
+import type {Listener, Unsubscribe} from '@storage/topics';
+
+/** One secret text, kept out of ordinary storage. */
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+}
+
+export interface Network {
+  isOnline(): boolean;
+  subscribe(listener: Listener): Unsubscribe;
+}
+
+export interface AppState {
+  /** False only in the background: a pulled-down notification centre is not leaving. */
+  subscribe(listener: (inForeground: boolean) => void): Unsubscribe;
+}
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** The app's lasting files, in folders one level deep. Their URIs may change between launches. */
+export interface Files {
+  /** A URI that an image or a player can show; null where there is no such file. */
+  find(folder: string, name: string): Promise<string | null>;
+  /** All or nothing. Gives the file's URI. */
+  write(folder: string, name: string, content: Bytes): Promise<string>;
+  /** Takes a URI from `find`, `write` or a picker. */
+  read(uri: string): Promise<Bytes>;
+  list(folder: string): Promise<string[]>;
+  /** Without a name, the whole folder. What is not there is left so. */
+  remove(folder: string, name?: string): Promise<void>;
+}
+
+export interface Sharing {
+  share(file: {name: string; mimeType: string; content: string | Bytes}): Promise<void>;
+}
+
+export interface Clock {
+  /** The device's own time, in milliseconds since 1970. */
+  now(): number;
+  /** Gives a function that cancels it. */
+  after(milliseconds: number, action: () => void): () => void;
+}
+
+/** All that the app needs from outside. An entry point builds it and hands it in. */
+export interface Services {
+  apiUrl: string;
+  keyValues: KeyValues;
+  tokenStore: TokenStore;
+  network: Network;
+  appState: AppState;
+  files: Files;
+  sharing: Sharing;
+  clock: Clock;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  newId(): string;
+}

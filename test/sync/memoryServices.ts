@@ -1,0 +1,50 @@
+import {randomUUID} from 'node:crypto';
+import type {Bytes, Files, Services} from '@services/services';
+import {systemClock} from '@services/systemClock';
+import type {KeyValues} from '@storage/keyValues';
+
+export const memoryKeyValues = (values = new Map<string, string>()): KeyValues => ({
+  getString: key => values.get(key),
+  set: (key, value) => void values.set(key, value),
+  remove: key => void values.delete(key),
+  getAllKeys: () => [...values.keys()],
+});
+
+export function memoryFiles(contents = new Map<string, Bytes>()): Files {
+  const uriOf = (folder: string, name = '') => `memory:${folder}/${name}`;
+  const namesIn = (folder: string) =>
+    [...contents.keys()]
+      .filter(uri => uri.startsWith(uriOf(folder)))
+      .map(uri => uri.slice(uriOf(folder).length));
+  return {
+    find: async (folder, name) => (contents.has(uriOf(folder, name)) ? uriOf(folder, name) : null),
+    async write(folder, name, content) {
+      contents.set(uriOf(folder, name), content);
+      return uriOf(folder, name);
+    },
+    read: async uri => contents.get(uri) ?? Promise.reject(new Error(`No file at ${uri}`)),
+    list: async folder => namesIn(folder),
+    async remove(folder, name) {
+      for (const each of name ? [name] : namesIn(folder)) contents.delete(uriOf(folder, each));
+    },
+  };
+}
+
+/** A device that keeps everything in memory and has no connection. */
+export function memoryServices(overrides: Partial<Services> = {}): Services {
+  let secret: string | null = null;
+  const never = () => () => {};
+  return {
+    apiUrl: 'http://loopling.test',
+    keyValues: memoryKeyValues(),
+    tokenStore: {read: async () => secret, write: async next => void (secret = next)},
+    network: {isOnline: () => false, subscribe: never},
+    appState: {subscribe: never},
+    files: memoryFiles(),
+    sharing: {share: async () => {}},
+    clock: systemClock,
+    fetch: () => Promise.reject(new TypeError('Network request failed')),
+    newId: randomUUID,
+    ...overrides,
+  };
+}
