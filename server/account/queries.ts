@@ -1,0 +1,38 @@
+import type {User} from '@loopling/contract';
+import {eq} from 'drizzle-orm';
+import type {Queryable} from '../database/connection';
+import {Refusal} from '../http/refusal';
+import {users} from './tables';
+
+export const presentUser = (row: typeof users.$inferSelect): User => ({
+  id: row.id,
+  authId: row.authId,
+  premiumUntil: row.premiumUntil?.toISOString() ?? null,
+  identifyUsed: row.identifyUsed,
+  convertUsed: row.convertUsed,
+  createdAt: row.createdAt.toISOString(),
+});
+
+/** A null address always makes a new guest. */
+export async function findOrCreateUser(db: Queryable, authId: string | null) {
+  const [row] = await db
+    .insert(users)
+    .values({authId})
+    .onConflictDoUpdate({target: users.authId, set: {authId}})
+    .returning();
+  return presentUser(row!);
+}
+
+/**
+ * Makes the user's other writes wait for this transaction. Take it before locking any row of
+ * theirs, so that two transactions never wait for each other.
+ */
+export async function lockUser(tx: Queryable, id: string) {
+  const [row] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
+  if (!row) throw new Refusal('signed_out', 'The account no longer exists.');
+  return presentUser(row);
+}
+
+export async function deleteUser(db: Queryable, id: string) {
+  await db.delete(users).where(eq(users.id, id));
+}

@@ -1,0 +1,19 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {Mailer} from './auth/mail';
+import type {Database} from './database/connection';
+import type {Queue} from './jobs/queue';
+
+/** What an entry point hands in. */
+export interface Parts {
+  mailer: Mailer;
+  /** The time that phones set their stamps by; the system's, unless given. */
+  clock?: () => number;
+}
+
+/** What routes, jobs and chores work with. */
+export interface Context extends Required<Parts> {
+  db: Database;
+  queue: Queue;
+  mediaDir: string;
+  log: FastifyBaseLogger;
+}

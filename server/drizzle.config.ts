@@ -1,0 +1,8 @@
+import {defineConfig} from 'drizzle-kit';
+
+export default defineConfig({
+  dialect: 'postgresql',
+  schema: './*/tables.ts',
+  out: './database/migrations',
+  casing: 'snake_case',
+});

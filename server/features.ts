@@ -1,0 +1,24 @@
+import {accountRoutes} from './account/routes';
+import {sweepSignInCodes} from './auth/codes';
+import {authRoutes} from './auth/routes';
+import {sweepSessions} from './auth/sessions';
+import {healthRoutes} from './health/routes';
+import type {Routes} from './http/routes';
+import type {Chore, Job} from './jobs/worker';
+import {sweepMedia} from './media/lifetime';
+import {mediaRoutes} from './media/routes';
+import {sweepRateWindows} from './rates/queries';
+import {syncRoutes} from './sync/routes';
+
+export const ROUTES: Routes[] = [healthRoutes, authRoutes, accountRoutes, syncRoutes, mediaRoutes];
+
+export const JOBS: Job[] = [];
+
+const SWEEP_MS = 5 * 60_000;
+
+export const CHORES: Chore[] = [
+  {everyMs: SWEEP_MS, run: sweepMedia},
+  {everyMs: SWEEP_MS, run: sweepSignInCodes},
+  {everyMs: SWEEP_MS, run: sweepSessions},
+  {everyMs: SWEEP_MS, run: sweepRateWindows},
+];

@@ -1,0 +1,68 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import {SERVER_TIME_HEADER} from '@loopling/contract';
+import Fastify, {LogController, type FastifyInstance} from 'fastify';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {guardRoutes} from '../auth/access';
+import type {Context} from '../context';
+import {describeFault} from '../faults';
+import {addRateLimits, type Rates} from '../rates/limits';
+import {refuse} from './errors';
+import {addOpenApi} from './openApi';
+import {Refusal} from './refusal';
+import type {Routes} from './routes';
+
+export interface HttpSettings {
+  /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  rates?: Partial<Rates>;
+  /** Standard output, unless given. */
+  logStream?: {write(line: string): void};
+}
+
+export const createApp = ({trustedProxies, logStream}: HttpSettings): FastifyInstance =>
+  Fastify({
+    logger: {stream: logStream, serializers: {err: describeFault}},
+    // A request's log line would hold the caller's address.
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: trustedProxies ?? false,
+    // Long enough for 20 MB on a poor connection.
+    requestTimeout: 10 * 60_000,
+    return503OnClosing: false,
+    frameworkErrors: refuse,
+  });
+
+export async function serveApi(
+  app: FastifyInstance,
+  context: Context,
+  routes: Routes[],
+  {rates}: HttpSettings,
+) {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such route.');
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, context.clock());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  // Any origin may call: the only credential is a token, which a browser never adds by itself.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, 'retry-after'],
+    maxAge: 86_400,
+    strictPreflight: false,
+  });
+  await app.register(helmet, {crossOriginResourcePolicy: {policy: 'cross-origin'}});
+  await app.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false});
+  guardRoutes(app, context.db);
+  await addRateLimits(app, context.db, rates);
+  await addOpenApi(app);
+
+  for (const addRoutes of routes) app.register(async scope => addRoutes(scope, context));
+}

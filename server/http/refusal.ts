@@ -1,0 +1,31 @@
+import type {ErrorCode} from '@loopling/contract';
+
+const STATUSES: Partial<Record<ErrorCode, number>> = {
+  signed_out: 401,
+  conversions_used_up: 402,
+  account_needed: 403,
+  not_found: 404,
+  account_full: 409,
+  file_too_large: 413,
+  request_too_large: 413,
+  file_type: 415,
+  too_many_requests: 429,
+  server_fault: 500,
+  mail_failed: 502,
+  server_unavailable: 503,
+  server_full: 507,
+};
+
+/** Thrown from anywhere in a request, it becomes the reply. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  get status() {
+    return STATUSES[this.code] ?? 400;
+  }
+}

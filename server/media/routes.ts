@@ -1,0 +1,65 @@
+import {open} from 'node:fs/promises';
+import {idSchema, uploadReplySchema} from '@loopling/contract';
+import {z} from 'zod';
+import {Refusal} from '../http/refusal';
+import type {Routes} from '../http/routes';
+import {byUser} from '../rates/limits';
+import {mediaPath} from './files';
+import {mediaKeysIn} from './keys';
+import {findMedia} from './store';
+import {receiveUpload} from './upload';
+
+const fileSchema = z.unknown().meta({description: 'A PDF, JPEG, PNG or WebP', format: 'binary'});
+const issuedKey = idSchema.refine(key => mediaKeysIn(key)[0] === key, 'Not a media key');
+const upload = {
+  consumes: ['application/octet-stream'],
+  body: fileSchema,
+  response: {200: uploadReplySchema},
+};
+
+export const mediaRoutes: Routes = (app, context) => {
+  // The body stays unread, whatever type it claims, until the handler streams it to disk.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  const onRequest = app.limitRate('uploadsByUser', byUser);
+
+  app.post(
+    '/media',
+    {onRequest, schema: {summary: 'Upload a PDF or a photo', ...upload}},
+    request => receiveUpload(context, request),
+  );
+
+  app.put(
+    '/media/:key',
+    {
+      config: {access: 'account'},
+      onRequest,
+      schema: {
+        summary: 'Put back a picture that only the phone still holds',
+        params: z.object({key: issuedKey}),
+        ...upload,
+      },
+    },
+    request => receiveUpload(context, request, request.params.key),
+  );
+
+  app.route({
+    method: ['GET', 'HEAD'],
+    url: '/media/:key',
+    compress: false,
+    schema: {
+      summary: "Download one of the caller's files",
+      params: z.object({key: idSchema}),
+      response: {200: fileSchema},
+    },
+    async handler({user, params, method}, reply) {
+      const [found] = (await findMedia(context.db, user.id, [params.key])) ?? [];
+      if (!found) throw new Refusal('not_found', 'There is no such file.');
+      const file = method === 'GET' ? await open(mediaPath(context.mediaDir, found.file)) : null;
+      return reply
+        .type(found.contentType)
+        .header('content-length', found.bytes)
+        .send(file?.createReadStream());
+    },
+  });
+};

@@ -1,0 +1,100 @@
+import {SYNC_LIMITS} from '@loopling/contract';
+import {and, eq, gt, lt, sql} from 'drizzle-orm';
+import type {Database, Queryable} from '../database/connection';
+import {Refusal} from '../http/refusal';
+import {mediaKeysIn} from '../media/keys';
+import {records} from './tables';
+import type {Version} from './version';
+
+export const ACCOUNT_RECORD_KILOBYTES = 256 * 1024;
+const PAGE_KILOBYTES = 2 * 1024;
+
+/**
+ * Taking a revision locks the user's row until the commit, so revisions become visible in order
+ * and a cursor cannot pass one that is still being written.
+ *
+ * The later stamp wins; on a tie a deletion does, then the greater text. A future stamp is capped
+ * to a new time whenever it arrives, so one that is no later than the last such is a replay.
+ */
+export const WRITE_RECORD = `
+  with account as (
+    update users set revision = revision + 1 where id = $1
+    returning revision, record_kilobytes + $7 <= ${ACCOUNT_RECORD_KILOBYTES} or exists (
+      select from records where user_id = $1 and kind = $2 and id = $3 and kilobytes >= $7
+    ) as has_room
+  ), written as (
+    insert into records as held
+      (user_id, kind, id, stamp, capped_from, body, kilobytes, media_keys, revision)
+    select $1, $2, $3, $4, $5, $6, $7, $8, revision from account where has_room
+    on conflict (user_id, kind, id) do update set
+      stamp = excluded.stamp,
+      capped_from = coalesce(excluded.capped_from, held.capped_from),
+      body = excluded.body,
+      kilobytes = excluded.kilobytes,
+      media_keys = excluded.media_keys,
+      revision = excluded.revision
+    where (excluded.stamp, excluded.body is null, excluded.body collate "C")
+        > (held.stamp, held.body is null, held.body)
+      and (excluded.capped_from <= held.capped_from or excluded.stamp = held.capped_from) is not true
+    returning 1
+  )
+  select case when exists (select from written) then 'won' when has_room then 'lost' else 'full' end
+    as result from account`;
+
+export async function writeVersion(db: Queryable, userId: string, version: Version) {
+  const {kind, id, stamp, cappedFrom, body} = version;
+  const text = body ?? '';
+  const kilobytes = Math.ceil(Buffer.byteLength(text) / 1024) || 1;
+  const {rows} = await db.$client.query<{result: 'won' | 'lost' | 'full'}>({
+    name: 'write_record',
+    text: WRITE_RECORD,
+    values: [userId, kind, id, stamp, cappedFrom, body, kilobytes, mediaKeysIn(text)],
+  });
+  if (!rows[0]) throw new Refusal('signed_out', 'The account no longer exists.');
+  return rows[0].result;
+}
+
+export async function findVersion(db: Queryable, userId: string, {kind, id}: Version) {
+  const [held] = await db
+    .select()
+    .from(records)
+    .where(and(eq(records.userId, userId), eq(records.kind, kind), eq(records.id, id)));
+  return held;
+}
+
+/** Reads the changes after a cursor, until the page is full by count or by size. */
+export function preparePull(db: Database) {
+  const next = db
+    .select({
+      kind: records.kind,
+      id: records.id,
+      stamp: records.stamp,
+      cappedFrom: records.cappedFrom,
+      body: records.body,
+      revision: records.revision,
+      filled: sql`sum(kilobytes) over (order by revision) - kilobytes`.as('filled'),
+      more: sql<boolean>`lead(true, 1, false) over (order by revision)`.as('more'),
+    })
+    .from(records)
+    .where(
+      and(
+        eq(records.userId, sql.placeholder('userId')),
+        gt(records.revision, sql.placeholder('since')),
+      ),
+    )
+    .orderBy(records.revision)
+    .limit(SYNC_LIMITS.changes)
+    .as('next');
+  const page = db
+    .select()
+    .from(next)
+    .where(lt(next.filled, PAGE_KILOBYTES))
+    .orderBy(next.revision)
+    .prepare('pull_records');
+
+  return async (userId: string, since: number) => {
+    const versions = await page.execute({userId, since});
+    const last = versions.at(-1);
+    return {versions, cursor: last?.revision ?? since, more: last?.more ?? false};
+  };
+}
