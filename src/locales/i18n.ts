@@ -1,4 +1,4 @@
-import {createInstance} from 'i18next';
+import i18n from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import * as english from './en';
 
@@ -7,8 +7,6 @@ declare module 'i18next' {
     resources: {translation: typeof english};
   }
 }
-
-export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',

@@ -20,6 +20,18 @@ export const common = {
   },
   terms: {us: 'US terms', uk: 'UK terms'},
   tabs: {Home: 'Home', Projects: 'Projects', Create: 'Create'},
+  duration: {minutes: '{{minutes}} min', hours: '{{hours}} h', both: '{{hours}} h {{minutes}} min'},
+  selection: {
+    start: 'Select',
+    stop: 'Stop selecting',
+    title: '{{total}} selected',
+    delete: 'Delete selected',
+  },
+  crashed: {
+    title: 'We dropped a stitch',
+    message: 'Something went wrong on this screen. Your work is saved.',
+    restart: 'Back to Home',
+  },
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',

@@ -1,0 +1,13 @@
+import {deviceServices} from '@services/device';
+import {registerRootComponent} from 'expo';
+import {Platform} from 'react-native';
+import {createApp} from '../../App';
+import {browserServices} from './browser';
+import {setup} from './setup';
+
+registerRootComponent(
+  createApp({
+    ...deviceServices({apiUrl: setup.apiUrl}),
+    ...(Platform.OS === 'web' && browserServices()),
+  }),
+);

@@ -1,0 +1,5 @@
+export * from './AccountCard';
+export * from './CraftChoices';
+export * from './DataWarnings';
+export * from './Introduction';
+export * from './LeaveDialog';

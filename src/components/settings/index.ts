@@ -1,0 +1,2 @@
+export * from './LookSection';
+export * from './RestoreDialog';

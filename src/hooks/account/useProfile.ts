@@ -1,0 +1,50 @@
+import {useTask} from '@hooks/common';
+import {useAccount, useOnline, useSync, useSyncStatus} from '@hooks/data';
+import {FREE_USES} from '@loopling/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useDataWarnings} from './useDataWarnings';
+import {useLook} from './useLook';
+import {usePreferences} from './usePreferences';
+import {useRestore} from './useRestore';
+
+export function useProfile() {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const sync = useSync();
+  const {unsent, syncing, failed} = useSyncStatus();
+  const [preferences, changePreferences] = usePreferences();
+  const [leaving, setLeaving] = useState<'signOut' | 'erase' | null>(null);
+  const task = useTask();
+
+  return {
+    account: {
+      status: account.status,
+      email: account.user?.authId ?? null,
+      premiumUntil: account.premium ? (account.user?.premiumUntil ?? null) : null,
+      conversionsLeft: Math.max(0, FREE_USES.convert - (account.user?.convertUsed ?? 0)),
+      sync: {unsent, syncing, failed, online: useOnline()},
+      onSignIn: () => navigation.navigate('SignIn'),
+      onSync: () => void sync.refresh(),
+    },
+    warnings: useDataWarnings(),
+    preferences,
+    changePreferences,
+    look: useLook(),
+    restore: useRestore(),
+    askToLeave: setLeaving,
+    leaveQuestion: leaving && {
+      kind: leaving,
+      guest: account.status === 'guest',
+      unsent,
+      busy: task.busy,
+      error: task.error,
+      onConfirm: () => task.run(leaving === 'erase' ? account.deleteAccount : account.signOut),
+      onClose() {
+        task.clearError();
+        setLeaving(null);
+      },
+    },
+    back: navigation.goBack,
+  };
+}

@@ -1,0 +1,8 @@
+export const home = {
+  greeting: {morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening'},
+  carryOn: 'Your place is kept. Ready for another row?',
+  begin: 'Everything starts with one loop.',
+  inProgress: 'In progress',
+  nothingStarted:
+    'Nothing on the go yet. Start a pattern, and Loopling sets up the counters for you.',
+} as const;

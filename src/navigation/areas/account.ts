@@ -1,0 +1,5 @@
+import {ProfileScreen} from '@screens/ProfileScreen';
+
+export const accountScreens = {
+  Profile: {screen: ProfileScreen, linking: 'profile'},
+};

@@ -1,0 +1,29 @@
+import {Toast} from '@components/common';
+import {createContext, useCallback, useEffect, useState, type ReactNode} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+export const NoticeContext = createContext<(message: string) => void>(() => {});
+
+const readingMs = (message: string) => 2000 + 45 * message.length;
+
+export function NoticeProvider({children}: {children: ReactNode}) {
+  // An object, so that the same words said twice start the clock again.
+  const [notice, setNotice] = useState<{message: string} | null>(null);
+  const notify = useCallback((message: string) => {
+    setNotice({message});
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(() => setNotice(null), readingMs(notice.message));
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  return (
+    <NoticeContext value={notify}>
+      {children}
+      {notice && <Toast message={notice.message} />}
+    </NoticeContext>
+  );
+}

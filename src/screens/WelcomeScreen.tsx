@@ -1,0 +1,32 @@
+import {CraftChoices, Introduction} from '@components/account';
+import {Page, PillButton, Screen} from '@components/common';
+import {useWelcome} from '@hooks/account/useWelcome';
+import {useTranslation} from 'react-i18next';
+
+export function WelcomeScreen() {
+  const {t} = useTranslation();
+  const welcome = useWelcome();
+  return (
+    <Screen>
+      <Page>
+        <Introduction />
+        <CraftChoices
+          wording="welcome"
+          preferences={welcome.preferences}
+          onChange={welcome.choose}
+        />
+        <PillButton
+          className="mt-3"
+          label={t('account.welcome.withAccount')}
+          onPress={welcome.continueWithAccount}
+        />
+        <PillButton
+          className="-mt-1"
+          tone="soft"
+          label={t('account.welcome.asGuest')}
+          onPress={welcome.continueAsGuest}
+        />
+      </Page>
+    </Screen>
+  );
+}
