@@ -4,6 +4,15 @@ export type Craft = (typeof CRAFTS)[number];
 export const TERMS = ['us', 'uk'] as const;
 export type Terms = (typeof TERMS)[number];
 
+/** The most that a pattern holds: characters of a name, line or text; entries of a list; a target. */
+export const PATTERN_LIMITS = {
+  name: 200,
+  line: 5_000,
+  text: 200_000,
+  entries: 1_000,
+  count: 99_999,
+} as const;
+
 /** Offsets into a text, the end excluded. */
 export interface Span {
   start: number;

@@ -1,1 +1,3 @@
-export {};
+export type {DocumentHints} from './markup';
+export {outlineOf, writeDocument, type OutlineBlock} from './ownFormat';
+export * from './readDocument';

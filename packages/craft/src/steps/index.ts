@@ -1,1 +1,5 @@
+export * from './misread';
 export * from './reading';
+export {readSteps} from './readSteps';
+export {joinSteps, retarget, splitStep} from './targets';
+export * from './views';

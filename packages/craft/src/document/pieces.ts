@@ -1,0 +1,92 @@
+import type {Step} from '../pattern';
+import {asksForRows} from '../steps/line';
+import {BEGINNING} from '../steps/wording';
+import {anyOf, CARDINAL, plain, re, valueOf} from '../steps/words';
+import {cutIntoSteps} from './blocks';
+import {isMarked, readPieceTitle} from './headings';
+import {untargetedStep} from './limits';
+import type {Passage} from './markup';
+import type {Section} from './sections';
+import {topicOf} from './topics';
+
+/** Names a stretch of a piece rather than a piece. */
+const STRETCH = re`^(?:\d+[.)] |the )?${anyOf(`shap(?:e|ing) beg begin cast(?:ing)?[_-]o(?:n|ff) bind[_-]off set[_-]?up divide
+  (?:de|in)creas(?:es?|ing) crown brim cuff heel toe gusset thumb rib(?:bing)? hem yoke stage step section
+  main next continue establish close`)}\b|\b(?:shaping|decreases|increases|repeat)$`;
+const COPIES_IN_WORDS = re`^\(?(?:make|knit|crochet) (${CARDINAL})(?:\W*$| (?:alike|the same|of these|identical|pieces))
+  |\b(?:need|make) (${CARDINAL}) (?:[a-z]+ )?pieces\b`;
+
+interface Piece {
+  name: string;
+  copies?: number;
+  level: number;
+  /** The level of a heading that stood straight under the piece's own. */
+  innerLevel?: number;
+}
+
+/** The lines up to its first row, and that row. */
+function openingOf({entries}: Section) {
+  const first = entries.findIndex(({line}) => asksForRows(line));
+  return entries.slice(0, first < 0 ? 3 : first + 1).map(({line}) => line);
+}
+
+function pieceOf(heading: Passage, section?: Section): Piece {
+  const stated = (section ? openingOf(section) : [])
+    .map(({words, label}) => (label ? null : COPIES_IN_WORDS.exec(words)))
+    .find(Boolean);
+  const copies = valueOf(stated?.[1] ?? stated?.[2] ?? '');
+  return {...(copies > 1 ? {copies} : {}), ...readPieceTitle(heading.text), level: heading.level};
+}
+
+function startsPiece(heading: Passage, section: Section, piece: Piece | null): boolean {
+  if (pieceOf(heading, section).copies) return true;
+  const opening = openingOf(section);
+  const anew = opening.some(({words}) => BEGINNING.test(words));
+  const runsOn =
+    (opening.at(-1)?.label?.ranges[0]?.from ?? 0) > 2 &&
+    !opening.some(({words}) => /\b(?:as|same)\b/.test(words));
+  const stretch = STRETCH.test(plain(heading.text));
+  if (!piece) return !stretch;
+  if (heading.level < piece.level) return !stretch || anew;
+  if (heading.level > piece.level) return anew && !stretch && !runsOn && !isMarked(heading);
+  if (anew && !runsOn) return true;
+  return !stretch && !runsOn && heading.level !== piece.innerLevel;
+}
+
+/** The steps of a document, each with its piece and heading but as yet no targets. */
+export function stepsOf(sections: Section[], sizes: string[], title: string): Step[] {
+  const steps: Step[] = [];
+  let piece: Piece | null = null;
+  /** A heading with nothing under it but the next heading. */
+  let above: Passage | null = null;
+  for (const section of sections) {
+    if (section.topic !== 'instructions' && section.topic !== 'finishing') continue;
+    const general =
+      section.heading &&
+      (topicOf(section.heading.text) === 'instructions' ||
+        (section.heading.text === title && steps.length === 0));
+    const own: Passage | null = general ? null : section.heading;
+    if (section.entries.length === 0) {
+      above = own ?? above;
+      continue;
+    }
+    const shown = own ?? above;
+    const over = own && above && above.level <= own.level ? above : null;
+    above = null;
+    let heading = shown ? readPieceTitle(shown.text).name : '';
+    if (section.topic === 'finishing') {
+      if (!shown || !piece || !isMarked(shown) || shown.level <= piece.level) piece = null;
+    } else if (shown && over && !pieceOf(shown, section).copies) {
+      piece = {...pieceOf(over), innerLevel: shown.level};
+    } else if (shown && startsPiece(shown, section, piece)) {
+      piece = pieceOf(shown, section);
+      if (over) piece.name = `${readPieceTitle(over.text).name}: ${piece.name}`;
+      heading = '';
+    }
+    for (const text of cutIntoSteps(section.entries, sizes)) {
+      steps.push(untargetedStep(text, {piece: piece?.name, copies: piece?.copies, heading}));
+      heading = '';
+    }
+  }
+  return steps;
+}

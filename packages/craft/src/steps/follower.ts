@@ -1,0 +1,275 @@
+import type {Instructions, Step} from '../pattern';
+import {fabricOf, type RowReader, type RowReading, type Verdict} from '../rows';
+import {readBranch} from './branches';
+import {cachedReader} from './cachedReader';
+import {counted, doubted, presumed, type Edge} from './edge';
+import {fabricRows, rowsAsked} from './extent';
+import {History, type Run, type Source} from './history';
+import {rowsIn} from './label';
+import {asksForRows, readLines, type Line} from './line';
+import {inWorkingOrder, type Turn} from './order';
+import {Passes} from './passes';
+import type {LineReading, RowUnit, Side} from './reading';
+import type {Repeat} from './repeat';
+import {blankOtherSizes} from './sizeLists';
+import {BEGINNING, ENDING, HANDIWORK, isNotation, RESHAPING, worksStitches} from './wording';
+import {blank} from './words';
+
+export interface Setup {
+  lineIndex: number;
+  reading: RowReading;
+}
+
+export interface FollowedStep {
+  lines: LineReading[];
+  /** In working order. */
+  work: (Run | Setup)[];
+}
+
+const UNCHECKED: Verdict = {kind: 'unchecked'};
+
+const isUnlabelledRow = ({words}: Line) =>
+  worksStitches(words) &&
+  isNotation(words) &&
+  !HANDIWORK.test(words) &&
+  !/\b(?:cast|bind|pick|bo|co)\b/.test(words);
+
+/** Follows a pattern step by step as a maker would, in its first size. */
+export class Follower {
+  private reader: RowReader;
+  private history = new History();
+  private edge: Edge = {fabric: fabricOf(null), others: []};
+  private unit: RowUnit = 'row';
+  /** The side of the next flat row. */
+  private side: Side | null = 'right';
+  /** The number of the last row, counting on through rows that print none. */
+  private number: number | null = null;
+  /** Nothing has been worked since the last heading or the end of a piece. */
+  private fresh = true;
+  private piece: string | undefined;
+  private heading: string | undefined;
+  /** The sizes that the lines are now for. */
+  private branch: number[];
+
+  constructor(private instructions: Instructions) {
+    this.reader = cachedReader(instructions);
+    this.branch = instructions.sizes.map((_, index) => index);
+  }
+
+  follow(step: Step, stepIndex: number): FollowedStep {
+    this.open(step);
+    const texts = step.text.split('\n');
+    const branchings = new Map<number, boolean>();
+    const parsed = readLines(
+      texts.map((text, index) => this.inFirstSize(text, lost => branchings.set(index, lost))),
+    );
+    const lines = texts.map((text, index): LineReading => {
+      const {from = null, to = null} = parsed[index]?.label?.ranges[0] ?? {};
+      return {text, from, to, unit: null, stitches: parsed[index]?.printed ?? null, verdict: null};
+    });
+    const firstAsking = parsed.findIndex(asksForRows);
+    // "6 sc in a ring" before "Round 2" is round 1.
+    const impliedFirst = parsed[firstAsking]?.label?.ranges[0]?.from === 2 ? firstAsking - 1 : -1;
+
+    const work: FollowedStep['work'] = [];
+    for (let turn of inWorkingOrder(parsed)) {
+      const {line, lineIndex} = turn;
+      const shown = lines[lineIndex];
+      if (branchings.get(lineIndex)) this.edge = doubted(this.edge);
+      if (!shown || (line.words === '' && line.printed === null && !line.label)) continue;
+      if (
+        !asksForRows(line) &&
+        (firstAsking < 0 || lineIndex === impliedFirst) &&
+        isUnlabelledRow(line)
+      ) {
+        turn = {...turn, rows: 1, number: firstAsking < 0 ? null : 1};
+      }
+      this.prepare(turn);
+      if (turn.rows === null && line.repeats.length === 0) {
+        const reading = this.passBy(line);
+        if (reading.kind !== 'prose') work.push({lineIndex, reading});
+        if (reading.kind === 'setup' && BEGINNING.test(line.words))
+          shown.stitches ??= reading.makes || null;
+      } else {
+        const own = {
+          stepIndex,
+          lineIndex,
+          text: shown.text,
+          instruction: line.instruction,
+          number: turn.number,
+          side: line.label?.side ?? null,
+        };
+        for (const repeat of this.repeatsOf(turn)) {
+          const {run, verdict, total} = this.work(turn, {...own, unit: this.unit}, repeat);
+          if (run.rows > 0) work.push(run);
+          if (!shown.verdict || shown.verdict.kind === 'agreed') shown.verdict = verdict;
+          shown.unit = this.unit;
+          shown.stitches = line.printed ?? total;
+        }
+      }
+      if (ENDING.test(line.words) && !/\b(?:not|n't|without)\b/.test(line.words)) this.fresh = true;
+    }
+    return {lines, work};
+  }
+
+  private open({piece, heading}: Step) {
+    if (piece !== this.piece) {
+      this.edge = this.fresh ? doubted(this.edge) : presumed(this.edge);
+      this.heading = undefined;
+    } else if (heading) {
+      this.edge = presumed(this.edge);
+    }
+    this.fresh ||= piece !== this.piece || heading !== undefined;
+    this.piece = piece;
+    this.heading = heading ?? this.heading;
+    this.history.open([piece, this.heading].flatMap(name => name ?? []));
+  }
+
+  private inFirstSize(text: string, onBranch: (countIsLost: boolean) => void): string {
+    const {sizes} = this.instructions;
+    const branch = readBranch(text, sizes);
+    if (branch) {
+      onBranch(branch.sizes[0] !== this.branch[0]);
+      this.branch = branch.sizes;
+    }
+    const line = blankOtherSizes(
+      blank(text, {start: 0, end: branch?.end ?? 0}),
+      sizes.length,
+      this.branch[0] ?? 0,
+    );
+    return this.branch.length < sizes.length ? blankOtherSizes(line, this.branch.length, 0) : line;
+  }
+
+  /** Notices a new piece, a change between rows and rounds, and rows that the text leaves out. */
+  private prepare({line, number}: Turn) {
+    const restarts = number !== null && number <= 1 && this.number !== null && this.number >= 1;
+    const starts = BEGINNING.test(line.words) && (number === null || number <= 1);
+    if ((this.fresh || restarts) && starts) {
+      const {fabric} = this.edge;
+      this.edge = presumed({fabric: fabricOf(0, fabric.colour), others: [fabric]});
+      [this.unit, this.side, this.number, this.fresh] = ['row', 'right', null, false];
+    } else if (number !== null && number !== (this.number ?? Math.min(0, number - 1)) + 1) {
+      this.edge = number > (this.number ?? 0) + 2 ? doubted(this.edge) : presumed(this.edge);
+    }
+    const circular =
+      /\b(?:ring|magic|mr|in the r(?:ou)?nd|around)\b/.test(line.words) &&
+      !HANDIWORK.test(line.words);
+    this.unit =
+      line.label?.unit ??
+      line.repeats[0]?.unit ??
+      (circular && this.number === null ? 'round' : this.unit);
+    this.side = line.label?.side ?? this.side;
+  }
+
+  /** Takes in a line that is no row: a cast-on, a change of yarn, a remark. */
+  private passBy({instruction, words, printed}: Line): RowReading {
+    const {edge} = this;
+    const reading = this.reader.read(instruction, edge.fabric, {printed, unit: this.unit});
+    if (reading.kind !== 'prose' && reading.verdict.kind === 'agreed') {
+      const holds = reading.fabric.count === edge.fabric.count;
+      this.edge = {fabric: reading.fabric, others: holds ? edge.others : []};
+      if (reading.kind === 'row' || (!holds && edge.fabric.count !== 0))
+        this.edge = presumed(this.edge);
+    } else if (
+      RESHAPING.test(words) ||
+      BEGINNING.test(words) ||
+      (worksStitches(words) && isNotation(words))
+    ) {
+      this.edge = doubted(edge);
+    } else if (reading.kind !== 'prose') {
+      this.edge = presumed(edge);
+    }
+    if (printed !== null) this.edge = counted(this.edge, printed);
+    return reading;
+  }
+
+  private repeatsOf({line, rows}: Turn): (Repeat | null)[] {
+    const [first, second] = line.repeats;
+    if (!first) return [null];
+    if (rows === null) return line.repeats;
+    const {subject} = first;
+    if (subject.kind === 'fabric' && subject.name === 'even') {
+      const {verdict} = this.reader.read(line.instruction, this.edge.fabric, {
+        printed: null,
+        unit: this.unit,
+      });
+      if (verdict.kind === 'agreed') return [null];
+    }
+    return [second ? {...first, altered: true} : first];
+  }
+
+  private cycleOf(own: Source, repeat: Repeat | null): {cycle: Source[]; period: number} {
+    if (!repeat) return {cycle: [own], period: 1};
+    const {subject, altered} = repeat;
+    if (subject.kind === 'fabric') {
+      return {cycle: altered ? [] : fabricRows(subject, own, this.side), period: 1};
+    }
+    const found = this.history.find(subject) ?? [];
+    const period =
+      found.length || (subject.kind === 'last' ? (subject.rows ?? 1) : rowsIn(subject.ranges));
+    const unknown = (source: Source) => ({
+      ...source,
+      instruction: null,
+      even: false,
+      counts: undefined,
+    });
+    return {cycle: altered ? found.map(unknown) : found, period: Math.max(1, period)};
+  }
+
+  private work(turn: Turn, own: Source, repeat: Repeat | null) {
+    const {line, lineIndex, number} = turn;
+    const {cycle, period} = this.cycleOf(own, repeat);
+    const [first = {...own, instruction: null}, ...rest] = cycle;
+    const printed =
+      repeat === null || turn.rows !== null || repeat === line.repeats.at(-1) ? line.printed : null;
+    const passes = new Passes(this.reader, this.edge, [first, ...rest], printed);
+    const rows = rowsAsked(turn, repeat, {period, passes, printed, lastNumber: this.number});
+    const repeats = repeat !== null && repeat.subject.kind !== 'fabric';
+
+    // Two passes of an open-ended repeat show whether its count holds.
+    const checked = rows === Infinity ? 2 * (rest.length + 1) : rows;
+    let verdict: Verdict = checked > 0 ? passes.verdict(checked) : {kind: 'agreed'};
+    const end = checked > 0 ? passes.end(checked) : null;
+    const before = this.edge;
+    this.edge = end?.edge ?? before;
+    if (rows === Infinity && passes.at(checked - 1).total !== passes.at(rest.length).total) {
+      this.edge = doubted(before);
+      if (verdict.kind === 'disagreed') verdict = UNCHECKED;
+    }
+    // The rows themselves have been judged where they are written.
+    if (
+      repeats &&
+      verdict.kind === 'disagreed' &&
+      (verdict.fault !== 'makes' || verdict !== end?.reading?.verdict || printed === null)
+    ) {
+      verdict = UNCHECKED;
+    }
+    const stated = printed ?? (repeat?.extent.kind === 'toCount' ? repeat.extent.stitches : null);
+    if (stated !== null && this.edge.fabric.count !== stated)
+      this.edge = presumed(counted(this.edge, stated));
+
+    const run: Run = {
+      lineIndex,
+      rows,
+      period,
+      repeats,
+      label: turn.rows === null ? null : {number, side: own.side},
+      at: index => (end && index === rows - 1 ? end : passes.at(index)),
+    };
+    if (rows > 0) this.history.add(run);
+    this.fresh = false;
+    this.number = rows === Infinity ? null : (number ?? (this.number ?? 0) + 1) + rows - 1;
+    this.side = this.sideAfter(rows, end?.source.instruction);
+    return {
+      run,
+      verdict,
+      total: rows === Infinity ? this.edge.fabric.count : (end?.total ?? this.edge.fabric.count),
+    };
+  }
+
+  private sideAfter(rows: number, lastRow?: string | null): Side | null {
+    if (rows === Infinity) return null;
+    if (this.side === null) return /^\W*purl\W*$/i.test(lastRow ?? '') ? 'right' : null;
+    return (this.side === 'right') === (rows % 2 === 0) ? 'right' : 'wrong';
+  }
+}

@@ -1,0 +1,110 @@
+import {fabricOf, type RowReader, type Verdict} from '../rows';
+import {alike} from './cachedReader';
+import {counted, doubted, presumed, workOn, type Edge} from './edge';
+import type {Done, Source} from './history';
+
+/** Rows that keep changing are followed this far; beyond it they are not checked. */
+export const FURTHEST_ROW = 600;
+
+type Outcome = Done & {edge: Edge};
+
+function workRow(reader: RowReader, edge: Edge, source: Source, stated: number | null): Outcome {
+  const before = edge.fabric.count;
+  // A row that is worked again on as many stitches gives as many again.
+  const printed =
+    stated ?? (before !== null && source.counts?.before === before ? source.counts.after : null);
+  if (source.instruction === null) {
+    const kept = source.even
+      ? {...edge, fabric: fabricOf(before, edge.fabric.colour)}
+      : doubted(edge);
+    const after = printed === null ? kept : counted(kept, printed);
+    return {source, before, total: after.fabric.count, reading: null, edge: presumed(after)};
+  }
+  const worked = workOn(edge, reader, source.instruction, {printed, unit: source.unit});
+  return {source, before, total: printed ?? worked.reading.makes, ...worked};
+}
+
+/** Works a cycle of rows over and over, as far as it is asked and only until nothing changes. */
+export class Passes {
+  private rows: Outcome[] = [];
+  /** Once settled, this many of the last rows come round for ever. */
+  private loop = 0;
+
+  constructor(
+    private reader: RowReader,
+    private start: Edge,
+    private cycle: [Source, ...Source[]],
+    /** The line's total: true of its last row, and of all where the count holds. */
+    private printed: number | null,
+  ) {}
+
+  at(index: number): Outcome {
+    const {rows, cycle} = this;
+    while (
+      rows.length <= index &&
+      !this.loop &&
+      rows.length < Math.max(FURTHEST_ROW, 3 * cycle.length)
+    ) {
+      const edge = rows.at(-1)?.edge ?? this.start;
+      const holds =
+        cycle.length === 1 &&
+        [edge.fabric, ...edge.others].some(({count}) => count === this.printed);
+      const row = workRow(
+        this.reader,
+        edge,
+        this.sourceAt(rows.length),
+        holds ? this.printed : null,
+      );
+      rows.push(row);
+      const comesRound = (length: number) => alike(rows[rows.length - 1 - length]?.edge, row.edge);
+      this.loop = [cycle.length, 2 * cycle.length].find(comesRound) ?? 0;
+    }
+    const known =
+      rows[index] ?? rows[rows.length - this.loop + ((index - rows.length) % this.loop)];
+    return (
+      known ?? {
+        source: this.sourceAt(index),
+        before: null,
+        total: null,
+        reading: null,
+        edge: doubted(this.start),
+      }
+    );
+  }
+
+  /** The last of so many rows, held against the printed total. */
+  end(rows: number): Outcome {
+    const edge = rows > 1 ? this.at(rows - 2).edge : this.start;
+    return workRow(this.reader, edge, this.sourceAt(rows - 1), this.printed);
+  }
+
+  /** The first fault in so many rows; else agreed if all of them are. */
+  verdict(rows: number): Verdict {
+    const last = this.end(rows);
+    const verdicts = [...this.rows.slice(0, rows - 1), last].map(({reading}) => reading?.verdict);
+    const followed = this.loop > 0 || this.rows.length >= rows - 1;
+    const agreed = followed && verdicts.every(verdict => verdict?.kind === 'agreed');
+    return (
+      verdicts.find(verdict => verdict?.kind === 'disagreed') ?? {
+        kind: agreed ? 'agreed' : 'unchecked',
+      }
+    );
+  }
+
+  /** How many rows it takes to reach a count, finishing the pass if the count holds; null if never. */
+  rowsTo(stitches: number): number | null {
+    const period = this.cycle.length;
+    for (let index = 0; index < FURTHEST_ROW; index++) {
+      const {total} = this.at(index);
+      if (total === null) return null;
+      if (total !== stitches) continue;
+      const wholePasses = Math.ceil((index + 1) / period) * period;
+      return this.at(wholePasses - 1).total === stitches ? wholePasses : index + 1;
+    }
+    return null;
+  }
+
+  private sourceAt(index: number): Source {
+    return this.cycle[index % this.cycle.length] ?? this.cycle[0];
+  }
+}

@@ -1,0 +1,144 @@
+import type {Span} from '../pattern';
+import {CROCHET_STITCH, isNotation, namesStitches, worksStitches} from './wording';
+import {anyOf, everywhere, re, spanOf, UNIT} from './words';
+
+/** What a line says about its result, as against what it asks the maker to do. */
+export interface Total {
+  /** Null where it counts only shells, spaces, parts or a change. */
+  stitches: number | null;
+  spans: Span[];
+}
+
+const SIZES = / *(?:[([][\d ,;:/-]+[)\]] *){0,3}/;
+const STITCHES = /sts?|stitch(?:es)?|stiches|s/;
+const AFTERWORD = re`(?: +${anyOf(`in_total total in_all each rem remain remains remaining left around
+  across now made altogether (?:on|per|in|for|each|at|after)_(?:(?:the|your|each|every|this|all|end|of|last|\\d+\\w*)_)*(?:needles?|hook|r[ownud]+s?)(?:_\\d+)?`)})*`;
+const COUNT = re`^(?:(?:for )?a )?(?:(?:total|count|(?:stitch|st) count|total (?:sts|stitches)|sts|stitches)(?: of| is)?[ :=-]*|= *)?
+  (\d{1,6})${SIZES}(?:total )?(${STITCHES}|${CROCHET_STITCH}(?: crochets?)?(?: ${STITCHES})?)?\.?${AFTERWORD}$`;
+const ROWS_OF = re`^\d+ ${UNIT} (?:of|x|at|with) `;
+const CHANGE = re`^(?:[+-] ?\d+ ?${STITCHES}?|\d+${SIZES}(?:${STITCHES} )?(?:inc|dec)[a-z']*\.?
+  |(?:inc|dec)[a-z']* (?:of |by )?\d+ ?${STITCHES}?)$`;
+const ROWS = re`^(?:for |total (?:of )?)?\d+${SIZES}(?:total )?${UNIT}${AFTERWORD}$`;
+const REMARK = /^(?:incl|including|not counting|counting|excluding|plus|not including)\b/;
+const PART = re`^\d+${SIZES}[a-z][a-z\d' -]{0,40}$`;
+const INSTRUCTS = re`\b${anyOf('times? more x next in_(?:same|first|last) into tog together cm mm inch(?:es)? turn')}\b`;
+const OTHER_UNIT = re`\b${anyOf(`sps? spaces? shells? clusters? groups? repeats? reps loops? lps petals?
+  v-sts? corners? points? motifs? puffs? bobbles? scallops? blocks? fans? picots? arches`)}\b`;
+
+interface Statement {
+  stitches: number | null;
+  /** Whether its words could not be an instruction, as "12 sts" cannot and "12 sc" can. */
+  plainly: boolean;
+}
+
+/** Reads "28 sts", "5 rnds of 28", "2 sts dec; 28 sts" or "20 dc and 8 ch-1 sps". */
+function readStatement(words: string): Statement | null {
+  const items = words
+    .trim()
+    .replace(ROWS_OF, '')
+    .split(/(?:[,;+]| and | & | - )(?![^([]*[)\]])/)
+    .map(item => item.trim())
+    .filter(item => item && !REMARK.test(item));
+  const counts = items.filter(item => !CHANGE.test(item) && !ROWS.test(item));
+  if (items.length === 0) return null;
+  if (counts.length === 0 || /^ *\+/.test(words))
+    return {stitches: null, plainly: /st|r[ownud]/.test(words)};
+  if (!counts.every(item => COUNT.test(item) || (PART.test(item) && !INSTRUCTS.test(item))))
+    return null;
+  const whole = counts.length === 1 ? counts[0] : counts.find(item => /total/.test(item));
+  const sized = counts.every(item => /^\d+(?: sts)?$/.test(item)) ? counts[0] : undefined;
+  const [, number, unit = ''] = COUNT.exec(whole ?? sized ?? '') ?? [];
+  return {
+    stitches: number ? Number(number) : null,
+    plainly: /^st/.test(unit) || /total|count/.test(words) || OTHER_UNIT.test(words),
+  };
+}
+
+const WORDS = /(?:[^.()[\]]|[([][\d ,;:/-]+[)\]]){1,90}?/;
+const STOP = / *(?=[.!](?!\d)|$|[([][a-z])/;
+const BRACKETED =
+  /[([{<]{1,2}((?:[^()[\]{}<>]|[([][\d ,;:/-]+[)\]]){1,100})[)\]}>]{1,2}(?: ?(sts|stitches)\b)?/g;
+const AFTER_MARK = everywhere(
+  re`(?: -+>? ?|(?<=[a-z]{3}|[.)\]])-+>? ?|=>? ?|→ ?|\| ?|: )(?=\d|total)(${WORDS})${STOP}`,
+);
+const SENTENCE = everywhere(
+  re`(?<=[.;,)\]*] {1,40})(?=\d|total|for a total|st(?:itch)? count)(${WORDS})${STOP}`,
+);
+const ANNOUNCED =
+  everywhere(re`\b(?:you(?:'ll| will| should)?(?: now)? (?:have|end with|be left with)|there (?:are|will be|should be)
+  |(?:st|stitch) count:?|total(?: of|:| sts:| stitches:))(?: now)?(?: a total of)? (\d{1,6}${SIZES}(?:${STITCHES}\b|${CROCHET_STITCH}\b|$))
+  ${AFTERWORD}${STOP}`);
+const ENDS_INSTRUCTION = re`^ *(?:$|[.;!*([-]|,? *${anyOf('turn join ch sl fasten f\\.?o stuff change')}\b)`;
+const IS_GROUP =
+  /^ *(?:[x*] ?\d|\d+ ?(?:x|times)|twice|(?:all )?in(?:to)?\b|around|across|to (?:end|last)|rep)/;
+
+/** The total that an instruction states. The text has been through `plain`, its label blanked. */
+export function findTotal(text: string): Total {
+  const found: (Span & Statement)[] = [];
+  const consider = (
+    match: RegExpMatchArray,
+    words: string,
+    isTotal: (statement: Statement, before: string, after: string) => boolean,
+  ) => {
+    const span = spanOf(match);
+    if (found.some(other => other.start < span.end && span.start < other.end)) return;
+    const statement = readStatement(words);
+    if (!statement) return;
+    const before = text.slice(Math.max(0, span.start - 400), span.start);
+    const after = text.slice(span.end, span.end + 200);
+    const next =
+      after
+        .replace(/[([][^()[\]]*[)\]]/g, '')
+        .replace(/^\W+/, '')
+        .split(/[.!]/)[0] ?? '';
+    const goesOn =
+      worksStitches(next) &&
+      isNotation(next) &&
+      !readStatement(next) &&
+      !/^(?:join|sl|ss)/.test(next);
+    if (!goesOn && isTotal(statement, before, after)) found.push({...span, ...statement});
+  };
+
+  if (!/\d/.test(text)) return {stitches: null, spans: []};
+  for (const match of text.matchAll(ANNOUNCED)) {
+    consider(match, match[1] ?? '', (_, before) => !/\b(?:until|till|when|if|once) $/.test(before));
+  }
+  for (const match of text.matchAll(AFTER_MARK)) {
+    consider(
+      match,
+      match[1] ?? '',
+      ({plainly}, before) =>
+        /[a-z]/.test(before) &&
+        (plainly ||
+          (!match[0].startsWith(':') &&
+            namesStitches(before) &&
+            !/\b(?:r[ownud]+s?) \d+$|chain$/.test(before))),
+    );
+  }
+  for (const match of text.matchAll(SENTENCE)) {
+    consider(match, match[1] ?? '', ({plainly, stitches}, before) => {
+      if (!/[a-z]/.test(before) || !/[a-z]/.test(match[0])) return false;
+      if (!/\. +$/.test(before)) return plainly && stitches !== null;
+      return (
+        plainly || /sts/.test(match[0]) || /\b(?:turn|join|end|around|across|rep|in)\b/.test(before)
+      );
+    });
+  }
+  for (const match of text.matchAll(BRACKETED)) {
+    consider(match, `${match[1]} ${match[2] ?? ''}`, ({plainly}, before, after) => {
+      if (!/[a-z]/.test(before) || (!plainly && IS_GROUP.test(after) && /[a-z]/.test(match[0])))
+        return false;
+      if (/(?:\d|next|last|first|rem|these|off|on) *$/.test(before) && match[2]) return false;
+      return (
+        plainly ||
+        ENDS_INSTRUCTION.test(after) ||
+        (!/\d ?$/.test(before) && !/^ *,/.test(after)) ||
+        /^ {2}/.test(after)
+      );
+    });
+  }
+  found.sort((a, b) => a.start - b.start);
+  const counted = found.filter(({stitches}) => stitches !== null);
+  const chosen = counted.filter(({plainly}) => plainly).at(-1) ?? counted.at(-1);
+  return {stitches: chosen?.stitches ?? null, spans: found.map(({start, end}) => ({start, end}))};
+}

@@ -1,0 +1,56 @@
+// What a line is about, judged from its words alone. It also holds for lines that the row grammar
+// cannot follow. Everything here takes text that has been through `plain`.
+import {anyOf, CARDINAL, ORDINAL, re} from './words';
+
+export const CROCHET_STITCH = re`(?:[fb]p|[fb]lo?|f|e|inv|r)?(?:sc|hdc|dc|[hdt]?trc?)s?
+  (?:\d*tog|[fb]lo?|[fb]p|inc|dec)?|singles?|doubles?|trebles?|crochets?`;
+export const KNIT_STITCH = re`[kp](?:\d*tog|\d*fb)?(?:\d*tbl)?|s{2,3}[kp]|sk\d?po?|s2kp?o?|p\d?sso|cdd
+  |m1[lr]?p?|knit|purl|pearl|yfwd|narrow|c\d+[fb]|stockinette|stocking|garter|rib`;
+
+const WORKING = re`^(?:${CROCHET_STITCH}|${KNIT_STITCH}|(?:inv)?(?:inc|dec)(?:rease)?s?
+  |(?:shell|cluster|puff|bobble|popcorn|picot)s?|v)$`;
+const MINOR = re`^${anyOf('chs? chains? sl slst ss slip sts? stitch(?:es)? yo mr co bo sk skip miss')}$`;
+const LINKING = re`^(?:${CARDINAL}|${ORDINAL}|${anyOf(`a across all along and around as at back beg
+  between bind blo both cast draw each end every flo from front hook in into join last loops? magic
+  make marker more nd next of off on once only over plain pm rd rem rep repeat ring rnds? rounds? rows?
+  same sm sps? spaces? th the then through times to tog together top turn twice until up with work x
+  yarn`)})$`;
+
+const tokensOf = (text: string) =>
+  text.match(/[a-z]+\d+(?:tog[a-z]*|tbl|[a-z]{1,2}\b)|m1|[a-z]+/g) ?? [];
+
+/** Whether it names a stitch that builds fabric, as against chains, slips and joins. */
+export const worksStitches = (text: string) => tokensOf(text).some(word => WORKING.test(word));
+
+export const namesStitches = (text: string) =>
+  tokensOf(text).some(word => WORKING.test(word) || MINOR.test(word));
+
+/** Starts as making-up does. */
+export const HANDIWORK = re`^\W*(?:(?:then|now|next|finally|first),? )?${anyOf(`add assemble attach
+  block braid break close cut darn embroider fasten fill finish fold gather glue hide insert leave
+  pin place position press pull put remove rotate seam secure sew steam stuff thread tie trim undo
+  wash weave whip wind wrap`)}\b`;
+
+/** Whether it is mostly stitch names and the words that link them. */
+export function isNotation(text: string): boolean {
+  const words = tokensOf(text.slice(0, 400));
+  const stitches = words.filter(word => WORKING.test(word) || MINOR.test(word)).length;
+  if (stitches === 0) return false;
+  return stitches + words.filter(word => LINKING.test(word)).length >= 0.66 * words.length;
+}
+
+/** Makes the first loops of a piece. */
+export const BEGINNING = re`\bcast(?:ing)?[ -]on\b|\bco ?\d|\b(?:magic|adjustable) (?:ring|circle)\b
+  |\bmr\b|\bin(?:to)? (?:a |the )?(?:magic loop|ring\b|mc\b(?!,))|\bslip ?knot\b|\bf(?:sc|h?dc) ?\d
+  |(?:^\W*|[,.:] +)(?:ch\.?|chain) ?(?:\d\d+|\d *(?:[.(]|$|,? (?:and )?join))|\bmake a (?:chain|loop)\b
+  |\bfrom (?:the )?hook\b`;
+
+/** Takes the piece off the hook or needles. */
+export const ENDING = re`\b(?:fasten|finish|tie|end) off\b|\bf\.?o\b|\b(?:cut|break) (?:the |off |your )?(?:yarn|thread)
+  |\b(?:cast|bind)[ -]off\b(?! \(?\d)`;
+
+/** May leave another number of stitches than there was. */
+export const RESHAPING = re`\b(?:(?:inc|dec)(?:reas\w+)?|${anyOf(`cast(?:ing)? bind(?:ing)? bo co
+  pick(?:ing)?_up holders? on_hold (?:waste|scrap)_yarn spare rejoin divide unworked same_time
+  cont continue as_(?:for|given|before|above) same_as rep repeat chart shap(?:e|ing)_as
+  join(?:ing)?_(?:the_|both_|two_|all_|to_)+ connect`)})(?:\b|\d)`;
