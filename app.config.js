@@ -1,72 +1,66 @@
-const path = require('node:path');
-
 const microphonePermission =
   'Loopling listens for "next" and "back", so that you can count with both hands busy.';
 const cameraPermission =
   'Loopling uses the camera to read printed patterns and to identify stitches.';
 
-// The dev entry is a second Expo project on this same config, so paths follow the project's root.
-module.exports = ({projectRoot}) => {
-  const asset = name => `./${path.relative(projectRoot, path.join(__dirname, 'src/assets', name))}`;
-  return {
-    name: 'Loopling',
-    slug: 'loopling',
-    scheme: 'loopling',
-    version: require('./package.json').version,
-    orientation: 'default',
-    userInterfaceStyle: 'automatic',
-    icon: asset('icon.png'),
-    ios: {
-      bundleIdentifier: 'app.loopling',
-      supportsTablet: true,
-      config: {usesNonExemptEncryption: false},
-    },
-    android: {
-      package: 'app.loopling',
-      adaptiveIcon: {foregroundImage: asset('icon-foreground.png'), backgroundColor: '#ffe8ea'},
-    },
-    web: {favicon: asset('favicon.png')},
-    plugins: [
-      'expo-asset',
-      'expo-image',
-      'expo-sharing',
-      ['expo-secure-store', {faceIDPermission: false}],
-      [
-        'expo-splash-screen',
-        {
-          image: asset('splash.png'),
-          imageWidth: 180,
-          backgroundColor: '#ffe8ea',
-          dark: {backgroundColor: '#131111'},
-        },
-      ],
-      [
-        'expo-camera',
-        {
-          cameraPermission,
-          microphonePermission,
-          recordAudioAndroid: false,
-          barcodeScannerEnabled: false,
-        },
-      ],
-      [
-        'expo-image-picker',
-        {
-          cameraPermission,
-          microphonePermission,
-          photosPermission:
-            'Loopling opens only the photos that you pick, to read a pattern or identify a stitch.',
-        },
-      ],
-      ['expo-audio', {microphonePermission, enableBackgroundPlayback: false}],
-      [
-        'expo-speech-recognition',
-        {
-          microphonePermission,
-          speechRecognitionPermission:
-            'Your counting words are recognised on this device and never leave it.',
-        },
-      ],
+module.exports = {
+  name: 'Loopling',
+  slug: 'loopling',
+  scheme: 'loopling',
+  version: require('./package.json').version,
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.loopling',
+    supportsTablet: true,
+    config: {usesNonExemptEncryption: false},
+  },
+  android: {
+    package: 'app.loopling',
+    adaptiveIcon: {foregroundImage: './src/assets/icon-foreground.png', backgroundColor: '#ffe8ea'},
+  },
+  web: {favicon: './src/assets/favicon.png'},
+  plugins: [
+    'expo-asset',
+    'expo-image',
+    'expo-sharing',
+    ['expo-secure-store', {faceIDPermission: false}],
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/splash.png',
+        imageWidth: 180,
+        backgroundColor: '#ffe8ea',
+        dark: {backgroundColor: '#131111'},
+      },
     ],
-  };
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission,
+        photosPermission:
+          'Loopling opens only the photos that you pick, to read a pattern or identify a stitch.',
+      },
+    ],
+    ['expo-audio', {microphonePermission, enableBackgroundPlayback: false}],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission,
+        speechRecognitionPermission:
+          'Your counting words are recognised on this device and never leave it.',
+      },
+    ],
+  ],
 };

@@ -57,6 +57,7 @@ module.exports = defineConfig([
       ),
     ),
   },
+  {files: ['*.mts'], languageOptions: {sourceType: 'module'}},
   {files: ['**/*.config.js'], languageOptions: {globals: {__dirname: 'readonly'}}},
   {
     files: ['**/*.{ts,tsx}'],

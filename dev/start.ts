@@ -1,0 +1,38 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {createRequire} from 'node:module';
+import {SetupError, startDevServer, TEST_LOGIN} from './server';
+
+const apiPort = Number(process.env.PORT ?? 4000);
+const appPort = process.env.APP_PORT ?? '8081';
+
+// Every interface, as with Metro, so that a phone on the same network can reach it.
+const server = await startDevServer({port: apiPort, host: '0.0.0.0'}).catch((error: unknown) => {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+});
+
+console.log(`
+  Loopling    http://localhost:${appPort}
+  API         http://localhost:${server.port}
+  Test login  ${TEST_LOGIN.email}, code ${TEST_LOGIN.code}
+`);
+
+const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const metro = spawn(
+  process.execPath,
+  [expoCli, 'start', '--dev-client', '--port', appPort, 'dev/app'],
+  {
+    stdio: 'inherit',
+    env: {...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_API_PORT: String(server.port)},
+  },
+);
+
+// Metro takes over the terminal, so Ctrl-C may reach it alone: its exit is what ends the run.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+  process.on(signal, () => metro.kill('SIGINT'));
+process.on('exit', () => metro.kill());
+const [code] = await once(metro, 'exit');
+await server.close();
+process.exit(code ?? 0);
