@@ -1,0 +1,1 @@
+export {exportWebBuild as default} from '../../support/webBuild';
