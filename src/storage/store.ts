@@ -45,11 +45,11 @@ export function createStore(device: StorageDevice, scope: string, deviceSettings
     return mark;
   }
 
-  /** Queues a new version, stamped later than the stored one and than `rival`. Null deletes. */
+  /** Queues a new version, stamped later than `rival`, or else the stored one. Null deletes. */
   function write(address: Address, fields: object | null, rival?: Version) {
     const before = entries.get(address);
-    const justAfter = (version?: Version) => (version ? Date.parse(version.updatedAt) + 1 : 0);
-    const time = Math.max(serverTime(), justAfter(before), justAfter(rival));
+    const toBeat = rival ?? before;
+    const time = Math.max(serverTime(), toBeat ? Date.parse(toBeat.updatedAt) + 1 : 0);
     const updatedAt = new Date(time).toISOString();
     const ownEdit = Math.max(time, (before?.ownEdit ?? 0) + 1);
     const record = fields && schemaOf(address.kind).parse({...fields, updatedAt});

@@ -13,11 +13,13 @@ import type {SyncRun} from '../sync/run';
 import type {Tokens} from './tokens';
 import {cachedUser, rememberUser} from './user';
 
+const ids = z.array(idSchema);
+
 /** What an account took over from a guest on this device, until the server has all of it. */
 export const handover = defineSetting({
   name: 'handover',
   scope: 'account',
-  schema: z.object({guestIds: z.array(idSchema), folders: z.array(idSchema)}).nullable(),
+  schema: z.object({guestIds: ids, folders: ids, picturesSent: ids}).nullable(),
   initial: null,
 });
 
@@ -41,6 +43,7 @@ export function inheritFromGuest(guest: Store, account: Store) {
   account.settings.set(handover, {
     guestIds: union(owed?.guestIds, guestUser ? [guestUser.id] : []),
     folders: union(owed?.folders, folders),
+    picturesSent: owed?.picturesSent ?? [],
   });
   account.settings.set(mediaFolders, union(account.settings.get(mediaFolders), folders));
 
@@ -77,20 +80,24 @@ export async function claimGuests({store, api, signal}: SyncRun, tokens: Tokens)
 }
 
 /** Such a picture stays on this device alone. */
-const REFUSALS_OF_PICTURE = ['file_type', 'file_too_large', 'not_found', 'account_full'] as const;
+const REFUSALS_OF_PICTURE = ['file_type', 'file_too_large', 'bad_request', 'account_full'] as const;
 
 /** The server keeps no pictures for a guest, so they go back up for the account's other devices. */
 export async function finishHandover({store, api, signal}: SyncRun, files: Files) {
-  for (const folder of store.settings.get(handover)?.folders ?? []) {
+  let owed = store.settings.get(handover);
+  if (!owed) return;
+  for (const folder of owed.folders) {
     for (const key of await files.list(folder)) {
       const uri = await files.find(folder, key);
-      if (!uri) continue;
+      if (!uri || owed.picturesSent.includes(key)) continue;
       const call = {path: `/media/${key}`, body: await files.read(uri), signal};
       try {
         await api.request({...call, method: 'PUT', timeoutMs: TRANSFER_TIMEOUT_MS});
       } catch (error) {
         if (!isApiError(error, ...REFUSALS_OF_PICTURE)) throw error;
       }
+      owed = {...owed, picturesSent: [...owed.picturesSent, key]};
+      store.settings.set(handover, owed);
     }
   }
   store.settings.reset(handover);

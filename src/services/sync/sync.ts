@@ -49,7 +49,7 @@ export function createSync(services: Services, store: Store, api: Api, tokens: T
   async function exchange(signal: AbortSignal) {
     const run = {store, api, signal};
     const fromGuest = store.settings.get(handover) !== null;
-    if (fromGuest) await claimGuests(run, tokens);
+    await claimGuests(run, tokens);
 
     // A deletion waits for a pull, in case another device has gone on with the record.
     const pullsFirst = pullWanted || sendable().some(({entry}) => !entry.record);
@@ -63,7 +63,7 @@ export function createSync(services: Services, store: Store, api: Api, tokens: T
     await push({...run, fromGuest, onRefused}, sendable());
     await pulling;
 
-    if (fromGuest) await finishHandover(run, services.files);
+    await finishHandover(run, services.files);
   }
 
   async function round(signal: AbortSignal) {
@@ -88,7 +88,7 @@ export function createSync(services: Services, store: Store, api: Api, tokens: T
     return scheduler.now();
   }
 
-  /** Gives a function that stops it for good. */
+  /** Gives a function that stops it. */
   function start() {
     const stops = [
       scheduler.start(),

@@ -1,0 +1,145 @@
+import {userSchema} from '@loopling/contract';
+import {tokenExpired} from '@services/account/user';
+import {describe, expect, it} from 'vitest';
+import {newEmail, setUpHousehold} from './household';
+import {loseReply, passOn} from './phone';
+import {rowOf, tap} from './records';
+
+const {server, newPhone, signedInPhone, phoneAndTablet} = setUpHousehold();
+
+const tokenOf = phone => Object.values(JSON.parse(phone.keychain).byUser)[0];
+const statusWith = async token => (await server().call('GET', '/account', {token})).status;
+const expire = phone => server().call('POST', '/auth/signout', {token: tokenOf(phone)});
+const privateKeys = phone =>
+  [...phone.values.keys()].filter(key => /^(records|settings)/.test(key));
+const askWhoIAm = ({accounts}) =>
+  accounts.current().api.request({method: 'GET', path: '/account', reply: userSchema});
+
+describe('signing in', () => {
+  it('takes an address and a code as people type them', async () => {
+    const [phone, email] = [newPhone(), newEmail()];
+    await phone.accounts.requestCode(` ${email.toUpperCase()} `);
+    const code = await server().codeFor(email);
+    await phone.accounts.signIn({email: `${email} `, code: `${code.slice(0, 3)} ${code.slice(3)}`});
+    expect((await askWhoIAm(phone)).authId).toBe(email);
+    expect([...phone.values.values()].join()).not.toContain(tokenOf(phone));
+  });
+
+  it('leaves a guest a guest on a wrong code', async () => {
+    const {accounts} = newPhone();
+    const attempt = accounts.signIn({email: newEmail(), code: '000000'});
+    await expect(attempt).rejects.toMatchObject({code: 'code_wrong'});
+    expect(accounts.current().accountId).toBeNull();
+  });
+
+  it('does not outlast an uninstall, though the keychain does', async () => {
+    const phone = await signedInPhone(newEmail());
+    const token = tokenOf(phone);
+    phone.values.clear();
+    phone.restart();
+    expect((await askWhoIAm(phone)).authId).toBeNull();
+    expect(phone.keychain).not.toContain(token);
+  });
+});
+
+describe('signing out', () => {
+  it('sends what is waiting first', async () => {
+    const {phone, tablet} = await phoneAndTablet();
+    tap(phone.store, 'scarf');
+    await phone.accounts.signOut();
+    await tablet.sync();
+    expect(rowOf(tablet.store, 'scarf')).toBe(1);
+  });
+
+  it('works offline, and keeps unsent work for that account alone', async () => {
+    const {email, phone, tablet} = await phoneAndTablet();
+    const token = tokenOf(phone);
+    phone.setOnline(false);
+    tap(phone.store, 'scarf', 5);
+    await phone.accounts.signOut();
+    expect(phone.store.list('project')).toEqual([]);
+
+    phone.setOnline(true);
+    await expect.poll(() => statusWith(token)).toBe(401);
+    await phone.signIn(newEmail());
+    await phone.sync();
+    expect(phone.store.list('project')).toEqual([]);
+
+    await phone.accounts.signOut();
+    await phone.signIn(email);
+    await phone.sync();
+    await tablet.sync();
+    expect(rowOf(tablet.store, 'scarf')).toBe(5);
+  });
+});
+
+describe('an expired token', () => {
+  it('erases nothing, and work goes on until the next sign-in sends it', async () => {
+    const {email, phone, tablet} = await phoneAndTablet();
+    await expire(phone);
+    await phone.sync();
+    expect(phone.store.settings.get(tokenExpired)).toBe(true);
+    await expect(phone.accounts.deleteAccount()).rejects.toMatchObject({code: 'signed_out'});
+    tap(phone.store, 'scarf', 3);
+    phone.restart();
+
+    await phone.signIn(email);
+    await phone.sync();
+    await tablet.sync();
+    expect(phone.store.settings.get(tokenExpired)).toBe(false);
+    expect(rowOf(tablet.store, 'scarf')).toBe(3);
+  });
+
+  it('gives nothing to another person who signs in', async () => {
+    const {phone} = await phoneAndTablet();
+    await expire(phone);
+    tap(phone.store, 'scarf');
+    await phone.signIn(newEmail());
+    await phone.sync();
+    expect(phone.store.list('project')).toEqual([]);
+  });
+});
+
+describe('deleting an account', () => {
+  it('needs a connection, and then leaves nothing on the phone or the server', async () => {
+    const {email, phone} = await phoneAndTablet();
+    phone.setOnline(false);
+    await expect(phone.accounts.deleteAccount()).rejects.toMatchObject({code: 'offline'});
+    expect(rowOf(phone.store, 'scarf')).toBe(0);
+
+    phone.setOnline(true);
+    const syncing = phone.sync();
+    await phone.accounts.deleteAccount();
+    await syncing;
+    expect(privateKeys(phone)).toEqual([]);
+    expect(tokenOf(phone)).toBeUndefined();
+    expect((await signedInPhone(email)).store.list('project')).toEqual([]);
+  });
+
+  it('finishes at a second try when the reply was lost', async () => {
+    const {phone} = await phoneAndTablet();
+    phone.route = loseReply;
+    await expect(phone.accounts.deleteAccount()).rejects.toMatchObject({code: 'offline'});
+    phone.route = passOn;
+    await phone.accounts.deleteAccount();
+    expect(privateKeys(phone)).toEqual([]);
+  });
+});
+
+describe('a call', () => {
+  it('that is never answered times out as offline', async () => {
+    const phone = await signedInPhone(newEmail());
+    phone.route = () => new Promise(() => phone.runTimers());
+    await expect(askWhoIAm(phone)).rejects.toMatchObject({code: 'offline'});
+  });
+
+  it.each([200, 401, 502])(
+    "that gets a proxy's %i page fails, and keeps the token",
+    async status => {
+      const phone = await signedInPhone(newEmail());
+      phone.route = async () => new Response('<html>Welcome to the hotel</html>', {status});
+      await expect(askWhoIAm(phone)).rejects.toMatchObject({code: 'server_fault'});
+      expect(tokenOf(phone)).toBeDefined();
+    },
+  );
+});
