@@ -1,0 +1,2 @@
+// The phone imports this entry, so nothing that it reaches may use Node.
+export * from './maths';

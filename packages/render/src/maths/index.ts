@@ -1,0 +1,3 @@
+export * from './line';
+export * from './scalar';
+export * from './vector';
