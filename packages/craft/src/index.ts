@@ -1,5 +1,6 @@
 export * from './counter';
 export * from './document';
+export * from './guidance';
 export * from './pattern';
 export * from './rows';
 export * from './steps';

@@ -1,3 +1,4 @@
+export * from './carryOver';
 export * from './history';
 export * from './move';
 export * from './plan';

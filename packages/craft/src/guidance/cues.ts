@@ -1,0 +1,133 @@
+import {isDone, lengthOf, type Leg, type Position} from '../counter';
+import {firstPassOf, perStep, rowsBefore, spotBefore, type Guide, type Spot} from './guide';
+import {schedulesIn, timesOf, turnOn} from './schedule';
+
+/** A reminder that the pattern itself gives. */
+export type Cue =
+  /** `after` is given on a step's last row; `left` repeats it once that row has been counted. */
+  | {kind: 'before' | 'after' | 'left' | 'closing'; text: string}
+  | {kind: 'shaping'; text: string; turn: number; times: number | null}
+  | {kind: 'colour'; text: string};
+
+const sentencesOf = (text: string) => text.split(/(?<=[.!])\s+(?=[A-Z])|\n/);
+
+/** Each line with the rows of the first pass that come before it, and the rows that it asks for. */
+const placedLines = perStep((guide, leg) => {
+  const lines = guide
+    .linesOf(leg)
+    .map(({text, verdict}) => ({text, isRow: verdict !== null, at: 0, rows: 0}));
+  for (const row of firstPassOf(guide, leg)) if (row) lines[row.lineIndex]!.rows++;
+  lines.reduce((at, line) => (line.at = at) + line.rows, 0);
+  return lines;
+});
+
+const asides = perStep((guide, leg) =>
+  placedLines(guide, leg).filter(
+    ({text, isRow, at, rows}) =>
+      !isRow && rows === 0 && at > 0 && /\w/.test(text) && !/^\W*rep(eat)?\b/i.test(text),
+  ),
+);
+
+function asideCues(guide: Guide, position: Position, {leg, rows}: Spot): Cue[] {
+  const cue = (kind: 'before' | 'after' | 'left', of: Leg, at: number | null): Cue[] => {
+    const text = asides(guide, of)
+      .filter(line => line.at === at)
+      .map(line => line.text)
+      .join(' ');
+    return text ? [{kind, text}] : [];
+  };
+  const {targetRows} = leg.step;
+  const previous = guide.legs[leg.index - 1];
+  return [
+    ...(rows === 0 && previous && isDone(position, previous)
+      ? cue('left', previous, previous.step.targetRows)
+      : []),
+    ...(rows < (targetRows ?? 0) ? cue('before', leg, rows) : []),
+    ...(rows + 1 === lengthOf(leg.step) ? cue('after', leg, targetRows) : []),
+  ];
+}
+
+const shapings = perStep((guide, leg) =>
+  placedLines(guide, leg).flatMap(line =>
+    sentencesOf(line.text).flatMap(text => {
+      const runsOn = /at the same time/i.test(text);
+      const until = line.rows > 1 && !runsOn ? line.at + line.rows : null;
+      // "Row 5: increase. Repeat every 4th row" counts from row 5.
+      const start = line.at + Number(line.rows === 1 && /\brep(eat)?\b/i.test(text));
+      return schedulesIn(text).map(schedule => ({
+        text,
+        runsOn,
+        schedule: {...schedule, from: start + schedule.from, until},
+      }));
+    }),
+  ),
+);
+
+function shapingCues(guide: Guide, position: Position, spot: Spot): Cue[] {
+  const row = rowsBefore(guide, position, spot.leg) + spot.rows + 1;
+  return guide.legs.slice(spot.leg.first, spot.leg.index + 1).flatMap(leg =>
+    shapings(guide, leg).flatMap(({text, runsOn, schedule}): Cue[] => {
+      const turn =
+        leg === spot.leg || runsOn
+          ? turnOn(schedule, row - rowsBefore(guide, position, leg))
+          : null;
+      return turn ? [{kind: 'shaping', text, turn, times: timesOf(schedule)}] : [];
+    }),
+  );
+}
+
+function colourCues(guide: Guide, position: Position, spot: Spot): Cue[] {
+  const colour = guide.rowAt(spot.leg, spot.rows)?.stitches()?.[0]?.colour;
+  const below = colour ? spotBefore(guide, position, spot) : null;
+  const last = below && guide.rowAt(below.leg, below.rows)?.stitches()?.at(-1);
+  return colour && last && last.colour !== colour ? [{kind: 'colour', text: colour}] : [];
+}
+
+/** A washer no longer fits through an opening of this many stitches. */
+const TOO_NARROW = 12;
+const SAFETY_PARTS =
+  /\bsafety (eyes?|nose)\b|\b(insert|attach|place|add|fit|fix|set|put)\b.{0,20}\beyes\b/i;
+const SEWN_ON = /\b(sew|embroider|glue|felt)/i;
+
+/** The round that narrows a step for the last time to where fingers cannot get in. */
+const closingRound = perStep((guide, leg) => {
+  let closing: number | null = null;
+  for (let rows = (lengthOf(leg.step) ?? 0) - 1; rows > 0; rows--) {
+    const {unit, total} = guide.rowAt(leg, rows) ?? {};
+    const below = guide.rowAt(leg, rows - 1)?.total;
+    if (unit !== 'round' || !total || !below || total > TOO_NARROW || below < total) break;
+    if (below > total) closing = rows;
+  }
+  return closing;
+});
+
+/** A sentence about safety eyes that the maker would otherwise meet once it is too late. */
+const lateEyes = perStep((guide, leg) => {
+  const {steps, notes} = guide.instructions;
+  const piece = (name: RegExp) =>
+    steps.find(step => step.targetRows && name.test(step.piece ?? ''));
+  const hasFace = leg.step.piece === (piece(/head|face/i) ?? piece(/body/i) ?? piece(/^/))?.piece;
+  const isAboutEyes = (text: string) => SAFETY_PARTS.test(text) && !SEWN_ON.test(text);
+  const lines = placedLines(guide, leg);
+  const inTime = [
+    ...guide.legs.slice(leg.first, leg.index).map(({step}) => step),
+    ...lines.filter(line => line.at <= closingRound(guide, leg)!),
+  ];
+  if (inTime.flatMap(({text}) => sentencesOf(text)).some(isAboutEyes)) return undefined;
+  const later = steps
+    .slice(leg.stepIndex)
+    .filter(step => step.piece === leg.step.piece || (hasFace && !step.targetRows));
+  return [...later.map(step => step.text), hasFace ? notes : '']
+    .flatMap(sentencesOf)
+    .find(isAboutEyes);
+});
+
+export function cuesAt(guide: Guide, position: Position, spot: Spot): Cue[] {
+  const eyes = closingRound(guide, spot.leg) === spot.rows && lateEyes(guide, spot.leg);
+  return [
+    ...(eyes ? [{kind: 'closing' as const, text: eyes}] : []),
+    ...asideCues(guide, position, spot),
+    ...colourCues(guide, position, spot),
+    ...shapingCues(guide, position, spot),
+  ];
+}

@@ -1,0 +1,45 @@
+import {lengthOf, rowsAt, type Leg, type Move, type Position} from '../counter';
+import {nameOf, type Guide, type RowName, type Spot} from './guide';
+
+export type OutlineLine =
+  | {kind: 'note'; text: string}
+  | {kind: 'row'; text: string; spot: Spot; name: RowName; pass: number; worked: boolean};
+
+/** A leg spread out row by row, with the pattern's other lines where they fall. */
+export function spreadOut(guide: Guide, position: Position, leg: Leg): OutlineLine[] {
+  const worked = rowsAt(position, leg);
+  const passRows = leg.step.targetRows || 0;
+  const lines = guide.linesOf(leg);
+  const spread: OutlineLine[] = [];
+  let nextLine = 0;
+  const notesUpTo = (end: number) => {
+    for (const {text, verdict} of lines.slice(nextLine, end)) {
+      if (text.trim() && (verdict === null || !passRows)) spread.push({kind: 'note', text});
+    }
+    nextLine = Math.max(nextLine, end + 1);
+  };
+  for (let rows = 0; rows < (lengthOf(leg.step) ?? worked + passRows); rows++) {
+    const row = guide.rowAt(leg, rows);
+    if (row) notesUpTo(row.lineIndex);
+    const spot = {leg, rows};
+    const pass = passRows && Math.floor(rows / passRows);
+    spread.push({
+      kind: 'row',
+      text: row?.text ?? '',
+      spot,
+      name: nameOf(guide, spot),
+      pass,
+      worked: rows < worked,
+    });
+  }
+  notesUpTo(lines.length);
+  return spread;
+}
+
+/** Pulls the work back until the row at a spot is the last one that is whole. */
+export function unravelTo({leg, rows}: Spot): Move {
+  const endsStep = rows + 1 === lengthOf(leg.step) && leg.index < leg.last;
+  return endsStep
+    ? {kind: 'unravel', leg: leg.index + 1, rows: 0}
+    : {kind: 'unravel', leg: leg.index, rows: rows + 1};
+}

@@ -1,0 +1,85 @@
+/** Every so many rows from a row, until a row or a number of times. Rows count from 1. */
+export interface Schedule {
+  every: number;
+  from: number;
+  until: number | null;
+  times: number | null;
+}
+
+/** How often a schedule falls due; null if it never ends. */
+export function timesOf({every, from, until, times}: Schedule): number | null {
+  if (until === null) return times;
+  return Math.max(0, Math.min(times ?? Infinity, Math.floor((until - from) / every) + 1));
+}
+
+/** Which time of a schedule falls on a row, from 1; null if none does. */
+export function turnOn(schedule: Schedule, row: number): number | null {
+  const turn = (row - schedule.from) / schedule.every + 1;
+  return Number.isInteger(turn) && turn >= 1 && turn <= (timesOf(schedule) ?? Infinity)
+    ? turn
+    : null;
+}
+
+const NUMBER_WORDS = [
+  'one|once',
+  'two|twice|second|other|alt(?:ernate)?|[rw]s|(?:right|wrong)[- ]side',
+  'three|third',
+  'four(?:th)?',
+  'five|fifth',
+  'six(?:th)?',
+  'seven(?:th)?',
+  'eighth?',
+  'nine|ninth',
+  'ten(?:th)?',
+  'eleven(?:th)?',
+  'twelve|twelfth',
+];
+const NUMBER = `\\d{1,4}(?:st|nd|rd|th)?|${NUMBER_WORDS.join('|')}`;
+const ROW = '(?:row|round|rnd)s?';
+const FOLLOWING = 'foll(?:owing)?\\.?';
+
+/** "on next and 2 following 4th rows", "every 6th row 4 times", "then every other round twice". */
+const PHRASE = new RegExp(
+  `\\b(?<next>(?:next|this) (?:${ROW},? )?(?:and|then|&) (?:then )?(?:on )?(?:the )?)?` +
+    `(?:every (?:${FOLLOWING} )?|(?<ahead>${NUMBER}) ${FOLLOWING} |${FOLLOWING} (?<behind>${NUMBER}) )` +
+    `(?<every>${NUMBER}) ${ROW}` +
+    `(?:,? (?:thereafter,? )?(?<total>(?:for )?a total of )?` +
+    `(?:(?<adverb>once|twice)|(?<times>${NUMBER}) (?:more )?times?)(?<inAll> (?:in all|(?:in )?total))?)?\\b`,
+  'gi',
+);
+
+const numberIn = (word: string) =>
+  parseInt(word, 10) ||
+  NUMBER_WORDS.findIndex(words => new RegExp(`^(?:${words})$`, 'i').test(word)) + 1;
+
+/** The shaping schedules that a sentence gives, counted from the first row that it covers. */
+export function schedulesIn(sentence: string): Schedule[] {
+  const words = sentence.replace(/\s+/g, ' ');
+  const schedules: Schedule[] = [];
+  let readTo = 0;
+  for (const match of words.matchAll(PHRASE)) {
+    const {
+      next,
+      ahead,
+      behind,
+      every: interval = '',
+      total,
+      inAll,
+      adverb,
+      times: counted,
+    } = match.groups!;
+    const previous = schedules.at(-1);
+    const follows = previous && /\bthen\b/i.test(words.slice(readTo, match.index));
+    readTo = match.index + match[0].length;
+    const every = numberIn(interval);
+    const stated = ahead ?? behind ?? adverb ?? counted;
+    const times = stated ? numberIn(stated) + Number(Boolean(next && !total && !inAll)) : null;
+    // Which rows face one side is known only from a row that the sentence starts on.
+    const unanchored = /^[rw]s$|side$/i.test(interval) && !next && !follows;
+    if (unanchored || (follows && previous.times === null)) break;
+    if (every === 0 || times === 0) continue;
+    const start = follows ? previous.from + previous.every * (previous.times! - 1) : 0;
+    schedules.push({every, from: start + (next ? 1 : every), until: null, times});
+  }
+  return schedules;
+}

@@ -1,0 +1,65 @@
+import {
+  isClosed,
+  isDone,
+  legAt,
+  lengthOf,
+  passesOf,
+  positionIn,
+  rowsAt,
+  type StoredPosition,
+} from '../counter';
+import {cuesAt} from './cues';
+import {nameOf, rowsBefore, type Guide} from './guide';
+import {nextStitch} from './nextStitch';
+import {progressOf} from './progress';
+import {sideAt} from './side';
+
+/** Where a position is, in the pattern's own terms. */
+export function whereabouts(guide: Guide, stored: StoredPosition) {
+  const position = positionIn(guide, stored);
+  const leg = legAt(guide, position);
+  const rows = rowsAt(position, leg);
+  const {step} = leg;
+  const name = nameOf(guide, {leg, rows});
+  return {
+    position,
+    leg,
+    /** Rows finished in this step, over all its passes. */
+    rows,
+    name: guide.rowAt(leg, rows) ? name : {...name, number: position.row + 1},
+    closed: isClosed(position, leg),
+    /** A step to read rather than count, such as assembly. */
+    isProse: !step.targetRows && !step.openEnded && step.text !== '',
+  };
+}
+export type Whereabouts = ReturnType<typeof whereabouts>;
+
+/** All that the pattern has to say about a position. */
+export function standingAt(guide: Guide, stored: StoredPosition & {turnedPieces?: number[]}) {
+  const here = whereabouts(guide, stored);
+  const {position, leg, rows, closed} = here;
+  const row = guide.rowAt(leg, rows);
+  const stitches = row?.stitches();
+  const turned = stored.turnedPieces?.includes(leg.first) ?? false;
+  const previous = guide.legs[leg.index - 1];
+  return {
+    ...here,
+    row,
+    lines: guide.linesOf(leg),
+    length: lengthOf(leg.step),
+    passes: passesOf(leg.step),
+    pieceRows: rowsBefore(guide, position, leg) + rows,
+    atEnd: closed && leg === guide.legs.at(-1),
+    /** The step of rows that ended just before this one began. */
+    justDone:
+      rows === 0 && !closed && previous?.step.targetRows && isDone(position, previous)
+        ? previous
+        : null,
+    side: closed || (here.isProse && rows === 0) ? null : sideAt(guide, position, here, turned),
+    stitchTarget: closed ? null : guide.stitchTarget(leg, rows),
+    next: stitches ? nextStitch(stitches, position.stitch) : null,
+    cues: closed ? [] : cuesAt(guide, position, here),
+    progress: progressOf(guide, position),
+  };
+}
+export type Standing = ReturnType<typeof standingAt>;
