@@ -1,0 +1,142 @@
+import {
+  PROJECT_LIMITS,
+  type Pattern,
+  type Project,
+  type ProjectDetails,
+  type ProjectSteps,
+} from '@loopling/contract';
+import {inSize, lengthOf, type Instructions} from '@loopling/craft';
+import {lostProjects} from '../lostProjects';
+import type {Store} from '../store';
+import {declinedPlaces} from './otherPlaces';
+
+const PARTS = ['projectSteps', 'projectDetails', 'projectReminders', 'projectCounters'] as const;
+
+export const NO_DETAILS = {yarn: '', tool: '', gauge: '', notes: ''};
+
+const NO_PATTERN: Instructions = {
+  craft: 'knit',
+  terms: 'us',
+  sizes: [],
+  abbreviations: [],
+  notes: '',
+  steps: [
+    {index: 0, text: '', targetRows: null, targetStitches: null, repeats: null, videoId: null},
+  ],
+};
+
+/** "Hat", or "Hat 2" if that is taken. */
+function freeName(store: Store, name: string): string {
+  const taken = new Set(store.list('project').map(project => project.name));
+  const unnumbered = name.replace(/ \d+$/, '');
+  const letters = [...(taken.has(unnumbered) ? unnumbered : name)];
+  let free = name;
+  for (let number = 2; taken.has(free); number++) {
+    while (`${letters.join('')} ${number}`.length > PROJECT_LIMITS.name) letters.pop();
+    free = `${letters.join('')} ${number}`;
+  }
+  return free;
+}
+
+type Steps = Omit<ProjectSteps, 'id' | 'updatedAt'>;
+
+export function stepsOf(pattern: Pattern, size: number): Steps {
+  const {craft, terms, sizes, abbreviations, notes, steps} = inSize(pattern, size);
+  const source = {size, sizeName: pattern.sizes[size] ?? '', updatedAt: pattern.updatedAt};
+  return {craft, terms, sizes, abbreviations, notes, steps, source};
+}
+
+/** The project is written last, so that no list ever shows one that has no steps. */
+function begin(
+  store: Store,
+  {id, name, patternId}: Pick<Project, 'id' | 'name' | 'patternId'>,
+  steps: Steps,
+) {
+  store.save('projectSteps', {...steps, id});
+  return store.save('project', {
+    id,
+    userId: null,
+    patternId,
+    name: freeName(store, name),
+    state: 'active',
+    stepIndex: 0,
+    row: 0,
+    stitch: 0,
+    repeat: 0,
+    resetRowOnRepeat: true,
+    startedAt: store.now(),
+    progress: steps.steps.some(lengthOf) ? 0 : undefined,
+  });
+}
+
+export function startProject(
+  store: Store,
+  {
+    id,
+    pattern,
+    size = 0,
+    name = pattern.title,
+  }: {id: string; pattern: Pattern; size?: number; name?: string},
+): Project {
+  const {yarnWeight: yarn, toolSize: tool, gauge} = pattern;
+  store.save('projectDetails', {...NO_DETAILS, id, yarn, tool, gauge});
+  return begin(store, {id, name, patternId: pattern.id}, stepsOf(pattern, size));
+}
+
+export const startPlainCounter = (store: Store, {id, name}: {id: string; name: string}): Project =>
+  begin(store, {id, name, patternId: null}, NO_PATTERN);
+
+export function duplicateProject(store: Store, projectId: string, id: string): Project | undefined {
+  const project = store.get('project', projectId);
+  if (!project) return undefined;
+  for (const kind of PARTS) {
+    const part = store.get(kind, projectId);
+    if (part) store.save(kind, {...part, id});
+  }
+  const {finishedAt, secondsWorked, history, ...kept} = project;
+  return store.save('project', {
+    ...kept,
+    id,
+    name: freeName(store, project.name),
+    state: 'active',
+    startedAt: store.now(),
+  });
+}
+
+export function deleteProject(store: Store, id: string) {
+  store.remove('project', id);
+  for (const kind of PARTS) store.remove(kind, id);
+  store.settings.reset(lostProjects(id));
+  store.settings.reset(declinedPlaces(id));
+}
+
+export const projectsOfPattern = (store: Store, patternId: string) =>
+  store.list('project').filter(project => project.patternId === patternId);
+
+export const renameProject = (store: Store, id: string, name: string) =>
+  store.update('project', id, {name});
+
+export const finishProject = (store: Store, id: string) =>
+  store.update('project', id, {state: 'finished', finishedAt: store.now()});
+
+export const reopenProject = (store: Store, id: string) =>
+  store.update('project', id, {state: 'active', finishedAt: undefined});
+
+type DetailsEdit = Partial<
+  Pick<Project, 'name' | 'startedAt' | 'finishedAt'> & Pick<ProjectDetails, keyof typeof NO_DETAILS>
+>;
+
+/** Writes onto the stored records, so that a form left open overwrites no count. */
+export function saveDetails(store: Store, id: string, edit: DetailsEdit) {
+  if (!store.get('project', id)) return;
+  const stored = store.get('projectDetails', id);
+  const {yarn, tool, gauge, notes} = {...NO_DETAILS, ...stored, ...edit};
+  if (stored) store.update('projectDetails', id, {yarn, tool, gauge, notes});
+  else if (yarn || tool || gauge || notes)
+    store.save('projectDetails', {id, yarn, tool, gauge, notes});
+  store.update(
+    'project',
+    id,
+    Object.fromEntries(Object.entries(edit).filter(([field]) => !(field in NO_DETAILS))),
+  );
+}

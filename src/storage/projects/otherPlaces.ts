@@ -1,0 +1,37 @@
+import {projectSchema, type Project} from '@loopling/contract';
+import {positionIn, type Guide} from '@loopling/craft';
+import {z} from 'zod';
+import {lostProjects} from '../lostProjects';
+import {defineSettingById} from '../settings';
+import type {Store} from '../store';
+import {count} from './counting';
+
+const MOST_DECLINED = 3;
+
+/** Positions that lost to another device's and were not wanted back. The history still offers them. */
+export const declinedPlaces = defineSettingById({
+  name: 'declinedPlaces',
+  scope: 'account',
+  schema: z.array(projectSchema),
+  initial: [],
+});
+
+function forget({settings}: Store, lost: Project) {
+  for (const list of [lostProjects(lost.id), declinedPlaces(lost.id)]) {
+    settings.set(
+      list,
+      settings.get(list).filter(each => each.updatedAt !== lost.updatedAt),
+    );
+  }
+}
+
+export function restorePlace(store: Store, guide: Guide, lost: Project) {
+  count(store, lost.id, guide, {kind: 'restore', position: positionIn(guide, lost)});
+  if (store.get('project', lost.id)?.state !== 'finished') forget(store, lost);
+}
+
+export function declinePlace(store: Store, lost: Project) {
+  forget(store, lost);
+  const declined = declinedPlaces(lost.id);
+  store.settings.set(declined, [lost, ...store.settings.get(declined)].slice(0, MOST_DECLINED));
+}
