@@ -3,4 +3,10 @@ import {program} from 'commander';
 // Each verb is imported when it runs, so that none waits for the libraries of the others.
 program.name('backoffice').description("The content editor's commands.");
 
+program
+  .command('convert')
+  .description('Convert PDFs, saved web pages, photos or text, and print a line of JSON for each.')
+  .argument('<files...>')
+  .action(async (files: string[]) => (await import('./verbs/convert')).convert(files));
+
 await program.parseAsync();

@@ -1,0 +1,22 @@
+import {PHOTO_LIMITS} from '@loopling/contract';
+import {fileTypeFromBuffer} from 'file-type';
+import sharp, {type Sharp} from 'sharp';
+import {ConversionError, failAs} from '../errors';
+import {readWithinLimit} from '../files';
+
+/** HEIC is absent because sharp reads its header but cannot decode it. */
+const FORMATS = ['jpg', 'png', 'webp', 'gif', 'tif', 'avif'];
+const MOST_PIXELS = 52_000_000;
+
+/** Checks a photo by its header alone, and opens it the way up that the camera recorded. */
+export async function openPhoto(path: string): Promise<Sharp> {
+  const bytes = await readWithinLimit(path);
+  const type = await fileTypeFromBuffer(bytes).catch(failAs('file_damaged'));
+  if (!type || !FORMATS.includes(type.ext)) throw new ConversionError('file_type');
+  const photo = sharp(bytes, {autoOrient: true, failOn: 'error', limitInputPixels: false});
+  const {width, height} = await photo.metadata().catch(failAs('file_damaged'));
+  if (width * height > MOST_PIXELS) throw new ConversionError('photo_too_large');
+  if (Math.min(width, height) < PHOTO_LIMITS.shortEdge)
+    throw new ConversionError('photo_too_small');
+  return photo.flatten({background: 'white'});
+}

@@ -1,0 +1,65 @@
+import {createRequire} from 'node:module';
+import {pathToFileURL} from 'node:url';
+import pLimit from 'p-limit';
+import {Tinypool} from 'tinypool';
+import {ConversionError} from './errors';
+import type {OnProgress, Outcome, Progress} from './types';
+import type * as tasks from './worker';
+
+type Tasks = typeof tasks;
+type Result<Name extends keyof Tasks> = Extract<
+  Awaited<ReturnType<Tasks[Name]>>,
+  {value: unknown}
+>['value'];
+
+const HEAP_MEGABYTES = 320;
+const WASM_MEGABYTES = 384;
+const WASM_PAGES_PER_MEGABYTE = 16;
+
+/** Users' files are parsed in child processes, which get no settings and can be capped and killed. */
+export function createWorkers(count: number, pageTimeMs: number) {
+  const typeScriptLoader = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+  // Tasks wait here and not in the pool, so that waiting does not count against their time.
+  const inTurn = pLimit(count);
+  let pool: Tinypool | undefined;
+
+  async function runNow<Value>(name: string, task: unknown, onProgress?: OnProgress) {
+    pool ??= new Tinypool({
+      filename: new URL('./worker.ts', import.meta.url).href,
+      runtime: 'child_process',
+      minThreads: count,
+      maxThreads: count,
+      env: {},
+      execArgv: [
+        `--import=${typeScriptLoader}`,
+        `--max-old-space-size=${HEAP_MEGABYTES}`,
+        `--wasm-max-mem-pages=${WASM_MEGABYTES * WASM_PAGES_PER_MEGABYTE}`,
+      ],
+    });
+    const overdue = new AbortController();
+    const timer = setTimeout(() => overdue.abort(), pageTimeMs);
+    const channel = {
+      postMessage(progress: Progress) {
+        timer.refresh();
+        onProgress?.(progress);
+      },
+    };
+    const outcome: Outcome<Value> = await pool
+      .run(task, {name, channel, signal: overdue.signal})
+      .catch(cause => {
+        throw new ConversionError(overdue.signal.aborted ? 'timed_out' : 'server_fault', {cause});
+      })
+      .finally(() => clearTimeout(timer));
+    if ('failure' in outcome) throw new ConversionError(outcome.failure);
+    return outcome.value;
+  }
+
+  return {
+    run: <Name extends keyof Tasks>(
+      name: Name,
+      task: Parameters<Tasks[Name]>[0],
+      onProgress?: OnProgress,
+    ) => inTurn(() => runNow<Result<Name>>(name, task, onProgress)),
+    close: async () => pool?.destroy(),
+  };
+}
