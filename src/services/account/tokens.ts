@@ -54,9 +54,11 @@ export function createTokens(tokenStore: TokenStore, transport: Transport) {
       })),
     async revokeRetired() {
       for (const token of (await read()).retired) {
-        await transport({method: 'POST', path: '/auth/signout'}, token).catch((error: unknown) => {
-          if (!isApiError(error, 'signed_out')) throw error;
-        });
+        await transport
+          .text({method: 'POST', path: '/auth/signout'}, token)
+          .catch((error: unknown) => {
+            if (!isApiError(error, 'signed_out')) throw error;
+          });
         await discard(token);
       }
     },

@@ -1,7 +1,6 @@
 import {uploadReplySchema} from '@loopling/contract';
 import {parseJson} from '@storage/json';
 import type {z} from 'zod';
-import type {Bytes} from '../services';
 import {ApiError, isApiError} from './ApiError';
 import type {Call, Transport} from './transport';
 
@@ -26,30 +25,35 @@ export const TRANSFER_TIMEOUT_MS = 300_000;
 export type Api = ReturnType<typeof createApi>;
 
 export function createApi(transport: Transport, credentials: Credentials) {
-  async function send(call: ApiCall, mayRetry = true): Promise<Bytes> {
+  async function send<Body>(
+    call: ApiCall,
+    via: (call: Call, token: string | null) => Promise<Body>,
+    mayRetry = true,
+  ): Promise<Body> {
     const token = (await credentials.held()) ?? (call.public ? null : await credentials.obtain());
     try {
-      return await transport(call, token);
+      return await via(call, token);
     } catch (error) {
       if (!token || !mayRetry || !isApiError(error, 'signed_out')) throw error;
       await credentials.discard(token);
-      return send(call, false);
+      return send(call, via, false);
     }
   }
 
   /** Without `reply`, the reply's body is not read. */
   async function request<Reply = void>({reply, ...call}: ApiCall & {reply?: z.ZodType<Reply>}) {
-    const bytes = await send(call);
+    const text = await send(call, transport.text);
     if (call.signal?.aborted) throw new ApiError('offline', 'The call was cancelled.');
     if (!reply) return undefined as Reply;
-    const parsed = parseJson(new TextDecoder().decode(bytes), reply);
+    const parsed = parseJson(text, reply);
     if (parsed === undefined) throw new ApiError('server_fault', 'The reply was not understood.');
     return parsed as Reply;
   }
 
   return {
     request,
-    download: (path: string) => send({method: 'GET', path, timeoutMs: TRANSFER_TIMEOUT_MS}),
+    download: (path: string) =>
+      send({method: 'GET', path, timeoutMs: TRANSFER_TIMEOUT_MS}, transport.bytes),
     /** Gives the upload's media key. */
     async upload(body: Uint8Array, contentType: string, signal?: AbortSignal) {
       const {imageKey} = await request({

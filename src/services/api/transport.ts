@@ -16,7 +16,7 @@ export interface Call {
   signal?: AbortSignal;
 }
 
-export type Transport = (call: Call, token: string | null) => Promise<Bytes>;
+export type Transport = ReturnType<typeof createTransport>;
 
 const TIMEOUT_MS = 20_000;
 
@@ -27,8 +27,13 @@ function encode({body, contentType = 'application/octet-stream'}: Call) {
     : {type: 'application/json', content: JSON.stringify(body)};
 }
 
-/** Makes one call: gives the bytes of a successful reply, or throws an ApiError. */
-export function createTransport({apiUrl, fetch, clock}: Services, settings: Settings): Transport {
+function refusalIn(text: string, status: number) {
+  const refusal = parseJson(text, refusalSchema);
+  return new ApiError(refusal?.code ?? 'server_fault', refusal?.message ?? `Status ${status}.`);
+}
+
+/** Makes one call: gives the body of a successful reply, or throws an ApiError. */
+export function createTransport({apiUrl, fetch, clock}: Services, settings: Settings) {
   /** The server read its clock between sending and now, which bounds the offset on both sides. */
   function correctClock({headers}: Response, sentAt: number) {
     const serverTime = Number(headers.get(SERVER_TIME_HEADER));
@@ -39,7 +44,11 @@ export function createTransport({apiUrl, fetch, clock}: Services, settings: Sett
     if (offset !== known) unlessFull(() => settings.set(clockOffset, offset));
   }
 
-  async function exchange(call: Call, token: string | null) {
+  async function exchange<Body>(
+    call: Call,
+    token: string | null,
+    read: (response: Response) => Promise<Body>,
+  ) {
     const controller = new AbortController();
     const abort = () => controller.abort();
     const cancelTimeout = clock.after(call.timeoutMs ?? TIMEOUT_MS, abort);
@@ -58,8 +67,10 @@ export function createTransport({apiUrl, fetch, clock}: Services, settings: Sett
         signal: controller.signal,
       });
       correctClock(response, sentAt);
-      return {response, bytes: new Uint8Array(await response.arrayBuffer())};
+      if (response.ok) return await read(response);
+      throw refusalIn(await response.text(), response.status);
     } catch (cause) {
+      if (cause instanceof ApiError) throw cause;
       throw new ApiError('offline', 'The server did not answer.', cause);
     } finally {
       cancelTimeout();
@@ -67,10 +78,9 @@ export function createTransport({apiUrl, fetch, clock}: Services, settings: Sett
     }
   }
 
-  return async (call, token) => {
-    const {response, bytes} = await exchange(call, token);
-    if (response.ok) return bytes;
-    const refusal = parseJson(new TextDecoder().decode(bytes), refusalSchema);
-    throw new ApiError(refusal?.code ?? 'server_fault', refusal?.message ?? `${response.status}`);
+  return {
+    text: (call: Call, token: string | null) => exchange(call, token, response => response.text()),
+    bytes: async (call: Call, token: string | null) =>
+      new Uint8Array(await exchange(call, token, response => response.arrayBuffer())),
   };
 }
