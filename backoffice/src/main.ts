@@ -9,4 +9,9 @@ program
   .argument('<files...>')
   .action(async (files: string[]) => (await import('./verbs/convert')).convert(files));
 
+program
+  .command('count')
+  .description('count the stitches of rows given as JSON lines on standard input')
+  .action(async () => (await import('./verbs/count')).count());
+
 await program.parseAsync();

@@ -1,3 +1,4 @@
 export {fabricOf} from './fabric';
 export * from './reader';
 export * from './reading';
+export * from './terms';

@@ -1,5 +1,6 @@
 import type {Abbreviation, Craft, Span, Terms} from '../pattern';
 import type {StitchForm, StitchId} from '../stitches/stitch';
+import type {ChainRule} from './tree';
 
 /**
  * Where a stitch goes. `index` counts the slots of the row below in the order that they were made;
@@ -21,7 +22,7 @@ export interface WorkedStitch extends StitchForm {
   /** What it adds to the row's total. */
   counts: number;
   /** A turning chain makes a slot only at its top, and only if it stands in for a stitch. */
-  role?: 'turning' | 'join' | 'travel';
+  role?: 'turning' | 'foundation' | 'join' | 'travel';
   colour: string | null;
   /** The words that ask for it. */
   span: Span;
@@ -32,11 +33,11 @@ export interface WorkedStitch extends StitchForm {
 export interface Slot {
   /** Null where only the number of stitches is known. */
   stitch: StitchId | null;
-  /** Shared by neighbours that were worked into one place, as in a shell. */
-  group: number;
-  post?: boolean;
-  turning?: boolean;
-  marked?: boolean;
+  /** Worked into the same place as the slot made before it, as in a shell. */
+  joined: boolean;
+  post: boolean;
+  /** A chain that forms a space, as a foundation chain does not. */
+  space: boolean;
 }
 
 /** The working edge: all that one row hands to the next. It is never changed in place. */
@@ -51,12 +52,16 @@ export interface Fabric {
   turned: boolean | null;
   /** After a knitted short row: the stitches left behind the turn. */
   resting: number;
-  /** Stitches on holders. */
-  held: number;
   /** Chains made at the end of the row, for turning. */
   turningChain: number;
   ring: boolean;
   colour: string | null;
+  /** What the pattern has said "throughout" of turning chains, by their length. */
+  chainRules: Readonly<Record<number, ChainRule>>;
+  /** The count rests on one of several readings, so the next row is not blamed if it differs. */
+  doubtful: boolean;
+  /** After a disagreement: the edge as the words, not the printed total, would leave it. */
+  otherwise?: Fabric;
 }
 
 export type Verdict =

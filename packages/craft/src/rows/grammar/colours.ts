@@ -1,0 +1,67 @@
+import * as p from 'peberminta';
+
+import {
+  after,
+  anyOf,
+  before,
+  clauseEnd,
+  keySet,
+  map,
+  maybe,
+  number,
+  onlyBefore,
+  or,
+  seq,
+  stitch,
+  token,
+  unless,
+  word,
+  words,
+} from './atoms';
+
+const SHADES = 'light dark pale deep bright hot off soft baby sky';
+const NAMES =
+  'white black grey gray red orange yellow green blue purple pink brown cream beige navy teal gold silver tan ivory mint coral lilac lavender peach mustard rust aqua turquoise violet charcoal burgundy olive sage rose natural ecru skin';
+const NOT_COLOURS = keySet(
+  'rs ws right wrong larger smaller large small hook needle circular double yarn new next same first last in on at to and with a an st row join work end tail long marker size this opposite ring each all pattern',
+);
+
+const digit = map(
+  token(({key, glued}) => key === 'NUMBER' && glued),
+  ({text}) => text,
+);
+const code = map(
+  seq(word('a b c d e f g h mc cc ca cb'), maybe(digit)),
+  ([{text}, suffix = '']) => text.toUpperCase() + suffix,
+);
+const named = map(seq(maybe(word(SHADES)), word(NAMES)), ([shade, name]) =>
+  shade ? `${shade.text} ${name.text}` : name.text,
+);
+
+/** A word that can only be a colour: "B", "CC2", "navy". */
+export const colour = before(
+  or(
+    after('yarn|colour?', or(code, named)),
+    map(after('yarn|colour', unless(number, stitch)), String),
+    map(p.left(word('main|contrast|contrasting'), word('colour|yarn')), ({key}) =>
+      key === 'main' ? 'MC' : 'CC',
+    ),
+  ),
+  'yarn|colour?',
+);
+
+const anyName = map(
+  token(({key, text, term}) =>
+    term ? text.length === 1 : /^[a-z]+$/.test(key) && !NOT_COLOURS.has(key),
+  ),
+  ({text}) => (text.length < 3 ? text.toUpperCase() : text),
+);
+
+/** After "with" or "change to", any name will do. "With a sl st" names none. */
+export const announcedColour = p.right(
+  p.not(words('a @sl-st|@ring')),
+  onlyBefore(
+    or(colour, after('yarn|colour?', before(anyName, 'yarn?'))),
+    anyOf(clauseEnd, stitch, word('( and in at on to with for work join NUMBER only')),
+  ),
+);

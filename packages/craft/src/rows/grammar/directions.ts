@@ -1,0 +1,172 @@
+import * as p from 'peberminta';
+
+import type {Node} from '../tree';
+import {
+  after,
+  anyOf,
+  before,
+  bracketed,
+  clauseEnd,
+  inCrochet,
+  map,
+  maybe,
+  means,
+  number,
+  onlyBefore,
+  or,
+  phrases,
+  type Rule,
+  seq,
+  stitch,
+  unless,
+  when,
+  word,
+  words,
+} from './atoms';
+import {announcedColour, colour} from './colours';
+import {place, selector} from './places';
+import {restOfClause} from './remarks';
+
+/** The rule, and whatever else its clause says. */
+export const opening = <Value>(rule: Rule<Value>) => p.left(rule, restOfClause);
+
+const colourNodes = (name?: string): Node[] => (name ? [{kind: 'colour', colour: name}] : []);
+const withSlipStitch = words('with a? @sl-st');
+const joinPlace = or(place, after('to|at', selector));
+
+const attach = map(
+  when(
+    seq(
+      word('join'),
+      maybe(announcedColour),
+      maybe(words('a? new? yarn|colour')),
+      maybe(withSlipStitch),
+      maybe(joinPlace),
+      restOfClause,
+    ),
+    ([, name, yarn, , target]) =>
+      name ?? yarn ?? (target?.which === 'next' && target.noun.kind === 'corner'),
+  ),
+  ([, name, , , target]): Node[] => [
+    ...colourNodes(name),
+    target ? {kind: 'attach', target} : {kind: 'remark'},
+  ],
+);
+
+const toJoin = anyOf(words('to join|close'), words('to form|work|create a? ring|loop'));
+const join = map(
+  opening(
+    or(
+      map(
+        seq(
+          phrases('join', 'close row|ring? with'),
+          words('row|ring? with? a? NUMBER?'),
+          maybe(word('@sc|@hdc|@dc|@tr')),
+        ),
+        ([, , closer]) => closer?.term?.form.stitch,
+      ),
+      means(
+        seq(
+          words('work? a|NUMBER? @sl-st'),
+          anyOf(
+            seq(maybe(joinPlace), toJoin),
+            unless(words('to|tog'), word('end|next|last|centre|corner|@ch')),
+          ),
+        ),
+        undefined,
+      ),
+      map(
+        seq(word('@sc|@hdc|@dc|@tr'), maybe(joinPlace), words('to join|close|form')),
+        ([closer]) => closer.term?.form.stitch,
+      ),
+    ),
+  ),
+  (closer, span): Node[] => [{kind: 'join', span, stitch: closer}],
+);
+
+const ring = map(
+  seq(
+    words('work|form|create|beginning|in? with? a|an? @ring'),
+    maybe(after('of|with?', onlyBefore(or(before(number, 'st?'), bracketed(number)), clauseEnd))),
+    words('with|of?'),
+  ),
+  ([, count], span): Node[] => [
+    {kind: 'ring', span},
+    ...(count ? [{kind: 'work', term: {form: {stitch: 'sc'}}, count, span} as const] : []),
+  ],
+);
+
+const changeColour = map(
+  or(
+    opening(after('change back? yarn|colour? to', announcedColour)),
+    after('continue|beginning? with|in|use', announcedColour),
+    after('@pick-up', onlyBefore(colour, clauseEnd)),
+    before(colour, ':'),
+    bracketed(colour),
+  ),
+  colourNodes,
+);
+
+const otherSide = anyOf(
+  seq(
+    words(
+      'continue? work? back? across|on|in|down|up|around|to? opposite|ORDINAL|bottom|back side|edge',
+    ),
+    maybe(words('of foundation|beginning|base? @ch')),
+  ),
+  words(
+    'continue? work? back? across|on|in|down underside|bottom of foundation|beginning|base? @ch',
+  ),
+);
+
+const leave = when(opening(after('leave', p.ahead(restOfClause))), tokens =>
+  tokens.some(({key}) => /^(unworked|remaining|st)$/.test(key)),
+);
+
+/** "Yf" only moves the yarn if the stitch after it is slipped and not passed over. */
+const yarnMove = anyOf(
+  word('yarnBack'),
+  onlyBefore(
+    when(word('@yo'), ({text}) => /^(yf|yfwd|yarn forward)$/.test(text)),
+    unless(
+      words(',|.|and? @slip NUMBER? st? MODIFIER?'),
+      words(',|.? @k|@k2tog NUMBER? ,|.? psso|p2sso|pass'),
+    ),
+  ),
+);
+
+/** All that a row says besides its stitches: turns, joins, yarn and markers. */
+export const directions: Rule<Node[]> = or<Node[]>(
+  means(phrases('not|no|without turn|turning', 'not join or turn'), [{kind: 'noTurn'}]),
+  means(opening(words('not|no|without join|@ch|fastenOff|cut|break')), []),
+  inCrochet(
+    means(seq(maybe(words('rotate|turn|pivot work|piece? to|and?')), otherSide), [
+      {kind: 'otherSide'},
+    ]),
+  ),
+  means(opening(word('rotate|pivot')), []),
+  means(words('to? turn'), [{kind: 'turn'}]),
+  means(opening(word('fastenOff')), [{kind: 'fastenOff'}]),
+  means(anyOf(leave, words('remaining st is|are? left? unworked')), [{kind: 'leave'}]),
+  means(
+    seq(word('placeMarker'), maybe(opening(word('in|on|for|to|at|here|between|after|around')))),
+    [{kind: 'placeMarker'}],
+  ),
+  means(word('slipMarker'), [{kind: 'slipMarker'}]),
+  means(word('removeMarker'), [{kind: 'removeMarker'}]),
+  means(yarnMove, []),
+  attach,
+  join,
+  ring,
+  changeColour,
+  means(opening(anyOf(word('change'), seq(word('@drop|drop'), anyOf(colour, word('yarn'))))), []),
+  means(
+    seq(
+      word('with'),
+      p.many1(
+        p.right(p.not(anyOf(clauseEnd, stitch, word('(|join|work'), seq(number, stitch))), p.any),
+      ),
+    ),
+    [],
+  ),
+);

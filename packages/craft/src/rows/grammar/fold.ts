@@ -1,0 +1,220 @@
+import type {Modifier} from '../lexer/token';
+import {LIMITS} from '../limits';
+import {
+  type ChainRule,
+  flatten,
+  type Group,
+  type Node,
+  type Target,
+  TO_END,
+  type Work,
+} from '../tree';
+import type {Frequency, Repeat} from './repeats';
+
+/** A row as it is written: nodes, and the marks that relate them to one another. */
+export type Item =
+  | Node
+  | Repeat
+  | {kind: 'stop'}
+  | {kind: 'star'; stars: number}
+  | {kind: 'rule'; rule: ChainRule}
+  | {kind: 'modifier'; modifier: Modifier}
+  | {kind: 'place'; target: Target}
+  | {kind: 'brackets'; inside: Item[]; target?: Target; frequency?: Frequency};
+
+const UNREAD: Node = {kind: 'unread', shapes: true};
+
+const isWorked = (node: Item | undefined): node is Work | Group =>
+  node?.kind === 'work' || node?.kind === 'group';
+const makesStitches = (item: Item) =>
+  isWorked(item) || item.kind === 'chain' || item.kind === 'brackets';
+const shapes = (node: Node | undefined) =>
+  node?.kind === 'work' && Boolean(node.term.shaping ?? node.term.paired);
+
+/** Turns the marks of one level of brackets into a tree. */
+class Folder {
+  nodes: Node[] = [];
+  private open: {stars: number; at: number}[] = [];
+  private starred = new Map<number, Node[]>();
+  /** Where a repeat without stars would start. */
+  private unrepeated = 0;
+  private repeats = 0;
+  private place?: Target;
+  private stopped = true;
+
+  constructor(private modifier?: Modifier) {}
+
+  add(item: Item): void {
+    switch (item.kind) {
+      case 'stop':
+        break;
+      case 'star':
+        this.star(item.stars);
+        break;
+      case 'repeat':
+        this.repeat(item);
+        break;
+      case 'rule':
+        this.rule(item.rule);
+        break;
+      case 'modifier':
+        this.modifier = item.modifier;
+        break;
+      case 'place':
+        this.place = item.target;
+        break;
+      case 'brackets':
+        this.brackets(item);
+        break;
+      case 'work':
+        this.worked({
+          ...item,
+          term: this.modifier
+            ? {...item.term, form: {...this.modifier, ...item.term.form}}
+            : item.term,
+        });
+        break;
+      default:
+        this.nodes.push(item);
+    }
+    this.stopped = item.kind !== 'work';
+  }
+
+  private worked(node: Work | Group) {
+    if (this.place && this.place.which !== 'ring') node.target ??= this.place;
+    this.place = undefined;
+    const previous = this.nodes.at(-1);
+    const kinds = [previous, node].map(
+      one =>
+        isWorked(one) &&
+        (one.target ? one.target.which === 'each' && one.target.noun.kind : one.extent && 'stitch'),
+    );
+    const interleaved =
+      kinds[0] &&
+      kinds[1] &&
+      kinds[0] !== kinds[1] &&
+      kinds.some(kind => kind === 'space' || kind === 'corner');
+    if (
+      interleaved &&
+      isWorked(previous) &&
+      !previous.also &&
+      (previous.extent?.to ?? 'end') === 'end'
+    ) {
+      previous.also = node;
+      previous.extent = node.extent ?? previous.extent;
+    } else this.nodes.push(node);
+  }
+
+  private rule(rule: ChainRule) {
+    for (let i = this.nodes.length - 1; i >= 0; i--) {
+      const node = this.nodes[i]!;
+      if (node.kind === 'chain' || (node.kind === 'work' && node.target?.which === 'fromHook')) {
+        this.nodes[i] = {...node, rule};
+        return;
+      }
+    }
+  }
+
+  private brackets({inside, target, frequency}: Extract<Item, {kind: 'brackets'}>) {
+    const plain = !target && !frequency && !this.place;
+    if (plain && !inside.some(makesStitches)) {
+      for (const item of inside)
+        this.add(item.kind === 'unread' && !item.shapes ? {kind: 'remark'} : item);
+      return;
+    }
+    const body = fold(inside, this.modifier);
+    const gloss = plain && !this.stopped;
+    if (gloss && (shapes(this.nodes.at(-1)) || (body.length === 1 && shapes(body[0])))) return;
+    if (plain && body.some(({kind}) => kind === 'unread'))
+      return void this.nodes.push({kind: 'remark'});
+    const group: Group = {kind: 'group', body, target, gloss};
+    if (frequency) count(group, frequency);
+    this.worked(group);
+  }
+
+  private close(stars: number, endStars?: number): Group | undefined {
+    const depth = this.open.map(mark => mark.stars).lastIndexOf(stars);
+    if (depth < 0) return undefined;
+    const [mark, ...inner] = this.open.splice(depth);
+    const end = inner.find(one => one.stars === endStars);
+    const group: Group = {
+      kind: 'group',
+      body: this.nodes.splice(mark!.at),
+      starred: true,
+      endAt: end && end.at - mark!.at,
+    };
+    this.starred.set(stars, group.body);
+    this.nodes.push(group);
+    return group;
+  }
+
+  private star(stars: number) {
+    if (!this.close(stars)) this.open.push({stars, at: this.nodes.length});
+  }
+
+  private repeat(repeat: Repeat) {
+    if (++this.repeats > LIMITS.nesting * 4) return void this.nodes.push(UNREAD);
+    const stars = repeat.stars ?? this.open.at(-1)?.stars ?? 1;
+    const until = this.open.find(mark => mark.stars === repeat.toStars && mark.stars !== stars);
+    const between = until ? this.nodes.splice(until.at) : [];
+    const closed = this.close(stars, repeat.endStars);
+    this.nodes.push(...between);
+    const last = this.nodes.at(-1);
+    const uncounted =
+      last?.kind === 'group' && last.times === undefined && !last.extent && !last.target;
+    if (uncounted)
+      count(
+        last,
+        repeat,
+        repeat.worded ? (closed && repeat.stars ? 'likely' : 'possible') : undefined,
+      );
+    else this.nodes.push(this.repeated(repeat, stars));
+    this.unrepeated = this.nodes.length;
+  }
+
+  /** A starred part used again further on, or else everything since the last repeat. */
+  private repeated(repeat: Repeat, stars: number): Node {
+    const earlier = repeat.stars && repeat.worded && this.starred.get(stars);
+    if (earlier) {
+      const small = flatten(earlier).length < 200;
+      return small
+        ? {
+            kind: 'group',
+            body: earlier,
+            times: repeat.times ?? (repeat.extent ? undefined : 1),
+            extent: repeat.extent,
+          }
+        : UNREAD;
+    }
+    const from = repeat.worded
+      ? this.nodes.findIndex((node, i) => i >= this.unrepeated && isWorked(node))
+      : this.nodes.length - 1;
+    if (from < 0)
+      return this.nodes.at(-1)?.kind === 'group' && repeat.times === undefined
+        ? {kind: 'remark'}
+        : UNREAD;
+    const body = this.nodes.splice(from);
+    // The star that should open the repeat is missing, so its start is a guess.
+    if (repeat.stars && repeat.worded) body.push({kind: 'remark'});
+    return count({kind: 'group', body}, repeat, repeat.worded ? 'possible' : undefined);
+  }
+}
+
+function count(
+  group: Group,
+  {times, sense, extent, ending}: Frequency,
+  oneMore?: Group['oneMore'],
+): Group {
+  group.gloss = false;
+  group.ending = ending;
+  group.extent = extent ?? (times === undefined ? TO_END : undefined);
+  if (times !== undefined) group.times = times + (sense === 'more' ? 1 : 0);
+  if (times !== undefined && !sense) group.oneMore = oneMore;
+  return group;
+}
+
+export function fold(items: Item[], modifier?: Modifier): Node[] {
+  const folder = new Folder(modifier);
+  for (const item of items) folder.add(item);
+  return folder.nodes;
+}

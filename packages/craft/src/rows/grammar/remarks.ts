@@ -1,0 +1,140 @@
+import * as p from 'peberminta';
+
+import type {Token} from '../lexer/token';
+import type {Node} from '../tree';
+import {
+  anyOf,
+  bracketed,
+  clauseEnd,
+  keySet,
+  many,
+  map,
+  onlyBefore,
+  or,
+  phrases,
+  type Rule,
+  seq,
+  stitch,
+  token,
+  when,
+  word,
+  words,
+} from './atoms';
+
+/** Words that open advice or description, never stitches to work. */
+const OPENERS =
+  word(`you we i this these that there it its they which note notes tip see known have should be so if as because
+  stuff stuffing fill sew weave pull tighten close fold pin embroider mark marking move moving carry carrying keeping holding being taking ensuring
+  picking hiding forming creating rs ws right wrong facing cut break pulling remember here total forms makes creates completes photo pic fig from for`);
+
+/** Words that show a clause to be about something other than stitches. */
+const HARMLESS =
+  keySet(`eyes eye nose stuff stuffing tail end ends yarn marker hook needle facing side colour firmly lightly sewing spiral twist
+  made complete completed formed only throughout optional etc usual even straight rs ws row cm mm inches method edge spaces`);
+
+const SHAPING = keySet(
+  '@inc @dec @skip @cast-on @bind-off @pick-up @hold @k2tog @p2tog @ssk @kfb @m1 holder tog repeat',
+);
+const BEARING = keySet(
+  'repeat times TIMES tog chart evenly each next last holder except instead omit omitting UNSIZED psso p2sso cn shell vst yo x until twice',
+);
+
+const isInside = ({key}: Token) => key !== '(' && key !== ')';
+
+/** Brackets with whatever is in them. */
+const brackets: Rule<Token[]> = p.recursive(() => bracketed(contents));
+const contents = map(many(or<Token | Token[]>(token(isInside), brackets)), found => found.flat());
+
+const nextInstruction = seq(
+  words('and then? work|continue? a? NUMBER?'),
+  anyOf(stitch, word('turn|join|fastenOff|repeat|change')),
+);
+const chatter = p.right(p.not(anyOf(clauseEnd, nextInstruction)), token(isInside));
+
+/** The rest of a clause, up to a stop, a bracket or the next instruction. */
+export const restOfClause: Rule<Token[]> = many(chatter);
+
+const bears = ({key, term}: Token) => Boolean(term) || BEARING.has(key);
+const shapes = (tokens: Token[]) => tokens.some(({key}) => SHAPING.has(key));
+
+const tally = seq(
+  words('total? of? NUMBER'),
+  anyOf(
+    words('st|spaces|shell|group|row|loop in? total|remaining|left?'),
+    word('total'),
+    p.ahead(word(')')),
+  ),
+);
+const change = phrases(
+  'NUMBER st? increased|decreased|added|incd|decd',
+  'NUMBER st @inc|@dec',
+  '@inc|@dec row|made',
+);
+const made = when(
+  restOfClause,
+  tokens =>
+    tokens.length < 6 &&
+    /^(made|formed|complete|completed)$/.test(tokens.at(-1)?.key ?? '') &&
+    !tokens.some(({key}) => key === 'in'),
+);
+
+/** "(corner made)", "(RS)", "(12 sts)": brackets that change nothing. */
+export const aside: Rule<unknown> = anyOf(
+  bracketed(seq(anyOf(OPENERS, change, made, word('or|ie|e|including|not|placeMarker')), contents)),
+  bracketed(
+    seq(
+      tally,
+      when(contents, tokens => !tokens.some(({term}) => term)),
+    ),
+  ),
+);
+
+/** Clauses that look like instructions but only report: "2 sts increased", "decrease row". */
+export const report: Rule<unknown> = anyOf(
+  seq(change, restOfClause),
+  onlyBefore(tally, clauseEnd),
+  seq(word('='), restOfClause),
+);
+
+function judge(tokens: Token[]): Node[] {
+  const counted = tokens.some(({key}) => key === 'NUMBER');
+  const harmless = tokens.some(({key}) => HARMLESS.has(key));
+  const aboutStitches = tokens.some(
+    ({key}) => key === 'st' || key === 'work' || key === 'continue',
+  );
+  const aboutParts = tokens.some(({key}) => /^(eyes?|nose|stuff|stuffing|marker|tail)$/.test(key));
+  if (aboutParts && !shapes(tokens) && !tokens[0]?.term && tokens[0]?.key !== 'to') return [];
+  if (
+    tokens.some(bears) ||
+    (counted && aboutStitches) ||
+    (!harmless && (counted || tokens.length < 3))
+  ) {
+    return [{kind: 'unread', shapes: shapes(tokens)}];
+  }
+  return harmless && !aboutStitches ? [] : [{kind: 'remark'}];
+}
+
+/** Whatever no other rule reads. It is passed over only if it cannot bear on the stitches. */
+export const remark: Rule<Node[]> = or<Node[]>(
+  map(
+    seq(
+      words('picking|hiding|work up? wrap|wraps'),
+      many(p.right(p.not(clauseEnd), token(isInside))),
+    ),
+    () => [],
+  ),
+  map(seq(words('as|for for? row|ORDINAL|first|last'), restOfClause), () => [
+    {kind: 'unread', shapes: true},
+  ]),
+  map(
+    seq(
+      anyOf(
+        OPENERS,
+        phrases('to form|work|create|close|finish|mark|complete|secure', 'work sure', 'not', 'no'),
+      ),
+      restOfClause,
+    ),
+    ([, tokens]) => (tokens.some(({term}) => term) ? [{kind: 'remark'}] : []),
+  ),
+  map(p.many1(chatter), judge),
+);

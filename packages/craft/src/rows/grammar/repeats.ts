@@ -1,0 +1,110 @@
+import * as p from 'peberminta';
+
+import type {Extent} from '../tree';
+import {
+  after,
+  anyOf,
+  clauseEnd,
+  many,
+  map,
+  maybe,
+  means,
+  number,
+  onlyBefore,
+  or,
+  phrases,
+  type Rule,
+  seq,
+  stitch,
+  unless,
+  valueOf,
+  when,
+  word,
+  words,
+} from './atoms';
+import {extent} from './places';
+import {type Times, times} from './stitches';
+
+/** How often something is worked. */
+export interface Frequency extends Partial<Times> {
+  extent?: Extent;
+  /** The last pass ends at the mark with this many stars. */
+  endStars?: number;
+  ending?: boolean;
+}
+
+export interface Repeat extends Frequency {
+  kind: 'repeat';
+  stars?: number;
+  toStars?: number;
+  /** The word "repeat" was used, which leaves open whether the first pass is counted. */
+  worded: boolean;
+}
+
+export const star = valueOf('*');
+
+const ending = or<Frequency>(
+  map(after(',? ending|end|finishing last? repeat? at', star), endStars => ({endStars})),
+  means(words(',? ending|end|finishing last repeat with?'), {ending: true}),
+  means(words(',? ending with?'), {ending: true}),
+);
+
+const often = or<Frequency>(
+  times,
+  map(extent, found => ({extent: found})),
+);
+const merged = (parts: (Frequency | undefined)[]): Frequency => Object.assign({}, ...parts);
+
+/** What follows a closing bracket or star: "6 times", "x6", "* 6", a bare "6", "to last st". */
+export const frequency: Rule<Frequency> = or<Frequency>(
+  map(seq(after(',?', often), many(often), maybe(ending)), ([first, others, last]) =>
+    merged([first, ...others, last]),
+  ),
+  map(onlyBefore(after('*?', number), clauseEnd), count => ({times: count})),
+);
+
+const subject = many(
+  anyOf(
+    word('this|that|these|it|sequence|pattern|steps|step|instructions|section|st|same|above'),
+    words('in brackets|parentheses'),
+  ),
+);
+const marks = or<[number, number | undefined]>(
+  seq(
+    after('from|between?', star),
+    maybe(
+      or(
+        after('to|and|through', star),
+        unless(after('.? .? .? ,?', star), anyOf(stitch, word('('), seq(number, stitch))),
+      ),
+    ),
+  ),
+  means(phrases('from|between? ( to? )', 'from beginning'), [0, undefined] as [number, undefined]),
+);
+
+export const repeat: Rule<Repeat> = map(
+  when(
+    seq(
+      or(means(words('continue? to? repeat'), true), means(word('continue'), false)),
+      subject,
+      maybe(marks),
+      many(after(',?', often)),
+      maybe(marks),
+      maybe(onlyBefore(number, clauseEnd)),
+      maybe(ending),
+      p.not(word('row|last|ORDINAL|first|for|previous|on')),
+    ),
+    ([worded, , early, parts]) => worded || early || parts.length,
+  ),
+  ([, , early, parts, late, count, last]) => {
+    const [stars, toStars] = early ?? late ?? [];
+    return {
+      kind: 'repeat',
+      worded: true,
+      stars: stars || undefined,
+      toStars,
+      times: count,
+      ...merged([...parts, last]),
+    };
+  },
+);

@@ -1,0 +1,158 @@
+import * as p from 'peberminta';
+
+import type {Token} from '../lexer/token';
+import {LIMITS} from '../limits';
+import type {ChainRule, Node} from '../tree';
+import {
+  after,
+  anyOf,
+  before,
+  bracketed,
+  clauseEnd,
+  inCrochet,
+  many,
+  map,
+  maybe,
+  means,
+  number,
+  onlyBefore,
+  type Options,
+  or,
+  phrases,
+  type Rule,
+  seq,
+  stitch,
+  token,
+  unless,
+  word,
+  words,
+} from './atoms';
+import {directions} from './directions';
+import {fold, type Item} from './fold';
+import {place} from './places';
+import {aside, remark, report, restOfClause} from './remarks';
+import {frequency, repeat, star} from './repeats';
+import {shaping} from './shaping';
+import {modifier, stitches} from './stitches';
+
+const chainSubject = words(
+  'this|which|it|these|that? first|beginning|skipped? NUMBER? skipped? @ch|tch? NUMBER? will|always|does?',
+);
+const extraChains = after(',? and|plus? a?', or(after('@ch', number), before(number, '@ch')));
+
+/** "counts as dc and ch 2", "does not count as a stitch". */
+export const countsAs = or<ChainRule>(
+  means(words('not counts'), {counts: false}),
+  map(
+    seq(
+      phrases('to? counts as|for?', '=', 'as|for first'),
+      words('a|an|first|NUMBER?'),
+      or(stitch, word('st')),
+      maybe(extraChains),
+    ),
+    ([, , {term}, extra]) => ({counts: true, stitch: term?.form.stitch, extra}),
+  ),
+);
+
+const chainRuleWith = (rest: Rule<Token[]>) =>
+  map(seq(countsAs, rest), ([rule, tokens]): Item[] => [
+    {kind: 'rule', rule: {...rule, throughout: tokens.some(({key}) => key === 'throughout')}},
+  ]);
+
+const chainRule = inCrochet(
+  or(
+    bracketed(p.right(chainSubject, chainRuleWith(many(token(({key}) => key !== ')'))))),
+    p.right(p.not(word('=')), after('this|which|it|these|that?', chainRuleWith(restOfClause))),
+    map(bracketed(after('first', stitch)), ({term}): Item[] => [
+      {kind: 'rule', rule: {counts: true, stitch: term!.form.stitch}},
+    ]),
+  ),
+);
+
+const items: Rule<Item[]> = p.recursive(() => itemList);
+
+const group = map(
+  seq(
+    after('work|repeat?', maybe(before(number, 'x|times|*?'))),
+    bracketed(items),
+    maybe(after('work?', place)),
+    many(aside),
+    maybe(frequency),
+  ),
+  ([count, inside, target, , often]): Item[] => [
+    {
+      kind: 'brackets',
+      inside,
+      target,
+      frequency: often ?? (count === undefined ? undefined : {times: count}),
+    },
+  ],
+);
+
+/** "In next st work (dc, ch 1, dc)": the place comes first. */
+const placeFirst = map(
+  onlyBefore(
+    p.right(p.ahead(words('work? in')), after('work?', place)),
+    seq(words(',|:? work|place?'), anyOf(word('(|NUMBER'), stitch)),
+  ),
+  (target): Item[] => [{kind: 'place', target}],
+);
+
+const starMark = map(
+  seq(star, maybe(unless(frequency, anyOf(stitch, word('('))))),
+  ([stars, often]): Item[] =>
+    often ? [{kind: 'repeat', stars, worded: false, ...often}] : [{kind: 'star', stars}],
+);
+
+const item = or<Item[]>(
+  means(word(', . : then and /'), [{kind: 'stop'}]),
+  starMark,
+  chainRule,
+  means(report, []),
+  shaping,
+  directions,
+  map(repeat, found => [found]),
+  map(
+    or(
+      bracketed(modifier),
+      onlyBefore(modifier, anyOf(clauseEnd, word('(|throughout|for|of|this'))),
+    ),
+    found => [{kind: 'modifier', modifier: found}],
+  ),
+  means(unless(aside, frequency), []),
+  stitches,
+  group,
+  placeFirst,
+  means(
+    onlyBefore(
+      words('end|ending|finish|finishing|beginning row? with|by?'),
+      anyOf(stitch, word('NUMBER|a|(|work')),
+    ),
+    [],
+  ),
+  remark,
+);
+
+const itemList: Rule<Item[]> = map(many(item), found => found.flat());
+
+const UNREAD: Node[] = [{kind: 'unread', shapes: true}];
+
+/** Drops brackets that have no partner; null if the rest nest too deeply to read. */
+function balanced(tokens: Token[]): Token[] | null {
+  const open: Token[] = [];
+  const stray = new Set<Token>();
+  for (const one of tokens) {
+    if (one.key === '(' && open.push(one) > LIMITS.nesting) return null;
+    if (one.key === ')' && !open.pop()) stray.add(one);
+  }
+  return stray.size + open.length
+    ? tokens.filter(one => !stray.has(one) && !open.includes(one))
+    : tokens;
+}
+
+export function parseRow(tokens: Token[], options: Options): Node[] {
+  const sound = balanced(tokens);
+  const found = sound && p.tryParse(p.left(items, p.end), sound, options);
+  if (!found) return UNREAD;
+  return sound === tokens ? fold(found) : [...fold(found), {kind: 'remark'}];
+}

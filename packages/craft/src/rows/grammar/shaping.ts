@@ -1,0 +1,197 @@
+import * as p from 'peberminta';
+
+import type {Span} from '../../pattern';
+import type {StitchForm} from '../../stitches/stitch';
+import type {Token} from '../lexer/token';
+import {type Node, TO_END, type Work} from '../tree';
+import {
+  after,
+  anyOf,
+  before,
+  inKnitting,
+  keySet,
+  many,
+  map,
+  maybe,
+  means,
+  number,
+  or,
+  phrases,
+  type Rule,
+  seq,
+  token,
+  when,
+  word,
+  words,
+} from './atoms';
+import {extent} from './places';
+import {restOfClause} from './remarks';
+
+const SCHEDULE = keySet('each times TIMES until alt alternate ORDINAL per');
+
+/** The rest of a clause, provided that it does not spread the work over other rows or places. */
+const plainRest = when(
+  restOfClause,
+  tokens =>
+    !tokens.some(
+      ({key}, i) =>
+        SCHEDULE.has(key) || (key === 'NUMBER' && /^(row|st)$/.test(tokens[i + 1]?.key ?? '')),
+    ),
+);
+
+const sign = map(word('@inc|@dec|@skip'), ({key}) => (key === '@inc' ? 1 : -1));
+const amount = p.left(
+  after('by?', or(number, means(word('a'), 1))),
+  maybe(
+    anyOf(
+      word('st'),
+      token(({term}) => term),
+    ),
+  ),
+);
+const bothEnds = words('at|on|in? each|both end|ends|side|sides|edge|edges');
+const oneEnd = phrases('at|in beginning|end|centre', 'at neck|armhole|front|side edge');
+const ofThisRow = maybe(words('of this|next? row|needle'));
+const adjust = (by: number, to?: number): Node[] => [{kind: 'adjust', by, to}];
+
+const evenly = after(
+  'except|while? work?',
+  p.left(
+    or<Node[]>(
+      map(seq(sign, words('evenly? to'), amount, words('evenly?')), ([, , to]) => adjust(0, to)),
+      map(seq(word('evenly'), sign, amount), ([, way, count]) => adjust(way * count)),
+      map(
+        seq(
+          sign,
+          or(
+            before(amount, 'times? evenly'),
+            after('evenly', amount),
+            before(number, 'st across|around'),
+          ),
+        ),
+        ([way, count]) => adjust(way * count),
+      ),
+      map(seq(number, or(after('evenly', sign), before(sign, 'evenly'))), ([count, way]) =>
+        adjust(way * count),
+      ),
+      map(
+        seq(sign, maybe(amount), anyOf(bothEnds, words('at beginning and at? end')), ofThisRow),
+        ([way, count = 1]) => adjust(2 * way * count),
+      ),
+      map(seq(sign, maybe(amount), oneEnd, ofThisRow), ([way, count = 1]) => adjust(way * count)),
+    ),
+    maybe(anyOf(extent, words('over|throughout? row'))),
+  ),
+);
+
+const work = (
+  form: StitchForm,
+  count: number | undefined,
+  span: Span,
+  more: Partial<Work> = {},
+): Node[] => [
+  {
+    kind: 'work',
+    term: {form},
+    count,
+    countAfter: true,
+    span,
+    extent: count === undefined ? TO_END : undefined,
+    ...more,
+  },
+];
+
+const some = after(
+  'all? next|first|last|remaining|centre|these?',
+  before(maybe(number), 'more|new|remaining|thumb|sleeve|gusset? st?'),
+);
+const manner = many(anyOf(word('MODIFIER'), words('in pattern|rib|ribbing')));
+
+const castOn = map(
+  seq(
+    maybe(words('at beginning|end of? row? ,?')),
+    words('@cable|provisionally? @cast-on a? total? of? more?'),
+    number,
+    plainRest,
+  ),
+  ([atEdge, , count, rest], span) =>
+    work({stitch: 'cast-on'}, count, span, {
+      fromElsewhere:
+        Boolean(atEdge) || rest.some(({key}) => /^(end|beginning|more|over|gap)$/.test(key)),
+    }),
+);
+
+const bindOff = map(
+  seq(word('@bind-off'), manner, some, maybe(extent), plainRest),
+  ([, , count, until], span) =>
+    work({stitch: 'bind-off'}, count, span, until && count === undefined ? {extent: until} : {}),
+);
+
+const pickUp = map(seq(words('@pick-up a? total? of?'), number, plainRest), ([, count], span) =>
+  work({stitch: 'pick-up'}, count, span),
+);
+
+const hold = map(
+  seq(
+    word('place|put|@slip|transfer|move|leave'),
+    some,
+    words('on|to|in a? piece|length? of? holder|@hold'),
+    plainRest,
+  ),
+  ([, count], span) => work({stitch: 'hold'}, count, span),
+);
+
+const crossed = seq(word('@k|@p'), after('next?', maybe(number)), words('st? MODIFIER?'));
+const isFront = (tokens: Token[]) => tokens.some(({key}) => key === 'front');
+
+/** "Sl 2 to cn and hold in front, k2, k2 from cn". */
+const writtenCable = map(
+  seq(
+    after('@slip|place|put', some),
+    words('MODIFIER? on|to a? cn'),
+    many(word(', and @hold held leave continue in at to front back of work behind then')),
+    crossed,
+    many(word(', . and then from left lh hand needle')),
+    crossed,
+    words('from|on|off cn'),
+  ),
+  ([held = 1, , where, [first, count = 1], , [second]], span) => {
+    const left = isFront(where);
+    const purl = first.key === '@p' || second.key === '@p';
+    return work(
+      {
+        stitch: 'cable',
+        cable: {
+          front: left ? held : count,
+          back: left ? count : held,
+          lean: left ? 'left' : 'right',
+          purl,
+        },
+      },
+      1,
+      span,
+    );
+  },
+);
+
+const passOver = map(
+  or(
+    means(word('psso'), 1),
+    means(word('p2sso'), 2),
+    map(
+      seq(
+        word('pass|lift'),
+        maybe(number),
+        when(restOfClause, rest => rest.some(({key}) => key === 'over')),
+      ),
+      ([, count = 1]) => count,
+    ),
+  ),
+  (count, span): Node[] => [{kind: 'passOver', count, span}],
+);
+
+/** Instructions that change the number of stitches other than stitch by stitch. */
+export const shaping: Rule<Node[]> = or<Node[]>(
+  evenly,
+  inKnitting(or(castOn, bindOff, pickUp, writtenCable, hold, passOver)),
+);

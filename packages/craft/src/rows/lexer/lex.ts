@@ -1,0 +1,71 @@
+import {tryParse} from 'peberminta';
+
+import type {StitchForm} from '../../stitches/stitch';
+import {compounds} from './compounds';
+import {stitchMeaning, type Token, tokenOf} from './token';
+import {phrasesOf, type Vocabulary} from './vocabulary';
+import {FILLER} from './words';
+
+const INCREASE: StitchForm = {stitch: 'sc', makes: 2};
+
+/** The letters of amigurumi shorthand, as in "(4X, V) × 6". */
+const SHORTHAND = new Map<string, StitchForm>([
+  ['x', {stitch: 'sc'}],
+  ['v', INCREASE],
+  ['a', {stitch: 'sc', uses: 2}],
+  ['w', {stitch: 'sc', makes: 3}],
+  ['m', {stitch: 'sc', uses: 3}],
+  ['t', {stitch: 'hdc'}],
+  ['f', {stitch: 'dc'}],
+]);
+
+const isBreak = (token: Token | undefined) => !token || ',.()*'.includes(token.key);
+
+const isShorthand = (tokens: Token[]) =>
+  tokens.every(
+    ({key, text}) =>
+      SHORTHAND.has(text) ||
+      !/^[a-z]/.test(text) ||
+      /^(@ring|@ch|@sl-st|in|MODIFIER|turn)$/.test(key),
+  ) &&
+  tokens.some(
+    ({text}, i) =>
+      SHORTHAND.has(text) &&
+      !tokens[i - 1]?.term &&
+      !tokens[i + 1]?.term &&
+      tokens[i - 1]?.key !== ')',
+  ) &&
+  tokens.some(({key}) => key === 'NUMBER');
+
+/** Words that are stitches only in some company. */
+function stitchInContext(
+  tokens: Token[],
+  i: number,
+  knit: boolean,
+  shorthand: boolean,
+): StitchForm | undefined {
+  const {key, text} = tokens[i]!;
+  if (shorthand && SHORTHAND.has(text))
+    return tokens[i - 1]?.key === ')' && text === 'x' ? undefined : SHORTHAND.get(text);
+  if (
+    key === (knit ? 'over' : 'in') &&
+    isBreak(tokens[i - 1]) &&
+    (isBreak(tokens[i + 1]) || tokens[i + 1]?.key === 'TIMES')
+  ) {
+    return knit ? {stitch: 'yo'} : INCREASE;
+  }
+  // Old books say "double" for what is now the US single crochet.
+  const counted = /^(NUMBER|a)$/.test(tokens[i - 1]?.key ?? '') || tokens[i + 1]?.key === 'in';
+  return !knit && (key === 'double' || key === 'doubles') && counted ? {stitch: 'sc'} : undefined;
+}
+
+export function lex(text: string, vocabulary: Vocabulary, size = 0): Token[] {
+  const knit = vocabulary.craft === 'knit';
+  const found = phrasesOf(text, vocabulary).filter(({key}) => key !== FILLER);
+  const shorthand = !knit && isShorthand(found);
+  const tokens = found.map((token, i) => {
+    const form = token.term ? undefined : stitchInContext(found, i, knit, shorthand);
+    return form ? tokenOf(token, token.end, token.text, stitchMeaning({form})) : token;
+  });
+  return tryParse(compounds, tokens, {knit, size}) ?? tokens;
+}

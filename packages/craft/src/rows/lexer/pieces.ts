@@ -1,0 +1,64 @@
+import {type Meaning, type Token, tokenOf} from './token';
+
+const PIECE = /\d+|[a-zà-öø-ÿﬀ-ﬄ]+(?:['’‘`][a-z]+)?|(?:\\?[*＊∗])+|\((?:e?s)\)|\S/gi;
+const DASH = /[-‐‑‒–—―−~]/;
+const SILENT = /^(?:["'“”‘’„`_•·®™\u00ad\u200b-\u200d\\]|\(e?s\))$/;
+
+/** Abbreviations that are written as one word but built from parts: "fpdc", "scblo", "togtbl". */
+const BUILT =
+  /^(fp|bp|blo?|flo?|inv)?(sc|hdc|dc|htr|trtr|dtr|tr|tc|dec|inc|slst|tog)(blo?|flo?|tbl|tfl|fp|bp|hb|inc|dec|tog|cl)?$|^(k|p|sl)(tbl|wyif|wyib)$/;
+
+const MARKS = new Map(
+  Object.entries({
+    '[': '(',
+    '{': '(',
+    '【': '(',
+    ']': ')',
+    '}': ')',
+    '】': ')',
+    ';': ',',
+    '、': ',',
+    '|': ',',
+    '…': ',',
+    '!': '.',
+    '?': '.',
+    '。': '.',
+    '×': 'x',
+    '&': 'and',
+    '+': 'and',
+  }),
+);
+
+/** Cuts a text into words, numbers and marks. Dashes and quotes leave no piece of their own. */
+export function piecesOf(source: string): Token[] {
+  const pieces: Token[] = [];
+  let dashed = false;
+  let previousEnd = -1;
+  const add = (text: string, start: number, end: number, meaning: Meaning) => {
+    pieces.push(tokenOf({start, glued: start === previousEnd, dashed}, end, text, meaning));
+    previousEnd = end;
+    dashed = false;
+  };
+  PIECE.lastIndex = 0;
+  for (let match = PIECE.exec(source); match; match = PIECE.exec(source)) {
+    const [start, end] = [match.index, PIECE.lastIndex];
+    const text = (
+      /[^ -~]/.test(match[0]) && match[0] !== '…' ? match[0].normalize('NFKC') : match[0]
+    ).toLowerCase();
+    const initial = text[0]!;
+    if (initial >= 'a' && initial <= 'z') {
+      const parts = text.length > 3 && BUILT.exec(text);
+      let at = start;
+      if (!parts) add(text, start, end, {key: text.replace(/['’‘`]/, '')});
+      else
+        for (const part of parts.slice(1))
+          if (part) add(part, at, (at += part.length), {key: part});
+    } else if (initial >= '0' && initial <= '9')
+      add(text, start, end, {key: 'NUMBER', value: parseInt(text, 10)});
+    else if (text.endsWith('*') || initial === '∗')
+      add(text, start, end, {key: '*', value: text.replaceAll('\\', '').length});
+    else if (DASH.test(initial)) dashed = true;
+    else if (!SILENT.test(text)) add(text, start, end, {key: MARKS.get(text) ?? text});
+  }
+  return pieces;
+}

@@ -1,0 +1,145 @@
+import type {Span} from '../pattern';
+import type {StitchForm, StitchId} from '../stitches/stitch';
+
+/** What a stitch word means. */
+export interface Term {
+  form: StitchForm;
+  /** A bare "inc" or "dec", which borrows the stitch of its row. */
+  shaping?: 'inc' | 'dec';
+  /** "sc inc": one increase, or a stitch and an increase with the comma left out. */
+  paired?: boolean;
+  /** "C4F": the number may be the whole width or half of it. */
+  halved?: boolean;
+  /** "Work in pattern": one stitch in each, of a kind that the row does not say. */
+  unnamed?: boolean;
+  /** The pattern's own definition. */
+  body?: Node[];
+  /** The definition moves along the row, so it is not worked into one place. */
+  inline?: boolean;
+  /** Named, but what it uses and makes is unknown. */
+  opaque?: boolean;
+}
+
+/** A kind of place in the row below. */
+export interface Noun {
+  kind: 'stitch' | 'chain' | 'space' | 'either' | 'group' | 'between' | 'corner' | 'marked';
+  stitch?: StitchId;
+  post?: boolean;
+  /** Chains in the space, or stitches in the group. */
+  size?: number;
+  /** Which part of a group, from 1. */
+  member?: number | 'centre' | 'last' | 'space';
+}
+
+export interface Target {
+  which:
+    | 'next'
+    | 'first'
+    | 'last'
+    | 'same'
+    | 'each'
+    | 'alternate'
+    | 'nth'
+    | 'fromHook'
+    | 'skipped'
+    | 'ring'
+    | 'turningChain';
+  noun: Noun;
+  /** How many places; for `nth` and `fromHook`, which one. */
+  count?: number;
+  /** "each of the next 3". */
+  each?: boolean;
+  /** "over the next 3". */
+  over?: boolean;
+  /** In an earlier row than the last. */
+  lower?: boolean;
+}
+
+/** How far a stitch or a repeat runs. `short` stitches are left before the landmark. */
+export type Extent =
+  | {to: 'end'}
+  | {to: 'marker' | 'gap' | 'elsewhere'; short: number}
+  | {to: 'last' | 'place'; short: number; noun: Noun};
+
+/** "Counts as dc and ch 2", or "does not count". */
+export interface ChainRule {
+  counts: boolean;
+  stitch?: StitchId;
+  extra?: number;
+  throughout?: boolean;
+}
+
+export interface Work {
+  kind: 'work';
+  term: Term;
+  span: Span;
+  count?: number;
+  /** The number follows the stitch, as in "sc 4". */
+  countAfter?: boolean;
+  times?: number;
+  target?: Target;
+  extent?: Extent;
+  colour?: string;
+  /** What the chains skipped by "4th ch from hook" count as. */
+  rule?: ChainRule;
+  /** "... and 2 dc in each space": what to do at the other places on the way. */
+  also?: Work | Group;
+  /** The stitches come from a holder or an edge, not from the row below. */
+  fromElsewhere?: boolean;
+}
+
+export interface Group {
+  kind: 'group';
+  body: Node[];
+  times?: number;
+  /** "Repeat 5 times" may leave out the first pass. */
+  oneMore?: 'likely' | 'possible';
+  extent?: Extent;
+  target?: Target;
+  also?: Work | Group;
+  /** The last pass stops before this node. */
+  endAt?: number;
+  /** What follows may replace the end of the last pass. */
+  ending?: boolean;
+  starred?: boolean;
+  /** Brackets straight after a stitch, which may only explain it. */
+  gloss?: boolean;
+}
+
+export interface Chain {
+  kind: 'chain';
+  count: number;
+  span: Span;
+  rule?: ChainRule;
+}
+
+export type Node =
+  | Work
+  | Group
+  | Chain
+  | {kind: 'ring'; span: Span}
+  /** `stitch` closes the round in place of the last chains. */
+  | {kind: 'join'; span: Span; stitch?: StitchId}
+  | {kind: 'attach'; target: Target}
+  | {kind: 'colour'; colour: string}
+  | {kind: 'passOver'; count: number; span: Span}
+  /** Shaping whose places the maker chooses: "dec 5 sts evenly". */
+  | {kind: 'adjust'; by: number; to?: number}
+  | {kind: 'turn' | 'noTurn' | 'otherSide' | 'leave' | 'fastenOff'}
+  | {kind: 'placeMarker' | 'slipMarker' | 'removeMarker'}
+  /** Words that were passed over, and might matter after all. */
+  | {kind: 'remark'}
+  /** Words that bear on the stitches and were not understood. */
+  | {kind: 'unread'; shapes: boolean};
+
+export const ANY_STITCH: Noun = {kind: 'stitch'};
+export const TO_END: Extent = {to: 'end'};
+
+/** Every node of a tree, groups before their contents. */
+export function flatten(nodes: readonly Node[], into: Node[] = []): Node[] {
+  for (const node of nodes) {
+    into.push(node);
+    if (node.kind === 'group') flatten(node.body, into);
+  }
+  return into;
+}

@@ -1,0 +1,166 @@
+import {usesOf} from '../../stitches/table';
+import type {Fabric, Verdict, WorkedStitch} from '../reading';
+import {Bench, type Job} from './bench';
+import {passUnnamedChains, workTurningChain} from './chains';
+import type {Choices} from './choices';
+import {workNodes} from './run';
+import {shareOut, tallyFor, totalOf} from './tally';
+
+/** The most chains that are joined into a ring to be worked over, not into. */
+const SMALL_RING = 10;
+
+/** How one way of reading a row came out. */
+export interface Attempt {
+  bench: Bench;
+  /** Null if the row could not be followed, or its repeat does not divide. */
+  makes: number | null;
+  /** Why it does not fit the row below. */
+  fault: Verdict | null;
+  /** It stops early and does not say that it means to. */
+  partial: boolean;
+  resting: number;
+}
+
+function begin(bench: Bench) {
+  const {plan, fabric, knit} = bench.job;
+  const {works, duties} = plan;
+  const chains = [...duties.values()];
+  const takesStitches = works.some(
+    ({term, fromElsewhere}) => usesOf(term.form) > 0 && !fromElsewhere,
+  );
+  const placeless =
+    !knit &&
+    takesStitches &&
+    works.every(({target, extent, count, times}) => !target && !extent && (count ?? times));
+  const longChain = plan.nodes.some(
+    node =>
+      node.kind === 'chain' &&
+      duties.get(node) === 'leading' &&
+      node.count > (works[0]?.count ?? 1),
+  );
+  const impliesRing =
+    placeless &&
+    !longChain &&
+    (fabric.count === 0
+      ? works.length === 1 || fabric.ring
+      : fabric.ring && bench.end <= SMALL_RING);
+  if (plan.intoRing || impliesRing) {
+    bench.startAfresh();
+    bench.enter('ring', 0, 0);
+  } else if (works.length > 0 && !takesStitches) {
+    if (works.some(({fromElsewhere, term}) => fromElsewhere && term.form.stitch === 'cast-on'))
+      bench.carry(bench.end);
+    else bench.startAfresh();
+  } else if (fabric.count === 0 && takesStitches) bench.open = true;
+
+  if (bench.turned) bench.carry(Math.min(fabric.resting, bench.end));
+  if (works.length === 0 || chains.some(duty => duty !== 'trailing' && duty !== 'closing')) return;
+  if (fabric.turningChain > 0 && works[0]!.target?.which !== 'fromHook') {
+    workTurningChain(
+      bench,
+      {kind: 'chain', count: fabric.turningChain, span: {start: 0, end: 0}},
+      true,
+    );
+  } else if (!fabric.ring && bench.below[0]?.stitch === 'ch' && !bench.below[0].space)
+    passUnnamedChains(bench);
+}
+
+function faultOf(bench: Bench, left: number): Verdict | null {
+  const available =
+    bench.fresh || bench.crossed ? bench.end : (bench.job.fabric.count ?? bench.end);
+  if (bench.leftOver > 0)
+    return {kind: 'disagreed', fault: 'repeat', leftOver: bench.leftOver, available};
+  return left === 0 ? null : {kind: 'disagreed', fault: 'uses', uses: available - left, available};
+}
+
+/** Whether a row that was followed by eye has passed every space of the row below. */
+const passedAllSpaces = ({below, cursor, end, spent}: Bench) =>
+  below.slice(cursor, end - spent).filter((slot, i, rest) => slot.space && !rest[i - 1]?.space)
+    .length <= 1;
+
+function finish(bench: Bench): Attempt {
+  const {plan, knit, fabric} = bench.job;
+  let left = bench.open
+    ? 0
+    : bench.cursor > bench.end
+      ? bench.end - bench.cursor
+      : bench.unworked(bench.end);
+  let [partial, resting] = [bench.brokenOff, 0];
+  if (left > 0 && bench.leftOver === 0) {
+    const reachesEnd = plan.works.some(
+      ({target}) => target?.which === 'last' || target?.which === 'turningChain',
+    );
+    const onlyRemoves = plan.works.every(
+      ({term}) => term.form.stitch === 'bind-off' || term.form.stitch === 'hold',
+    );
+    const meant =
+      plan.has.has('leave') ||
+      bench.stoppedAt === bench.cursor ||
+      (bench.sought && passedAllSpaces(bench));
+    const stops =
+      !reachesEnd &&
+      (bench.turnsAfter === true ||
+        plan.has.has('fastenOff') ||
+        bench.made.at(-1)?.stitch === 'sl-st');
+    if (bench.vague || plan.works.length === 0 || onlyRemoves) bench.carry(bench.end);
+    else if (knit && (stops || meant) && !plan.has.has('leave') && !bench.whether('setAside')) {
+      resting = bench.turnsAfter ? left : 0;
+      partial =
+        !bench.turnsAfter ||
+        (!meant &&
+          fabric.resting === 0 &&
+          plan.works.at(-1)?.term.form.stitch !== 'wrap' &&
+          plan.works.length > 2);
+      bench.carry(bench.end);
+    } else partial = !meant && stops;
+    if (meant || stops || bench.cursor === bench.end) left = 0;
+  }
+  const makes = totalOf(bench.made, tallyFor(bench)) + bench.change;
+  if (bench.open && (bench.vague || (knit && bench.turnsAfter))) bench.lost = true;
+  if (makes < 0) bench.lost = true;
+  const fault = bench.lost ? null : faultOf(bench, left);
+  return {bench, makes: bench.lost || bench.leftOver > 0 ? null : makes, fault, partial, resting};
+}
+
+export function attempt(
+  job: Job,
+  choices: Choices,
+  actions: WorkedStitch[] | null = null,
+): Attempt {
+  const bench = new Bench(job, choices, actions);
+  const {nodes, repeated, usuallyRepeated} = job.plan;
+  begin(bench);
+  workNodes(
+    bench,
+    repeated && !bench.fresh && bench.whether('wholeRow', usuallyRepeated) ? repeated : nodes,
+  );
+  return finish(bench);
+}
+
+/** Works the row again the same way, this time keeping each action. */
+export function actionsOf(job: Job, choices: Choices): WorkedStitch[] | null {
+  const actions: WorkedStitch[] = [];
+  const {bench} = attempt(job, choices, actions);
+  return bench.lost || bench.vague ? null : shareOut(actions, bench.made, tallyFor(bench));
+}
+
+export function fabricAfter({bench, makes, resting}: Attempt, doubtful: boolean): Fabric {
+  const {made, vague, plan, job} = bench;
+  const ring =
+    plan.works.length === 0 && (plan.intoRing || bench.turnsAfter === false) && !job.knit;
+  const keepsRound = job.knit && !job.unit && !bench.fresh && job.fabric.turned === false;
+  return {
+    count: makes,
+    slots: vague ? null : made,
+    markers: vague ? [] : bench.markers.filter(at => at > 0 && at < made.length),
+    turned:
+      bench.turnsAfter ??
+      (keepsRound ? false : made[0]?.stitch === 'ch' && plan.works.length === 0 ? true : null),
+    resting,
+    turningChain: bench.turningChain,
+    ring,
+    colour: bench.colour,
+    chainRules: bench.chainRules,
+    doubtful,
+  };
+}

@@ -1,0 +1,198 @@
+import type {Span} from '../../pattern';
+import type {StitchId} from '../../stitches/stitch';
+import {PLAIN_CROCHET, STITCHES} from '../../stitches/table';
+import {slotsOf} from '../fabric';
+import {LIMITS} from '../limits';
+import {ANY_STITCH, type Chain, type ChainRule, type Target} from '../tree';
+import type {Bench} from './bench';
+import {isWorked} from './plan';
+import {enterNext, enterStartingSpace} from './visit';
+
+/** A longer chain at the end of a row extends the row. */
+const LONGEST_TURNING_CHAIN = 5;
+
+/** The stitch that a bare "inc" or a turning chain takes after. */
+export function baseStitch({plan, below}: Bench): StitchId {
+  const under = below[0]?.stitch;
+  return plan.base ?? (under && PLAIN_CROCHET.includes(under) ? under : 'sc');
+}
+
+const firstTarget = ({plan}: Bench): Target | undefined =>
+  plan.nodes.filter(isWorked).find(node => !plan.duties.has(node))?.target;
+
+/** Ch 3 usually counts and ch 2 does not, unless the row's own increases show otherwise. */
+function usuallyCounts(bench: Bench, length: number): boolean {
+  const [first, ...others] = bench.plan.works;
+  const count = first?.count ?? 1;
+  if (bench.placeKind === 'ring' && others.length === 0)
+    return length > 2 ? count % 2 === 1 : count % 4 === 3;
+  const which = first?.target?.which;
+  const most = others.reduce(
+    (found, work) => Math.max(found, work.target ? (work.count ?? 1) : 1),
+    1,
+  );
+  if (
+    count > 1 &&
+    (which === 'each' || ((which === 'first' || which === 'same') && most === count))
+  )
+    return false;
+  const topsUp = others[0]?.target?.which === 'each' && others[0].count === count + 1;
+  return length > 2 || (which === 'same' && topsUp);
+}
+
+function countsAsStitch(bench: Bench, length: number): boolean {
+  if (length > 1) return bench.whether('turningChain', usuallyCounts(bench, length));
+  const {works} = bench.plan;
+  const workedInto = works.some(({target}) => target?.which === 'turningChain');
+  return works[0]?.term.form.stitch === 'skip' && bench.whether('turningChain', workedInto);
+}
+
+function standIn(bench: Bench, stitch: StitchId, span: Span) {
+  bench.make({stitch: 'ch'}, 1, span, 'turning', stitch);
+  bench.standing = true;
+}
+
+/** The chain that starts a row. If `madeAlready`, the row before ended with it. */
+export function workTurningChain(
+  bench: Bench,
+  {count, span, rule: own}: Chain,
+  madeAlready = false,
+): void {
+  const rule = own ?? bench.chainRules[count] ?? bench.job.chainRules[count];
+  const base = baseStitch(bench);
+  const stitch = rule?.stitch ?? (count > 2 && STITCHES[base].turningChain < 2 ? 'dc' : base);
+  const target = firstTarget(bench);
+  const travelled = bench.placeKind !== 'none' && bench.placeKind !== 'ring';
+  const isLoop = !rule && count > 2 && bench.plan.base === 'sc' && !bench.whether('turningChain');
+  const counts = !isLoop && (rule?.counts ?? countsAsStitch(bench, count));
+  if (travelled && bench.plan.has.has('join'))
+    bench.offerAgain(0, counts || target?.which === 'same' ? bench.placeAt : bench.cursor);
+  if (!counts)
+    return bench.chain(madeAlready && !isLoop ? 0 : count, span, isLoop ? undefined : 'turning');
+
+  const extra = Math.min(
+    count - 1,
+    rule?.extra ??
+      (rule?.stitch ? 0 : Math.max(0, count - Math.max(3, STITCHES[stitch].turningChain))),
+  );
+  if (!madeAlready) bench.chain(count - extra - 1, span, 'turning');
+  const spaced = bench.below.some(slot => slot.space);
+  const inSpace =
+    target?.which === 'same' && (target.noun.kind === 'space' || target.noun.kind === 'corner');
+  if (bench.placeKind === 'none') {
+    if (spaced && (inSpace || bench.below[bench.cursor]?.space))
+      enterStartingSpace(bench, {kind: 'space'});
+    else enterNext(bench, ANY_STITCH, {width: 1});
+  } else if (travelled && target?.which !== 'same' && bench.whether('slipStitches'))
+    enterNext(bench, ANY_STITCH, {width: 1});
+  standIn(bench, stitch, span);
+  bench.chain(extra, span);
+}
+
+/** Makes a chain the row below: all of it for a new piece, else a stretch at the hook. */
+function layChain(bench: Bench, count: number, fresh: boolean) {
+  if (count > LIMITS.stitches) return void (bench.lost = true);
+  const slots = slotsOf('ch', count);
+  bench.lay(bench.cursor, fresh ? bench.end : 0, slots, () =>
+    slots.map((_, i) => (fresh ? count - 1 - i : -1)),
+  );
+  if (fresh) bench.open = bench.bare = false;
+  bench.fresh ||= fresh;
+}
+
+/** A chain that is worked into at once starts a piece, unless the row goes on into old stitches. */
+function startsPiece({made, cursor, end, plan}: Bench): boolean {
+  return (
+    made.length === 0 &&
+    cursor === 0 &&
+    (end === 0 ||
+      !plan.works.some(
+        ({target}) =>
+          target?.noun.stitch ??
+          (target?.which === 'each' && target.noun.kind === 'stitch' && plan.works.length > 2),
+      ))
+  );
+}
+
+export function workChain(bench: Bench, chain: Chain): void {
+  const {count, span, rule} = chain;
+  const {plan} = bench;
+  if (rule?.throughout) bench.chainRules = {...bench.chainRules, [count]: rule};
+  const duty = plan.duties.get(chain);
+  const alone = plan.works.length === 0;
+  const nothingBelow =
+    bench.job.fabric.count === 0 && bench.end === 0 && bench.placeKind !== 'ring';
+  if (
+    alone &&
+    (duty === 'ring' || count > LONGEST_TURNING_CHAIN || bench.end === 0) &&
+    !plan.intoRing
+  ) {
+    bench.startAfresh();
+    bench.chain(count, span, undefined, false);
+  } else if (duty === 'ring' || duty === 'foundation' || (duty === 'leading' && nothingBelow)) {
+    bench.chain(count, span, 'foundation');
+    if (!plan.intoRing || duty === 'foundation')
+      layChain(bench, count, duty !== 'foundation' || startsPiece(bench));
+    if (duty === 'leading') passUnnamedChains(bench);
+  } else if (duty === 'leading') workTurningChain(bench, chain);
+  else if (duty === 'trailing' && (count <= LONGEST_TURNING_CHAIN || rule)) {
+    bench.turningChain = count;
+    if (rule) bench.chainRules = {...bench.chainRules, [count]: rule};
+    bench.chain(count, span, 'turning');
+  } else bench.chain(count, span);
+}
+
+/** "Ch 11, sc 10": the chains nearest the hook are passed over without a word. */
+export function passUnnamedChains(bench: Bench): void {
+  const first = bench.plan.works[0];
+  if (
+    !first ||
+    first.term.form.stitch === 'skip' ||
+    first.target?.which === 'nth' ||
+    firstTarget(bench)?.which === 'fromHook'
+  )
+    return;
+  if (bench.whether('turningChain', first.target?.which !== 'first'))
+    bench.cursor += STITCHES[baseStitch(bench)].turningChain;
+  bench.chainStart = bench.cursor;
+}
+
+/** "In 4th ch from hook". The chains passed over may stand in for a stitch. */
+export function enterFromHook(bench: Bench, nth: number, span: Span, rule?: ChainRule): void {
+  if (bench.below[bench.cursor]?.stitch !== 'ch') {
+    const waiting = bench.job.fabric.turningChain;
+    if (waiting > 0 || (bench.end === 0 && bench.plan.works.length === 1))
+      layChain(bench, waiting || nth, bench.end === 0);
+    else bench.loose = true;
+  }
+  const stitch = rule?.stitch ?? baseStitch(bench);
+  const tall = STITCHES[stitch].turningChain;
+  const start = bench.cursor;
+  const isRing = start === 0 && bench.end === nth;
+  bench.chainsAreStitches = true;
+  bench.chainStart = start + nth - 1;
+  if (isRing) bench.enter('ring', nth, 0);
+  const usual = isRing ? usuallyCounts(bench, nth - 1) : nth > 3;
+  const stated = rule ?? bench.job.chainRules[nth - 1];
+  if (
+    bench.made.length === 0 &&
+    nth > 2 &&
+    tall > 1 &&
+    (rule?.counts ?? bench.whether('turningChain', stated?.counts ?? usual))
+  ) {
+    const extra = rule?.extra ?? Math.max(0, Math.ceil((nth - tall - 2) / 2));
+    if (!isRing) bench.enter('stitch', start + Math.max(0, nth - 2 - extra), 1);
+    standIn(bench, stitch, span);
+    bench.chain(extra, span);
+  }
+  if (!isRing) bench.enter('stitch', start + nth - 1, 1);
+}
+
+/** Goes on along the far side of the foundation chain. */
+export function crossToFarSide(bench: Bench): void {
+  if (bench.below.at(-1)?.stitch !== 'ch') return void (bench.lost = true);
+  if (bench.crossed) return;
+  const to = bench.end - [1, 0, 2][bench.choose('farSide')]!;
+  bench.crossed = true;
+  bench.offerAgain(bench.chainStart, to, true);
+}

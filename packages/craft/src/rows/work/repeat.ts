@@ -1,0 +1,77 @@
+import type {Group, Node} from '../tree';
+import type {Bench} from './bench';
+import {isShaping} from './plan';
+import {limitOf} from './seek';
+import type {Reserve} from './visit';
+
+type Worker = (bench: Bench, nodes: Node[], reserve: Reserve) => void;
+
+/** Where the last pass stops. "Ending with ..." may take the place of its last stitch. */
+function lastPassEnd(bench: Bench, {body, endAt, ending}: Group): number {
+  return endAt ?? (ending && bench.whether('lastPass') ? body.length - 1 : body.length);
+}
+
+function workTimes(bench: Bench, group: Group, reserve: Reserve, work: Worker) {
+  const {body, times = 1, oneMore} = group;
+  const extra =
+    oneMore === 'likely'
+      ? bench.whether('starTimes', true)
+      : oneMore && bench.whether('bracketTimes');
+  const passes = times + (extra ? 1 : 0);
+  const last = body.slice(0, lastPassEnd(bench, group));
+  for (let pass = 1; pass <= passes && bench.proceeds(); pass++)
+    work(bench, pass === passes ? last : body, reserve);
+}
+
+/** Works as many passes as fit. */
+function workToLimit(bench: Bench, group: Group, limit: number, reserve: Reserve, work: Worker) {
+  const end = lastPassEnd(bench, group);
+  const [head, tail] = [group.body.slice(0, end), group.body.slice(end)];
+  const [start, madeBefore] = [bench.cursor, bench.made.length];
+  if (tail.length > 0) work(bench, head, reserve);
+  const pass = [...tail, ...head];
+  while (bench.cursor < limit && bench.proceeds()) {
+    const from = bench.cursor;
+    const undo = bench.checkpoint();
+    work(bench, pass, reserve);
+    if (bench.cursor === from || bench.vague) bench.lost = true;
+    if (bench.cursor > limit) {
+      undo();
+      break;
+    }
+  }
+  const left = bench.unworked(limit);
+  if (left > 0 && !bench.sought) {
+    // A flat row of ribbing may simply stop where its stitches run out.
+    const neutral = bench.cursor > start && bench.made.length - madeBefore === bench.cursor - start;
+    if (
+      neutral &&
+      limit === bench.end &&
+      bench.job.unit !== 'round' &&
+      group.body.every(node => node.kind === 'work' && !isShaping(node))
+    ) {
+      bench.cutAt = limit;
+      work(bench, pass, reserve);
+      bench.cutAt = Infinity;
+      bench.brokenOff = true;
+    } else bench.leftOver ||= left;
+  }
+  bench.stoppedAt = bench.cursor;
+}
+
+/** A repeat to a place that only the maker can see leaves the total known if one pass does. */
+function workUnseen(bench: Bench, {body}: Group, reserve: Reserve, work: Worker) {
+  const [start, made] = [bench.cursor, bench.made.length];
+  const undo = bench.checkpoint();
+  work(bench, body, reserve);
+  if (bench.open || bench.cursor - start !== bench.made.length - made) bench.lost = true;
+  undo();
+  bench.vague = true;
+}
+
+export function workRepeat(bench: Bench, group: Group, reserve: Reserve, work: Worker): void {
+  if (group.times !== undefined || !group.extent) return workTimes(bench, group, reserve, work);
+  const limit = bench.open || bench.vague ? null : limitOf(bench, group.extent, reserve);
+  if (limit === null) workUnseen(bench, group, reserve, work);
+  else workToLimit(bench, group, Math.min(limit, bench.end - bench.spent), reserve, work);
+}

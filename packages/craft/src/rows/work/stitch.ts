@@ -1,0 +1,133 @@
+import type {StitchForm} from '../../stitches/stitch';
+import {makesOf, PLAIN_CROCHET, usesOf} from '../../stitches/table';
+import {ANY_STITCH, type Target, type Work} from '../tree';
+import type {Bench} from './bench';
+import {baseStitch} from './chains';
+import {isShaping} from './plan';
+import type {Errand} from './visit';
+
+const EACH: Target = {which: 'each', noun: ANY_STITCH};
+const next = (count: number): Target => ({which: 'next', noun: ANY_STITCH, count});
+
+/** A stitch with its wording settled: what to work, how many in each place, and where. */
+export interface Settled {
+  form: StitchForm;
+  together: number;
+  target: Target;
+}
+
+function formOf(bench: Bench, {term, target, fromElsewhere}: Work): StitchForm {
+  const {form, shaping} = term;
+  if (fromElsewhere) return {...form, uses: 0};
+  if (shaping && !bench.job.knit) return {...form, stitch: baseStitch(bench)};
+  if (shaping === 'inc' && !target && bench.whether('knitIncrease')) return {stitch: 'm1'};
+  if (form.cable && term.halved && bench.whether('cableWidth')) {
+    const width = usesOf(form);
+    return {...form, cable: {...form.cable, front: width, back: width}};
+  }
+  const gathers =
+    target?.over &&
+    (form.stitch === 'cluster' || (form.stitch === 'special' && !bench.job.knit && !term.unnamed));
+  return gathers ? {...form, uses: target.count} : form;
+}
+
+/** Whether a stitch with no number and no place runs to the end of the row, as "Knit" does. */
+function fillsRow(bench: Bench, work: Work): boolean {
+  const {works, nodes} = bench.plan;
+  if (!nodes.includes(work) || bench.plan.duties.has(work) || usesOf(work.term.form) === 0)
+    return false;
+  const {stitch} = work.term.form;
+  if (works.length === 1 || work.term.unnamed) return true;
+  if (stitch !== 'k' && stitch !== 'p') return false;
+  const others = works.filter(other => other !== work);
+  const alone = others.every(
+    ({extent, count, term}) => !extent && (count !== undefined || !'kp'.includes(term.form.stitch)),
+  );
+  return alone && bench.whether('bareStitch', work.span.end - work.span.start > 1);
+}
+
+/** "2 sc" can mean two in one stitch only in a row that has no other way of saying so. */
+const mayMeanInOne = ({plan}: Bench) =>
+  plan.works.length > 1 &&
+  !plan.works.some(work => isShaping(work) || (work.target && (work.count ?? 1) > 1));
+
+function settleBare(bench: Bench, work: Work, form: StitchForm): Settled {
+  const {count, times, extent} = work;
+  const width = Math.max(1, usesOf(form));
+  const plain = PLAIN_CROCHET.includes(form.stitch) && !isShaping(work);
+  if (count === undefined || count === 1) {
+    const fills = times === undefined && (extent ?? (count === undefined && fillsRow(bench, work)));
+    return {form, together: 1, target: fills ? EACH : next((times ?? 1) * width)};
+  }
+  if (plain && extent && count <= 3 && !work.countAfter && bench.whether('inOnePlace', true))
+    return {form, together: count, target: EACH};
+  if (plain && count === 2 && (times ?? mayMeanInOne(bench)) && bench.whether('inOnePlace'))
+    return {form, together: 2, target: next(times ?? 1)};
+  if (work.term.shaping && work.countAfter && count <= 4 && bench.whether('shapingNumber')) {
+    const varied = work.term.shaping === 'inc' ? {...form, makes: count} : {...form, uses: count};
+    return {form: varied, together: 1, target: next((times ?? 1) * usesOf(varied))};
+  }
+  return {form, together: 1, target: next(count * (times ?? 1) * width)};
+}
+
+export function settle(bench: Bench, work: Work): Settled {
+  const form = formOf(bench, work);
+  const {count = 1, times, target} = work;
+  if (!target || usesOf(form) === 0) return settleBare(bench, work, form);
+  if (
+    target.which === 'next' &&
+    target.count === undefined &&
+    (times !== undefined || work.extent)
+  ) {
+    const spread: Target =
+      times === undefined ? {...target, which: 'each'} : {...target, count: times * usesOf(form)};
+    return {form, together: count, target: spread};
+  }
+  if (usesOf(form) > 1)
+    return {form, together: 1, target: {...target, count: target.count ?? count * usesOf(form)}};
+  const matched =
+    count > 1 &&
+    count === target.count &&
+    !target.each &&
+    target.which !== 'fromHook' &&
+    target.which !== 'nth';
+  const along =
+    matched &&
+    !bench.whether(
+      'inOnePlace',
+      count === 2 && !target.over && !isShaping(work) && !bench.job.knit,
+    );
+  return {form, together: along ? 1 : count * (times ?? 1), target};
+}
+
+/** Slip stitches at either end of a row that has other stitches may be left out of its total. */
+function travels(bench: Bench, work: Work): boolean {
+  const {works, duties} = bench.plan;
+  if (work.term.form.stitch !== 'sl-st') return false;
+  if (duties.get(work) === 'travel') return true;
+  const atEdge = duties.has(work) || work === works[0] || work === works.at(-1);
+  return atEdge && bench.plan.base !== undefined && bench.whether('slipStitches');
+}
+
+/** Making one stitch, or several together, in a place. */
+export function stitchErrand(bench: Bench, work: Work, {form, together}: Settled): Errand {
+  const role = travels(bench, work) ? 'travel' : undefined;
+  const makes = role
+    ? 0
+    : bench.job.knit && work.term.shaping === 'inc'
+      ? makesOf(form) + together - 1
+      : makesOf(form) * together;
+  const width = usesOf(form);
+  if (form.stitch !== 'skip')
+    return {width, neutral: makes === width, run: () => bench.make(form, makes, work.span, role)};
+  return {
+    width,
+    neutral: false,
+    skips: true,
+    run() {
+      bench.skippedAt = bench.placeAt;
+      bench.make(form, 0, work.span);
+      bench.placeKind = 'none';
+    },
+  };
+}
