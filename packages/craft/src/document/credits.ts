@@ -2,8 +2,9 @@ import type {PatternText} from '../pattern';
 import {plain} from '../steps/words';
 import {isMarked} from './headings';
 import type {DocumentHints, Passage} from './markup';
-import {COPYRIGHT, isWork, type Section} from './sections';
+import {hasWork, type Section} from './sections';
 import {readField, topicOf} from './topics';
+import {COPYRIGHT} from './work';
 
 const BYLINE =
   /^(?:(?:an? )?(?:original |free )?(?:crochet |knitting )?(?:pattern|design(?:ed)?|written|created)(?: and \w+| designed)? by:?|by:?|(?:designer|author) ?:) +(.{2,60}?)\.?(?: [(|–—-].*|,.*| for .*| on .*)?$/i;
@@ -15,16 +16,14 @@ const usable = (hint = '') =>
   NO_NAME.test(hint.trim()) ? '' : hint.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 function readTitle(sections: Section[], hint: string): string {
-  const start = sections.findIndex(
-    ({topic, entries}) => topic === 'instructions' && entries.some(({line}) => isWork(line)),
-  );
+  const start = sections.findIndex(hasWork);
   const opening = sections.slice(0, start + 1);
   const isName = ({text}: Passage) =>
     text.length <= 90 &&
     /\p{L}{3}/u.test(text) &&
     !/[.,:;]$/.test(text) &&
     !topicOf(text) &&
-    !readField(text) &&
+    (readField(text)?.topic ?? 'instructions') === 'instructions' &&
     !BYLINE.test(text) &&
     !COPYRIGHT.test(text);
   // The heading of the first piece is a title only if no later piece has one of its rank.

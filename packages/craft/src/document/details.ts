@@ -1,4 +1,5 @@
 import type {Abbreviation, Craft, PatternText} from '../pattern';
+import {namesStitches} from '../steps/wording';
 import {anyOf, plain, re, spanOf} from '../steps/words';
 import type {Section} from './sections';
 import {readDefinition, readField, topicOf, type Topic} from './topics';
@@ -20,7 +21,7 @@ export const textsOn = (sections: Section[], ...topics: (Topic | null)[]) =>
 const WEIGHT = re`\b(?:${anyOf(`(?:super_)?(?:bulky|chunky) (?:light_|heavy_)?(?:worsted|fingering) aran dk double_knit(?:ting)?
   sport jumbo super_fine \\d{1,2}[_-]?ply`)}\b|(?:lace|sock|medium|light|fine|baby)(?=[ -]?weight)|(?:weight|category) #?[0-7]\b)`;
 const TOOL_SIZE = re`\d{1,2}(?:[.,]\d{1,2})?(?: ?(?:mm)? ?- ?\d(?:\.\d{1,2})?)? ?mm\b`;
-const TOOL_NAME = re`\b(?:u\.?s\.? ?(?:size )?|size |no\. ?)(?:[b-s]\b(?:[/-]\d+)?|\d+(?:\.\d+)?½?)|\b[b-p](?:[/-]\d+)?(?= (?:crochet )?hook)`;
+const TOOL_NAME = re`\b(?:u\.?s\.?(?: size | |(?=\d))|size |no\. ?)(?:[b-s]\b(?:[/-]\d+)?|\d+(?:\.\d+)?½?)|\b[b-p](?:[/-]\d+)?(?= (?:crochet )?hook)`;
 
 function firstMatch(texts: string[], expression: RegExp): string {
   for (const text of texts) {
@@ -38,7 +39,7 @@ const valueNamed = (texts: string[], name: RegExp) =>
 /** Splits "ch = chain; dc = double crochet" into its entries. */
 const splitKey = (text: string) =>
   text
-    .split(/[;,.] (?=[^\s=;,.][^=;,.]{0,24} = )/)
+    .split(/(?:[;.]|(?<=\w\w),) (?=[^\s=;,.][^=;,.]{0,24} = )/)
     .flatMap(part =>
       part.split(/ [-–] /).length > 3 ? part.split(/[;,] (?=\S{1,10} [-–] )/) : [part],
     );
@@ -69,52 +70,45 @@ const RULE = re`\bcounts? as\b|\b(?:us|uk|american|british) (?:[a-z]+ )?term|\b(
   |\b(?:continuous|joined) r(?:ou)?nds\b|\bin a spiral\b|\bdo not (?:join|turn)\b|\bmultiples? of \d|\bin (?:parenthes|brackets)`;
 const SUPPLY = /\b(?:hooks?|needles?|yarn|skeins?|balls?|dpns?)\b/i;
 
+/** A key's entries turn up under other headings, where columns interleave or a list has both. */
+function isKeyEntry(text: string): boolean {
+  const term = plain(readDefinition(text)?.term ?? '');
+  if (!term || term.length > 12 || /^\d/.test(term)) return false;
+  return /^ ?= ?\D/.test(text.slice(term.length)) || /^(?:[bf]lo|[a-z]+ st)$/.test(term) || (!term.includes(' ') && namesStitches(term));
+}
+
+/** Longer paragraphs under the materials are advice. */
+const LONGEST_MATERIAL = 300;
+const MEASURE = /\d ?(?:["”]|''|cm|mm|in\b|inch)|[½¼¾]/;
+
 /** What a document says around its steps. */
 export function readDetails(sections: Section[], craft: Craft): Details {
-  const loose = textsOn(sections, null);
-  const listed = textsOn(sections, 'materials', 'yarn', 'tool');
-  const materials =
-    listed.length > 0
-      ? listed
-      : loose.filter(
-          text =>
-            text.length < 120 && SUPPLY.test(text) && (/\d/.test(text) || WEIGHT.test(plain(text))),
-        );
-  const anywhere = [
-    ...materials,
-    ...textsOn(sections, 'gauge', 'notes'),
-    ...loose,
-    ...textsOn(sections, 'instructions').slice(0, 5),
-  ];
+  const lists: (Topic | null)[] = [null, 'materials', 'gauge', 'sizes', 'measurements', 'aside'];
+  const on = (...topics: (Topic | null)[]) => textsOn(sections, ...topics).filter(text => !isKeyEntry(text));
+  const key = readKey([...textsOn(sections, 'key'), ...textsOn(sections, ...lists).filter(isKeyEntry)]);
+  const loose = on(null);
+  const listed = on('materials', 'yarn', 'tool');
+  const isSupply = (text: string) => text.length < 200 && SUPPLY.test(text) && (/\d|material/i.test(text) || WEIGHT.test(plain(text)));
+  const materials = listed.length > 0 ? listed : loose.filter(isSupply);
+  const anywhere = [...materials, ...on('gauge', 'notes'), ...loose, ...on('instructions').slice(0, 5)];
   const tool = craft === 'knit' ? /needle|dpn|circular/i : /hook/i;
-  const tools = [
-    ...textsOn(sections, 'tool'),
-    ...anywhere
-      .flatMap(text => text.split(/[;,] |\. (?=[A-Z][a-z])/))
-      .filter(text => tool.test(text)),
+  const clauses = anywhere.flatMap(text => text.split(/[;,] |\. (?=[A-Z][a-z])/));
+  const tools = [...on('tool'), ...[...clauses, ...materials].filter(text => tool.test(text))];
+  const measurements = on('measurements');
+  const sizesMeasure = measurements.length === 0 && on('sizes').some(text => MEASURE.test(text));
+  const notes = [
+    ...loose.filter(text => RULE.test(plain(text))),
+    ...materials.filter(text => text.length > LONGEST_MATERIAL),
+    ...textsOn(sections, 'notes'),
+    ...key.remarks,
   ];
-  const key = readKey([
-    ...textsOn(sections, 'key'),
-    ...loose.filter(text => /^\S{1,10}(?: \S{1,4})? ?= ?\D/.test(text)),
-  ]);
-  const measurements = textsOn(sections, 'measurements');
-  const sized = textsOn(sections, 'sizes').filter(text =>
-    /\d ?(?:["”]|''|cm|mm|in\b|inch)|[½¼¾]/.test(text),
-  );
   return {
-    materials,
+    materials: materials.filter(text => text.length <= LONGEST_MATERIAL),
     yarnWeight: valueNamed(materials, /^yarn weight/i) ?? firstMatch(anywhere, WEIGHT),
     toolSize: firstMatch(tools, TOOL_SIZE) || firstMatch(tools, TOOL_NAME),
-    gauge: textsOn(sections, 'gauge').join('\n'),
-    finishedSize: (measurements.length > 0 || sized.length === 0
-      ? measurements
-      : textsOn(sections, 'sizes')
-    ).join('\n'),
+    gauge: on('gauge').join('\n'),
+    finishedSize: (sizesMeasure ? on('sizes') : measurements).join('\n') || (loose.find(text => text.length < 120 && /\bmeasures\b/.test(text)) ?? ''),
     abbreviations: key.abbreviations,
-    notes: [
-      ...loose.filter(text => RULE.test(plain(text))),
-      ...textsOn(sections, 'notes'),
-      ...key.remarks,
-    ].join('\n'),
+    notes: notes.join('\n'),
   };
 }

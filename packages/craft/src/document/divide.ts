@@ -4,7 +4,7 @@ import {BEGINNING, isNotation} from '../steps/wording';
 import {anyOf, everywhere, ORDINAL, plain, re, sentenceStarts, UNIT} from '../steps/words';
 import {couldBeHeading, INLINE_LEVEL} from './headings';
 import type {Passage} from './markup';
-import {readField} from './topics';
+import {readField, topicOf} from './topics';
 
 const LABEL_START = everywhere(re`(?<=[ .,;)\]])\*{0,3}(?:(?:${UNIT}|r)\.? ?\d|${ORDINAL}
   |${anyOf('next last final set[_-]?up foundation inc dec increase decrease')} (?:\d+ |\([a-z]+\) )?${UNIT})`);
@@ -51,7 +51,7 @@ function addsRows(sentence: string, label: Label | null): boolean {
   return subject.kind === 'last' || own === undefined || (subject.ranges.at(-1)?.to ?? 0) >= own;
 }
 
-const INLINE_HEADING = /^\*{0,3}([^:.,;=]{3,45}): *(?=\S)/;
+const INLINE_HEADING = /^([^:.,;=*]{3,45}): *(?=\S)/;
 const SIZE_BRANCH = /^(?:for )?(?:all sizes|sizes? [^.:]{1,60}|[^.:]{1,40} only) ?:/;
 
 /** Where a sentence must have a line of its own: a repeat, a size's branch, a run-in heading. */
@@ -79,42 +79,34 @@ function sentenceBreaks(words: string): number[] {
 const cutAt = (text: string, starts: number[]) =>
   [0, ...starts].map((start, index) => text.slice(start, starts[index]).trim()).filter(Boolean);
 
-/** Divides a paragraph so that each row and each repeat of rows is a line. */
+const STARTS_PIECE_ITSELF = /^(?:foundation|set|start|begin|cast|co\b|step|ch\b|mr\b|magic|f[a-z]?[sd]c|picot)/;
+
+/** Whether "Tail:" in "Tail: Ch 27." is a heading. */
+function isRunInHeading(name: string, rest: string): boolean {
+  const topic = topicOf(name);
+  if (topic) return topic === 'finishing' || (topic === 'instructions' && isNotation(rest));
+  if (/^(?:shape|divide) |\(make |^(?:edging|border)$/.test(name)) return true;
+  return BEGINNING.test(rest.slice(0, 60)) && /\d/.test(rest) && !STARTS_PIECE_ITSELF.test(name);
+}
+
+/** Divides a paragraph so that each row, repeat of rows and run-in heading is a line. */
 export function divide(passage: Passage, cased: boolean): Passage[] {
-  const field = readField(passage.text);
-  if (passage.level && passage.text.length < 80 && !readLabel(plain(passage.text))?.ranges.length)
-    return [passage];
-  const rows =
-    field?.topic === 'gauge' && !/row 1/i.test(field.value)
-      ? [passage.text]
-      : cutAt(passage.text, labelStarts(plain(passage.text)));
-  const texts =
-    field && field.topic !== 'instructions'
-      ? rows
-      : rows.flatMap(row => cutAt(row, sentenceBreaks(plain(row))));
+  const words = plain(passage.text);
+  if (passage.level && words.length < 80 && !/: .*:/.test(words)) return [passage];
+  const topic = readField(passage.text)?.topic ?? 'instructions';
+  const rows = cutAt(passage.text, topic === 'gauge' && !words.includes('row 1') ? [] : labelStarts(words));
+  const texts = rows.flatMap((row, index) =>
+    topic === 'instructions' || index > 0 ? cutAt(row, sentenceBreaks(plain(row))) : [row],
+  );
   return texts.flatMap((text, index) => {
-    const line = {
-      ...passage,
-      text,
-      apart: passage.apart && index === 0,
-      level: texts.length > 1 ? 0 : passage.level,
-    };
+    const line = texts.length > 1 ? {...passage, text, apart: passage.apart && index === 0, level: 0} : passage;
     const [lead, name = ''] = INLINE_HEADING.exec(text) ?? [];
-    if (!lead || lead.startsWith('*') || readLabel(plain(text))) return [line];
+    if (!lead || line.level || readLabel(plain(text))) return [line];
     const rest = text.slice(lead.length);
-    const topic = readField(text)?.topic;
-    const opensPart = topic
-      ? topic === 'finishing' || topic === 'instructions'
-      : /^shape |\(make /i.test(name) ||
-        (BEGINNING.test(plain(rest.slice(0, 60))) &&
-          /\d/.test(rest) &&
-          !/^(?:foundation|set|start|begin|cast|co\b|step|ch\b|mr\b|magic|f[a-z]?[sd]c|picot)/i.test(
-            name,
-          ));
-    if (!opensPart || !couldBeHeading(`${name}:`, cased)) return [line];
+    if (!isRunInHeading(plain(name), plain(rest)) || !couldBeHeading(`${name}:`, cased)) return [line];
     return [
       {...line, text: name, level: INLINE_LEVEL},
-      {...line, text: rest, apart: false, level: 0},
+      {...line, text: rest, apart: false},
     ];
   });
 }

@@ -15,6 +15,8 @@ export interface Passage {
   apart: boolean;
   /** The author ended the line on purpose. */
   broken: boolean;
+  /** It was a row of a table. */
+  tabular: boolean;
 }
 
 export interface DocumentHints {
@@ -168,7 +170,7 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
         bullet: bullet !== '',
         strong,
         apart,
-        broken: /(?: {2}|\\)$/.test(raw),
+        broken: /(?: {2}|\\|\t)$/.test(raw), tabular: raw.endsWith('\t'),
       });
     apart = text === '';
   }

@@ -1,10 +1,12 @@
 // The layout in which Loopling writes a pattern. Its headings spell out every field and step, so
 // that it reads back exactly, also from a printed page.
 import type {PatternText, Step} from '../pattern';
+import {readLabel} from '../steps/label';
 import {pieceTitle} from '../steps/targets';
 import {plain} from '../steps/words';
 import {untargetedStep} from './limits';
 import type {Passage} from './markup';
+import {fills} from './unwrap';
 
 export interface OutlineBlock {
   kind: 'title' | 'heading' | 'paragraph';
@@ -79,11 +81,22 @@ export function writeDocument(pattern: PatternText): string {
 const fieldNamed = (text: string) =>
   (Object.keys(FIELDS) as Field[]).find(name => plain(FIELDS[name]) === plain(text));
 
+/** In characters. A text whose lines are all shorter has not been wrapped. */
+const NARROWEST_PAGE = 60;
+
+function paragraphsOf(lines: Passage[], width: number): string[] {
+  const paragraphs: string[] = [];
+  lines.forEach(({text, apart}, index) => {
+    const before = lines[index - 1]?.text;
+    const isRow = readLabel(plain(text))?.bare === false && text.includes(':');
+    const wrapped = before && !apart && !isRow && fills(before, text, width);
+    paragraphs.push(wrapped ? `${paragraphs.pop()}${/\S-$/.test(before) ? '' : ' '}${text}` : text);
+  });
+  return paragraphs;
+}
+
 /** Reads what `outlineOf` laid out, leaving the steps without targets; null for any other text. */
-export function readOwnFormat(
-  lines: Passage[],
-  unwrap: (lines: Passage[]) => Passage[],
-): PatternText | null {
+export function readOwnFormat(lines: Passage[]): PatternText | null {
   const kindAt = lines.slice(0, 8).findIndex(({text}) => KIND.test(text));
   const [, craft, terms] = KIND.exec(plain(lines[kindAt]?.text ?? '')) ?? [];
   const isStep = ({text}: Passage) => text.length < 500 && STEP.test(text);
@@ -97,9 +110,8 @@ export function readOwnFormat(
     if (isHeading) sections.push({heading: line.text, lines: []});
     else sections.at(-1)?.lines.push(line);
   }
-  // Where every line stands apart, none was wrapped.
-  const textsOf = (own: Passage[] = []) =>
-    (own.every(({apart}) => apart) ? own : unwrap(own)).map(({text}) => text);
+  const width = lines.reduce((widest, {text}) => Math.max(widest, text.length), NARROWEST_PAGE);
+  const textsOf = (own: Passage[] = []) => paragraphsOf(own, width);
   const list = (name: Field) =>
     textsOf(sections.find(({heading}) => fieldNamed(heading) === name)?.lines);
   const text = (name: Field) => list(name).join('\n');

@@ -6,7 +6,7 @@ import {cutIntoSteps} from './blocks';
 import {isMarked, readPieceTitle} from './headings';
 import {untargetedStep} from './limits';
 import type {Passage} from './markup';
-import type {Section} from './sections';
+import {isInstructions, type Section} from './sections';
 import {topicOf} from './topics';
 
 /** Names a stretch of a piece rather than a piece. */
@@ -38,19 +38,21 @@ function pieceOf(heading: Passage, section?: Section): Piece {
   return {...(copies > 1 ? {copies} : {}), ...readPieceTitle(heading.text), level: heading.level};
 }
 
+/** Whether its first row is numbered on from the rows before. */
+function runsOn(section: Section): boolean {
+  const opening = openingOf(section);
+  const from = opening.pop()?.label?.ranges[0]?.from ?? 0;
+  return from > 2 && !opening.some(({words}) => /\b(?:as for|same as)\b/.test(words));
+}
+
 function startsPiece(heading: Passage, section: Section, piece: Piece | null): boolean {
   if (pieceOf(heading, section).copies) return true;
-  const opening = openingOf(section);
-  const anew = opening.some(({words}) => BEGINNING.test(words));
-  const runsOn =
-    (opening.at(-1)?.label?.ranges[0]?.from ?? 0) > 2 &&
-    !opening.some(({words}) => /\b(?:as|same)\b/.test(words));
-  const stretch = STRETCH.test(plain(heading.text));
+  const stretch = STRETCH.test(plain(heading.text)) || topicOf(heading.text) !== null;
   if (!piece) return !stretch;
-  if (heading.level < piece.level) return !stretch || anew;
-  if (heading.level > piece.level) return anew && !stretch && !runsOn && !isMarked(heading);
-  if (anew && !runsOn) return true;
-  return !stretch && !runsOn && heading.level !== piece.innerLevel;
+  if (runsOn(section)) return false;
+  const anew = openingOf(section).some(({words}) => BEGINNING.test(words));
+  if (heading.level >= piece.level + 1) return anew && !stretch && !isMarked(heading);
+  return anew || (!stretch && heading.level <= piece.level && heading.level !== piece.innerLevel);
 }
 
 /** The steps of a document, each with its piece and heading but as yet no targets. */
@@ -60,7 +62,7 @@ export function stepsOf(sections: Section[], sizes: string[], title: string): St
   /** A heading with nothing under it but the next heading. */
   let above: Passage | null = null;
   for (const section of sections) {
-    if (section.topic !== 'instructions' && section.topic !== 'finishing') continue;
+    if (!isInstructions(section.topic)) continue;
     const general =
       section.heading &&
       (topicOf(section.heading.text) === 'instructions' ||
@@ -75,7 +77,8 @@ export function stepsOf(sections: Section[], sizes: string[], title: string): St
     above = null;
     let heading = shown ? readPieceTitle(shown.text).name : '';
     if (section.topic === 'finishing') {
-      if (!shown || !piece || !isMarked(shown) || shown.level <= piece.level) piece = null;
+      const isOfPiece = shown && piece && isMarked(shown) && shown.level >= piece.level + 1;
+      if (!isOfPiece && !runsOn(section)) piece = null;
     } else if (shown && over && !pieceOf(shown, section).copies) {
       piece = {...pieceOf(over), innerLevel: shown.level};
     } else if (shown && startsPiece(shown, section, piece)) {

@@ -1,6 +1,5 @@
 import type {PatternText} from '../pattern';
 import {retarget} from '../steps/targets';
-import {BEGINNING, isNotation, worksStitches} from '../steps/wording';
 import {plain} from '../steps/words';
 import {readCredits} from './credits';
 import {readDetails} from './details';
@@ -11,31 +10,15 @@ import {withinLimits} from './limits';
 import {readMarkup, type DocumentHints, type Passage} from './markup';
 import {readOwnFormat} from './ownFormat';
 import {stepsOf} from './pieces';
-import {isWork, readSections, type Section} from './sections';
+import {isInstructions, readSections} from './sections';
 import {readSizeNames} from './sizeNames';
 import {unwrap} from './unwrap';
+import {holdsPattern} from './work';
 
 export interface DocumentReading {
   pattern: PatternText;
   /** False where the user should confirm US or UK terms. */
   termsCertain: boolean;
-}
-
-/** Reviews, recipes and sewing have numbered lines and craft words, but no stitches to work. */
-function holdsPattern(sections: Section[]): boolean {
-  const lines = sections.flatMap(({topic, entries}) =>
-    topic === 'instructions' ? entries.map(({line}) => line) : [],
-  );
-  const worked = lines.filter(
-    line => isWork(line) && (worksStitches(line.words) || (line.label && isNotation(line.words))),
-  );
-  const rows = worked.filter(({label}) => label);
-  const begins = lines.some(({words}) => BEGINNING.test(words));
-  return (
-    rows.length >= 2 ||
-    rows.some(({words}) => isNotation(words)) ||
-    (worked.length >= (begins ? 1 : 4) && lines.filter(isWork).length >= 2)
-  );
 }
 
 function readForeign(
@@ -49,7 +32,8 @@ function readForeign(
     cased,
   );
   const sections = readSections(passages);
-  if (!holdsPattern(sections)) return null;
+  const instructions = sections.filter(({topic}) => isInstructions(topic)).flatMap(({entries}) => entries);
+  if (!holdsPattern(instructions.map(({line}) => line))) return null;
   const credits = readCredits(passages, sections, own, outer);
   const sizes = readSizeNames(sections);
   const steps = stepsOf(sections, sizes, credits.title);
@@ -74,7 +58,7 @@ export function readDocument(text: string, hints: DocumentHints = {}): DocumentR
   const cased =
     /[a-z]/.test(text) &&
     lines.filter(line => /^\W*[A-Z]/.test(line.text)).length * 8 > lines.length;
-  const own = readOwnFormat(lines, wrapped => unwrap(wrapped, cased));
+  const own = readOwnFormat(lines);
   const reading = own
     ? {pattern: own, termsCertain: true}
     : readForeign(lines, cased, frontMatter, hints);

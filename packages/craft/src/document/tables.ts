@@ -1,4 +1,5 @@
 import {readLabel} from '../steps/label';
+import {namesStitches} from '../steps/wording';
 import {plain, re, UNIT} from '../steps/words';
 
 const RULE = /^[\s|:-]+$/;
@@ -13,21 +14,20 @@ function cellsOf(line: string): string[] | null {
   return piped || cells.length > 1 ? cells : null;
 }
 
-function asSentence([first = '', ...rest]: string[], unit: string | null, piped: boolean): string {
-  const name = first.replace(/^[*_]+|[*_]+$/g, '');
-  const numbered = NUMBERS.test(name);
+function asSentence([first = '', ...rest]: string[], unit: string | null): string {
+  const name = first.replace(/^[*_]{1,3}|[*_]{1,3}$/g, '');
+  const numbered = NUMBERS.test(name) && namesStitches(plain(rest.join(' ')));
   if (rest.length === 0) return first;
-  if (!numbered && readLabel(plain(name))?.end !== name.length) {
-    return [first, ...rest].join(piped ? (rest.length === 1 ? ': ' : ' | ') : ' ');
+  if (!numbered && !(unit && NUMBERS.test(name)) && readLabel(plain(name))?.end !== name.length) {
+    const defines = rest.length === 1 && /[\p{L}\d)*]$/u.test(name) && !/^[-–=:]/.test(rest[0] ?? '');
+    return [first, ...rest].join(defines ? ': ' : ' ');
   }
-  const cells = rest.map((cell, i) =>
-    i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell,
-  );
-  const label = numbered && unit ? `${unit} ${name}` : name;
+  const cells = rest.map((cell, i) => (i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell));
+  const label = unit && NUMBERS.test(name) ? `${unit} ${name}` : name;
   return `${label}${/[:.)]$/.test(label) ? '' : ':'} ${cells.join(' ')}`;
 }
 
-/** The lines of a text, with each row of a table written as a line: "Round 2: inc around (12)". */
+/** The lines of a text, with each row of a table as a sentence, "Round 2: inc (12)", and a tab. */
 export function flattenTables(text: string): string[] {
   const lines = text
     .replace(/<\/t[dh]>\s{0,40}<t[dh][^<>]{0,200}>/gi, ' | ')
@@ -38,7 +38,7 @@ export function flattenTables(text: string): string[] {
     const cells = cellsOf(line);
     if (!cells) {
       if (line.startsWith('#')) unit = null;
-      return [line];
+      return [line.replace(/\t/g, ' ')];
     }
     if (RULE.test(line)) return [];
     const next = lines[index + 1] ?? '';
@@ -51,7 +51,8 @@ export function flattenTables(text: string): string[] {
       unit = column ? (/[a-z]+/i.exec(first)?.[0] ?? null) : null;
       return [''];
     }
-    const piped = line.includes('|');
-    return [asSentence(cells, unit, piped).replace(/<br ?\/?>/gi, ' ') + (piped ? '  ' : '')];
+    // A tab after a bullet or a label only indents a paragraph, which may wrap.
+    const indents = cells.length === 2 && !line.includes('|') && /^\W+$|[:.)]$|^r\D*\d/i.test(first);
+    return [asSentence(cells, unit).replace(/<br ?\/?>/gi, ' ') + (indents ? '' : '\t')];
   });
 }

@@ -21,10 +21,10 @@ const NAMES: Record<Topic, string> = {
   yarn: 'yarns?(?:_weight)? wool colou?rs',
   tool: '(?:crochet_)?hooks?(?:_sizes?)? (?:knitting_)?needles?(?:_sizes?)?',
   gauge: 'gauges? guage tension',
-  sizes: 'sizes? sizing to_fit',
+  sizes: 'sizes? sizing to_fit(?:_[a-z/]+){0,2}',
   measurements:
-    '(?:finished|final|actual)(?:_[a-z]+)?_(?:sizes?|measurements?|dimensions) measurements? dimensions',
-  key: `abbreviations? abbrevs? notations? glossary legend key terms terminology definitions
+    '(?:finished|final|actual)(?:_[a-z]+)?_(?:sizes?|measurements?|dimensions|chest|bust) measurements? dimensions',
+  key: `(?:[a-z]+_)?abbreviations? abbrevs? notations? glossary legend key terms terminology definitions
     stitches techniques stitch_(?:guide|key|explanations?) special_stitch`,
   notes: 'notes? tips? hints? before_you_(?:begin|start) construction overview',
   instructions: `instructions? directions pattern method steps let's_(?:begin|start|get_started)`,

@@ -1,4 +1,4 @@
-import {readLabel} from '../steps/label';
+import {readLabel, type Label} from '../steps/label';
 import {readLine} from '../steps/line';
 import {HANDIWORK, isNotation, worksStitches} from '../steps/wording';
 import {anyOf, plain, re} from '../steps/words';
@@ -6,62 +6,48 @@ import {couldBeHeading} from './headings';
 import type {Passage} from './markup';
 import {readDefinition, readField, topicOf} from './topics';
 
-/** No sentence ends on one of these. */
-const DANGLING = re`(?:^|[ (])${anyOf(`and or to of in into the an each next with from for at as until
-  rep repeat on by between every than then & first last following is are your`)}$`;
+const LINKING_END = re`(?:^|[ (])${anyOf(`and or to of in into the an each next with from for at as
+  until rep repeat on by between every than then & first last following is are your`)}$`;
+const WHOLE_PHRASE = /\b(?:cast|weave|so|sew) (?:on|in)$|[,;=:] rep(?:eat)?$|\bin (?:the )?(?:next|each|last|first)$/;
 /** Ends on a word that a number belongs to, so "3." on the next line is no label. */
-const AWAITS_NUMBER = re`\b${anyOf('ch chain rows? rounds? rnds? skip miss knit purl')}$|\d-$`;
-const ENDS_SENTENCE = /[.!?:]["”')\]*]*$/;
-const ONLY_TOTAL = /^[-–—=([ ]*\d[\d ,()–-]*(?:[a-z]{2,8})?[)\].]*$/i;
+const AWAITS_NUMBER = re`\b${anyOf('ch chain rows? rounds? rnds? skip miss knit purl')}$`;
+const HALF_A_LABEL = /(?:\d(?:st|nd|rd|th),?(?: and| to)?|\bnext(?: \d+)?)$/;
+const HAS_LABEL = /(?:row|r(?:ou)?nd)s?(?: \d+)?:/i;
+const ENDS_SENTENCE = /[.!?:]["')\]*]*$/;
+const OPEN_BRACKET = /[([][^)\]]*$/;
+const KEY_ENTRY = /^[^=]{1,30} = [a-z[(]/;
 /** How many lines on each side show the width of the column. */
-const NEARBY = 6;
+const NEARBY = 10;
 /** No printed line is longer; text with longer lines has not been wrapped. */
 const WIDEST = 160;
+/** Letters differ in width, so a full line can have this share of the usual number. */
+const NEARLY = 0.85;
 
-const hasOpenBracket = (text: string) => /[([][^)\]]*$/.test(text.slice(-120));
-const dangles = (text: string) =>
-  DANGLING.test(plain(text.slice(-14))) &&
-  !/\b(?:cast|weave|so|sew) (?:on|in)$|[,;] rep(?:eat)?$|in (?:the )?(?:next|each|last|first)$/i.test(
-    text.slice(-14),
-  );
+const endOf = (text: string) => plain(text.slice(-120));
+const dangles = (end: string) => LINKING_END.test(end) && !WHOLE_PHRASE.test(end);
 
-/** For each line, whether the first word of the next would not have fitted on it. */
-function findFullLines(lines: Passage[]): boolean[] {
-  const isCut = lines.map(({text, level, broken}, index) => {
-    const next = lines[index + 1];
-    if (
-      !next ||
-      next.apart ||
-      next.bullet ||
-      next.level ||
-      level ||
-      broken ||
-      text.length < 20 ||
-      text.length > WIDEST
-    )
-      return false;
-    if (readLabel(plain(next.text))) return false;
-    // A line that stops in mid-sentence, before one where a sentence ends.
-    return (
-      dangles(text) ||
-      hasOpenBracket(text) ||
-      (!/[.!?:)\]]$/.test(text) &&
-        /^[^.]*[a-z)]\.(?: |$)/i.test(next.text) &&
-        !HANDIWORK.test(plain(next.text)))
-    );
-  });
-  return lines.map(({text}, index) => {
-    const widths = [];
-    for (let i = Math.max(0, index - NEARBY); i <= index + NEARBY; i++) {
-      if (isCut[i]) widths.push(lines[i]?.text.length ?? 0);
-    }
-    const width = widths.sort((a, b) => a - b)[widths.length >> 1];
-    const word = /^\S*/.exec(lines[index + 1]?.text ?? '')?.[0] ?? '';
-    return (
-      width !== undefined && text.length <= WIDEST && text.length + 1 + word.length >= 0.88 * width
-    );
+/** Whether a line stops in mid-sentence because the column ended. */
+function isCut({text, level, broken}: Passage, next: Passage | undefined): boolean {
+  if (!next || next.apart || next.bullet || next.level || level || broken) return false;
+  if (text.length < 20 || text.length > WIDEST) return false;
+  const [end, words] = [endOf(text), plain(next.text)];
+  if (readLabel(words)) return false;
+  if (dangles(end) || OPEN_BRACKET.test(end)) return true;
+  return !/[.!?:)\]]$/.test(end) && /^[^.]*[a-z)]\.(?: |$)/.test(words) && !HANDIWORK.test(words);
+}
+
+/** The width of the column at each line; undefined where the text is not wrapped. */
+function columnWidths(lines: Passage[]): (number | undefined)[] {
+  const cuts = lines.map((line, index) => (isCut(line, lines[index + 1]) ? line.text.length : 0));
+  return lines.map((_, index) => {
+    const widths = cuts.slice(Math.max(0, index - NEARBY), index + NEARBY).filter(Boolean);
+    return widths.sort((a, b) => a - b)[widths.length >> 1];
   });
 }
+
+/** Whether the first word of the next line would not have fitted on this one. */
+export const fills = (text: string, next: string, width: number) =>
+  text.length <= WIDEST && text.length + `${next} `.indexOf(' ') + 1 >= NEARLY * width;
 
 interface Paragraph {
   first: Passage;
@@ -72,142 +58,130 @@ interface Paragraph {
   gathers: boolean;
 }
 
-function continues(paragraph: Paragraph, line: Passage, full: boolean, cased: boolean): boolean {
-  const {first, last, isRow, gathers} = paragraph;
-  if (line.level || (last.level && !gathers)) return false;
-  const words = plain(line.text);
-  const label = readLabel(words);
-  const before = last.text;
-  if (gathers && last === first) return !label || (label.bare && line.bullet);
-  if (
-    gathers &&
-    !label &&
-    (line.bullet ? last.bullet : !line.apart && !last.bullet) &&
-    !couldBeHeading(line.text, cased) &&
-    readLine(line.text).repeats.length === 0
-  )
-    return true;
-  if (line.bullet || line.strong || last.strong) return false;
-
-  const unfinished = !ENDS_SENTENCE.test(before);
-  if (label) {
-    if (last.broken || !unfinished) return false;
-    if (label.bare)
-      return (
-        full &&
-        !/^\d/.test(first.text) &&
-        (dangles(before) || hasOpenBracket(before) || AWAITS_NUMBER.test(plain(before)))
-      );
-    const colon = words.slice(0, label.end).includes(':');
-    if (colon)
-      return (
-        /(?:\d(?:st|nd|rd|th),?(?: and| to)?|\bnext(?: \d+)?)$/i.test(before.slice(-14)) &&
-        !/^r[a-z]* ?\d/.test(words)
-      );
-    return (
-      dangles(before) ||
-      (full &&
-        !line.apart &&
-        (label.end >= words.length ||
-          /\ba$/.test(before) ||
-          (cased && /^[a-z]/.test(line.text) && /^[^a-z]/.test(first.text))))
-    );
-  }
-  if (
-    readField(line.text) ||
-    (/^[^=]{1,30} = [a-z[(]/i.test(line.text) && !dangles(before) && !before.endsWith(';'))
-  )
-    return false;
-  if (topicOf(before) && last === first) return false;
-  const lower = cased && /^[a-z]/.test(line.text);
-  const totalled =
-    isRow && /[)\]]$/.test(before) && readLine(`sc ${before.slice(-40)}`).printed !== null;
-  if (
-    isRow &&
-    !totalled &&
-    ONLY_TOTAL.test(line.text) &&
-    /[a-z([]/i.test(line.text) &&
-    !isNotation(words.replace(/sts?|stitches|[a-z]+\.$/, ''))
-  )
-    return true;
-  if (line.apart) {
-    const cut = dangles(before) || hasOpenBracket(before) || /[,;]$/.test(before);
-    return (
-      unfinished &&
-      before.length > 20 &&
-      (cut
-        ? !couldBeHeading(line.text, cased) && (lower || isRow)
-        : lower && isRow && full && !totalled)
-    );
-  }
-  // A row whose stitches or total come only on its second line.
-  if (isRow && !totalled && isNotation(words) && readLine(line.text).repeats.length === 0) {
-    const ends = readLine(line.text).printed !== null && readLine(first.text).printed === null;
-    if (/[,;:]$/.test(before) || /^rep(?:eat)? from/.test(words) || (ends && worksStitches(words)))
-      return true;
-  }
-  if (last.broken) return false;
-  if (dangles(before) || (hasOpenBracket(before) && /^[^([]*[)\]]|^[^()]*$/.test(words)))
-    return true;
-  if (totalled && !isNotation(words) && !/^(?:times|sts|more)/.test(words)) return false;
-  if (!full)
-    return (
-      unfinished &&
-      lower &&
-      before.length > 25 &&
-      /^[^a-z]/.test(first.text) &&
-      !first.bullet &&
-      !readDefinition(line.text) &&
-      (!isRow || /\.$/.test(line.text))
-    );
-  if (topicOf(line.text) && !lower) return false;
-  if (unfinished)
-    return (
-      lower ||
-      /[,;\d-]$/.test(before) ||
-      !(
-        couldBeHeading(line.text, cased) ||
-        (!isRow && readDefinition(line.text)) ||
-        readLine(line.text).repeats.length > 0
-      )
-    );
-  if (before.endsWith(':')) return isRow;
-  return !couldBeHeading(line.text, cased) && (isRow || !readDefinition(line.text));
+/** What is known where one line ends and the next begins. */
+interface Break extends Paragraph {
+  next: Passage;
+  /** The end of the last line and all of the next, in plain lower case. */
+  end: string;
+  words: string;
+  wrapped: boolean;
+  full: boolean;
+  /** The next line begins with a small letter, in a text that uses capitals. */
+  small: boolean;
+  cased: boolean;
 }
 
-function jointOf({last, first, gathers}: Paragraph, line: Passage): string {
-  if (/[\p{L}\d½¼¾]-$/u.test(last.text) && last.text.length > 12) return '';
-  return gathers && line.bullet && last !== first && !/[,;.:]$/.test(last.text) ? ', ' : ' ';
+/** A wrapped sentence can begin a line with what looks like a label: "Repeat / Row 2." */
+function runsIntoLabel({first, last, next, end, words, full, small}: Break, label: Label): boolean {
+  if (last.broken || ENDS_SENTENCE.test(end)) return false;
+  if (label.bare) {
+    if (OPEN_BRACKET.test(end) && /[\d,-]$/.test(end)) return true;
+    return full && !/^\d/.test(first.text) && (dangles(end) || AWAITS_NUMBER.test(end));
+  }
+  if (words.slice(0, label.end).includes(':')) return HALF_A_LABEL.test(end) && !/^r[a-z]* ?\d/.test(words);
+  const isMention = label.end >= words.length || /\ba$/.test(end) || (small && /^[^a-z]/.test(first.text));
+  return dangles(end) || (full && !next.apart && isMention);
+}
+
+/** A sentence can go on after a gap, in the next column or on the next page. */
+function crossesGap({next, end, isRow, full, small, cased}: Break): boolean {
+  if (ENDS_SENTENCE.test(end) || end.length <= 20) return false;
+  if (dangles(end) || OPEN_BRACKET.test(end) || /[,;]$/.test(end)) {
+    return !couldBeHeading(next.text, cased) && (small || isRow || /^\d/.test(next.text));
+  }
+  return isRow && full && (small || /^[(\d]/.test(next.text));
+}
+
+/** A row's stitches or total can stand on a further line although the first was not full. */
+function completesRow({first, next, end, words, wrapped}: Break): boolean {
+  const {printed, repeats} = readLine(next.text);
+  if (/^turn\.|^rep(?:eat)? from/.test(words)) return true;
+  if (!isNotation(words) || repeats.length > 0) return false;
+  const endsIt = printed !== null && readLine(first.text).printed === null && worksStitches(words);
+  return endsIt || /[,;:]$/.test(end) || (wrapped && !HANDIWORK.test(words) && end.length > 20);
+}
+
+function continuesSentence({first, next, end, words, isRow, full, small, cased}: Break): boolean {
+  const unfinished = !ENDS_SENTENCE.test(end);
+  const standsAlone = () => couldBeHeading(next.text, cased) || (!isRow && readDefinition(next.text) !== null);
+  if (!full) {
+    const isProse = end.length > 25 && /^[^a-z]/.test(first.text) && !first.bullet;
+    return unfinished && small && isProse && !standsAlone() && (!isRow || words.endsWith('.'));
+  }
+  if (unfinished) {
+    if (small || /[,;\d-]$/.test(end) || /^[(\d]/.test(words)) return true;
+    return !standsAlone() && readLine(next.text).repeats.length === 0;
+  }
+  return end.endsWith(':') ? isRow : !standsAlone();
+}
+
+function continues(at: Break): boolean {
+  const {first, last, next, end, words, isRow, gathers, cased} = at;
+  if (next.level) return false;
+  const label = readLabel(words);
+  if (gathers && last === first) return !label || (label.bare && next.bullet);
+  // A run-in heading can wrap too: "Shape armholes and right / neck: ...".
+  if (last.level) return !next.apart && !label && /^[^:.]{1,20}:/.test(words) && end.length > 22 && (at.small || /\b(?:shape|and)$/.test(end));
+  if (gathers && !label && (next.bullet ? last.bullet : !next.apart && !last.bullet)) {
+    if (!couldBeHeading(next.text, cased) && readLine(next.text).repeats.length === 0) return true;
+  }
+  if (next.bullet || next.strong || last.strong) return false;
+  if (label) return runsIntoLabel(at, label);
+  if (readField(next.text) || (last === first && topicOf(last.text))) return false;
+  if (KEY_ENTRY.test(words) && !/[,;]$/.test(end) && !/^[^=]*; /.test(words)) return false;
+
+  const totalled = isRow && /[)\]]$/.test(end) && readLine(`sc ${end.slice(-40)}`).printed !== null;
+  const isOpenRow = isRow && !totalled;
+  if (isOpenRow && /^\W{0,3}\d.*[a-z)\]]/.test(words) && !/[a-z]/.test(readLine(`around. ${words}`).words.split('.')[1] ?? '')) return true;
+  if (next.apart) return !totalled && crossesGap(at);
+  if (isOpenRow && completesRow(at)) return true;
+  if (last.broken || next.tabular) return false;
+  if (dangles(end) || (OPEN_BRACKET.test(end) && /^[^([]*(?:[)\]]|$)/.test(words))) return true;
+  if (totalled && !isNotation(words) && !/^(?:times|sts|more)/.test(words)) return false;
+  return continuesSentence(at);
+}
+
+function jointOf({last, first, gathers}: Paragraph, next: Passage): string {
+  if (gathers && last === first) return /[:.–—-]$|^\d+\)$|:.*\)$/.test(first.text) ? ' ' : ': ';
+  if (/[\p{L}\d½¼¾]-$/u.test(last.text)) return '';
+  return next.bullet && !/[,;.:]$/.test(last.text) ? ', ' : ' ';
+}
+
+function begin(line: Passage): Paragraph {
+  const label = readLabel(plain(line.text));
+  const gathers = label !== null && label.end >= line.text.length && (label.ranges.length > 0 || label.rows < Infinity);
+  return {first: line, last: line, parts: [line.text], isRow: label !== null, gathers};
 }
 
 /** Joins lines that were only broken to fit a column or a page. */
 export function unwrap(lines: Passage[], cased: boolean): Passage[] {
-  const full = findFullLines(lines);
+  const widths = columnWidths(lines);
   const paragraphs: Paragraph[] = [];
-  lines.forEach((line, index) => {
-    const open = paragraphs.at(-1);
-    if (open && continues(open, line, full[index - 1] ?? false, cased)) {
-      open.parts.push(jointOf(open, line), line.text);
-      open.last = line;
-      open.isRow ||= /(?:row|r(?:ou)?nd)s?(?: \d+)?:/i.test(line.text);
-      return;
+  lines.forEach((next, index) => {
+    let open = paragraphs.at(-1);
+    const width = widths[index];
+    const joins =
+      open &&
+      continues({
+        ...open,
+        next,
+        cased,
+        end: endOf(open.last.text),
+        words: plain(next.text),
+        wrapped: width !== undefined,
+        full: width !== undefined && fills(open.last.text, next.text, width),
+        small: cased && /^[a-z][^A-Z]/.test(next.text),
+      });
+    if (open && joins) {
+      open.parts.push(jointOf(open, next), next.text);
+      open.last = next;
+    } else {
+      open = begin(next);
+      paragraphs.push(open);
     }
-    const label = readLabel(plain(line.text));
-    const alone =
-      label !== null &&
-      label.end >= line.text.length &&
-      (label.ranges.length > 0 || /^next/i.test(line.text) || label.rows === 1);
-    const isRow = label !== null || /(?:row|r(?:ou)?nd)s?(?: \d+)?:/i.test(line.text);
-    paragraphs.push({first: line, last: line, parts: [line.text], isRow, gathers: alone});
+    open.isRow ||= HAS_LABEL.test(next.text);
   });
-  return paragraphs.map(({first, parts, gathers}) => {
-    // A label with nothing after it needs its colon once the row follows on.
-    if (gathers && parts.length > 1 && !/[:.–—-]$|^\d+\)$|:.*\)$/.test(first.text)) parts[0] += ':';
-    return {
-      ...first,
-      text: parts.join(''),
-      level: parts.length > 1 ? 0 : first.level,
-      strong: first.strong && parts.length === 1,
-    };
-  });
+  return paragraphs.map(({first, parts}) =>
+    parts.length === 1 ? first : {...first, text: parts.join(''), level: 0, strong: false},
+  );
 }

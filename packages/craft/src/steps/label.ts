@@ -58,7 +58,7 @@ const KNOWN_ASIDE = re`[([] ?(?:${SIDE}[^()[\]]{0,30}|\d+ (?:total )?${UNIT}(?: 
   |(?:[a-z-]+ ){1,2}${UNIT}|even|odd)\.? ?[)\]]`;
 const MARK = / *(?:[:.]-+|[:;=|)\]>]|\.(?!\d)|-+>|-+(?= |\D)|(?<= )-+|→)/;
 const CLOSED = re`^(?: *${ASIDE}){0,2} *:-*|^(?: *${KNOWN_ASIDE}){0,2}${MARK}`;
-const QUALIFIED = re`^[a-z]?,? ?(?:[a-z&,' /-]|(?<=needle )\d|${ASIDE}){1,60}:
+const QUALIFIED = re`^[a-z]?,? ?(?:[a-z&,' /-]|(?<=(?:needle|step|part|side) )\d|${ASIDE}){1,60}:
   |^ (?:and|&) (?:all|every|each|alt)[a-z -]{0,40}${UNIT}(?: ${ASIDE})?(?:${MARK}|,| )
   |^ (?:and|&) (?:all|every|each)[a-z\d -]{0,60}:`;
 const UNMARKED = re`^(?: *${KNOWN_ASIDE}){0,2}(?:,? +|$|(?=[*([]))`;
@@ -171,7 +171,8 @@ function readUnnumbered(text: string): Label | null {
   const body = text.slice(label.end);
   if (!familiar) {
     const sentence = MENTIONS.test(name.replace(/^(?:for|on) (?=all|every)/, ''));
-    if (count || sentence || text[close - 1] !== ':' || !isNotation(body)) return null;
+    const formula = name === '' && /^ [nx]\b/.test(text.slice(whole.length));
+    if (count || sentence || formula || text[close - 1] !== ':' || !isNotation(body)) return null;
   }
   if (count) return {...label, rows: valueOf(count)};
   if (label.alternate || label.side) return label;
@@ -182,12 +183,15 @@ function readUnnumbered(text: string): Label | null {
 
 const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]| - |\t| \| )`;
 
+const ENDS_SIZE_LIST = /^\(?\d+-\d+-\d|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
+
 function readBare(text: string): Label | null {
   const start = /^[(#]?(?=\d)/.exec(text)?.[0].length;
   if (start === undefined) return null;
   for (const {ranges, end} of readNumbers(text, start)) {
     const mark = BARE_MARK.exec(text.slice(end, end + 60));
-    if (mark) return {...labelTo(text, end + mark[0].length, null, ranges), bare: true};
+    if (!mark || ENDS_SIZE_LIST.test(text) || /^\d+ st/.test(text)) continue;
+    return {...labelTo(text, end + mark[0].length, null, ranges), bare: true};
   }
   return null;
 }

@@ -2,7 +2,7 @@ import {readLabel, type Label} from './label';
 import {readRepeats, type Repeat} from './repeat';
 import {findTotal} from './total';
 import {BEGINNING, HANDIWORK, isNotation, namesStitches, RESHAPING, worksStitches} from './wording';
-import {blank, plain, remembered, sentenceStarts} from './words';
+import {blank, CARDINAL, plain, re, remembered, sentenceStarts, UNIT, valueOf} from './words';
 
 /** A line taken apart, before anything is counted. */
 export interface Line {
@@ -55,6 +55,16 @@ function isRowLike({words, printed, repeats}: Line): boolean {
   return !HANDIWORK.test(words) && !/\b(?:cast|pick up)\b/.test(words) && isNotation(words);
 }
 
+const FORMS_PATTERN = re`\b(?:these|last) (${CARDINAL}) ${UNIT} (?:form|set|make|establish)`;
+
+/** After "These 4 rows form the pattern", "Continue in pattern" repeats them. */
+function withPatternRows(line: Line, before: Line | undefined): Line {
+  const [repeat] = line.repeats;
+  const isEven = !line.label && repeat?.subject.kind === 'fabric' && repeat.subject.name === 'even';
+  const rows = isEven && FORMS_PATTERN.exec(before?.words ?? '')?.[1];
+  return rows ? {...line, repeats: [{...repeat, subject: {kind: 'last', rows: valueOf(rows)}}]} : line;
+}
+
 /** Takes lines apart. A bare number is a row label only in a list that is mostly rows. */
 export function readLines(texts: readonly string[]): Line[] {
   const lines = texts.map(readLine);
@@ -85,7 +95,7 @@ export function readLines(texts: readonly string[]): Line[] {
       if (!areRows || !isRow) lines[index] = readListItem(texts[index] ?? '');
     });
   }
-  return lines;
+  return lines.map((line, index) => withPatternRows(line, lines[index - 1]));
 }
 
 export const asksForRows = (line: Line) => line.label !== null || line.repeats.length > 0;

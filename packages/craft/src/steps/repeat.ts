@@ -32,13 +32,15 @@ export interface Repeat {
   altered: boolean;
 }
 
-const OPENING = re`^[\s*(]*(?:(?:then|now|and|next|finally|you will|(?:with|using|in|for|change to|switch to) [^,.:]{1,30}[,:]
-  |(?:starting|beginning|beg) with [^,.]{1,30}(?:row|,)),? +){0,3}`;
+const PREAMBLE = anyOf(`with using in for_size sizes? (?:all|both)_sizes change switch keeping from working
+  starting beginning beg at_this_point continuing still`);
+const OPENING = re`^[\s*(]*(?:(?:(?:then|now|and|next|finally|you will),?|ch ?\d(?:,| and) turn[,.]
+  |${PREAMBLE}\b[^,.:]{0,40}?(?:[,:]| and|(?<=row))) +){0,3}`;
 const VERB = re`${OPENING}(re?pe?a?t\.?|rep\.?|(?:(?:cont|continue|keep)(?: to| by)? (?:rep|repeat|repeating|work|working))
   |(?:work |knit |crochet )?(?:the )?(?:same )?as(?: for| in)?|like|work|do|knit|follow|complete|alternate) +(?:from )?(?:the )?(?:pattern |patt? )?`;
 const LAST = re`^(?:(?:these|those|this|that|last|previous|prev|preceding|above) +){1,2}(?:(${CARDINAL})[ -]+)?
-  (?:(?:inc|dec|increase|decrease|pattern) )?(${UNIT})\b|^(${CARDINAL}) (${UNIT}) above`;
-const NAME = re`^(${UNIT}|r)\.? *`;
+  (?:(?:inc|dec|increase|decrease|pattern) )?(${UNIT})\b|^(${CARDINAL}) (${UNIT}) above|^above\b`;
+const NAME = re`^(?:(?!for|every|each|until|to|on|in|a )[a-z]+ ){0,2}(${UNIT}|r)\.? *(?=${CARDINAL})`;
 const UNIT_AFTER = re`^ +(${UNIT})\b`;
 const PART =
   /^ +(?:of|from|as for) +(?:the )?([a-z][a-z -]{1,30}?)(?= *(?:[.,;:(]|$|\d|until|once|twice|for |to ))/;
@@ -88,8 +90,8 @@ type Reference = Pick<Repeat, 'subject' | 'unit'> & {end: number};
 function readReference(words: string): Reference | null {
   const last = LAST.exec(words);
   if (last) {
-    const [count, unit = ''] = [last[1] ?? last[3], last[2] ?? last[4]];
-    const rows = count ? valueOf(count) : unit.endsWith('s') ? null : 1;
+    const [count, unit] = [last[1] ?? last[3], last[2] ?? last[4]];
+    const rows = count ? valueOf(count) : unit && !unit.endsWith('s') ? 1 : null;
     return {subject: {kind: 'last', rows}, unit: unitOf(unit), end: last[0].length};
   }
   const name = NAME.exec(words);

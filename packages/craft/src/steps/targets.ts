@@ -6,14 +6,14 @@ type RowTargets = Pick<Step, 'targetRows' | 'repeats' | 'openEnded'>;
 
 const countable = (count: number | null) => (count && count <= PATTERN_LIMITS.count ? count : null);
 
-function rowTargets(followed: FollowedStep, stepIndex: number): RowTargets {
+function rowTargets(followed: FollowedStep): RowTargets {
   const runs = runsOf(followed);
   const last = runs.at(-1);
   if (!last) return {targetRows: null, repeats: null};
   const before = runs.slice(0, -1).reduce((sum, run) => sum + run.rows, 0);
   const rows = before + last.rows;
   const repeatsTheRest =
-    last.repeats && before === last.period && last.at(0).source.stepIndex <= stepIndex;
+    last.repeats && !last.label && before === last.period;
   const targetRows = countable(last.period);
   if (targetRows && (repeatsTheRest || before === 0)) {
     if (rows === Infinity) return {targetRows, repeats: null, openEnded: true};
@@ -32,7 +32,7 @@ export function retarget(instructions: Instructions): Step[] {
     const lastRow = followed.lines[runsOf(followed).at(-1)?.lineIndex ?? -1];
     const retargeted = {...step, index, targetStitches: countable(lastRow?.stitches ?? null)};
     delete retargeted.openEnded;
-    return {...retargeted, ...rowTargets(followed, index)};
+    return {...retargeted, ...rowTargets(followed)};
   });
 }
 

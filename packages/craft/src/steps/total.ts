@@ -36,6 +36,7 @@ function readStatement(words: string): Statement | null {
   const items = words
     .trim()
     .replace(ROWS_OF, '')
+    .replace(/^\((\d+)[\d ,-]*\)(?= [a-z])/, '$1')
     .split(/(?:[,;+]| and | & | - )(?![^([]*[)\]])/)
     .map(item => item.trim())
     .filter(item => item && !REMARK.test(item));
@@ -62,7 +63,7 @@ const AFTER_MARK = everywhere(
   re`(?: -+>? ?|(?<=[a-z]{3}|[.)\]])-+>? ?|=>? ?|→ ?|\| ?|: )(?=\d|total)(${WORDS})${STOP}`,
 );
 const SENTENCE = everywhere(
-  re`(?<=[.;,)\]*] {1,40})(?=\d|total|for a total|st(?:itch)? count)(${WORDS})${STOP}`,
+  re`(?<=[.;,)\]*] {1,40})(?=\(?\d|total|for a total|st(?:itch)? count)(${WORDS})${STOP}`,
 );
 const ANNOUNCED =
   everywhere(re`\b(?:you(?:'ll| will| should)?(?: now)? (?:have|end with|be left with)|there (?:are|will be|should be)
@@ -100,6 +101,10 @@ export function findTotal(text: string): Total {
   };
 
   if (!/\d/.test(text)) return {stitches: null, spans: []};
+  const alone = text.length < 200 && readStatement(text.trim().replace(/^[([](?=[^)\]]*[)\]]\.?$)|(?<=[a-z])[)\]]?\.?$/g, ''));
+  if (alone && alone.plainly && alone.stitches !== null) {
+    return {stitches: alone.stitches, spans: [{start: 0, end: text.length}]};
+  }
   for (const match of text.matchAll(ANNOUNCED)) {
     consider(match, match[1] ?? '', (_, before) => !/\b(?:until|till|when|if|once) $/.test(before));
   }

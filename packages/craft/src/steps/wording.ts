@@ -9,7 +9,7 @@ export const KNIT_STITCH = re`[kp](?:\d*tog|\d*fb)?(?:\d*tbl)?|s{2,3}[kp]|sk\d?p
 
 const WORKING = re`^(?:${CROCHET_STITCH}|${KNIT_STITCH}|(?:inv)?(?:inc|dec)(?:rease)?s?
   |(?:shell|cluster|puff|bobble|popcorn|picot)s?|v)$`;
-const MINOR = re`^${anyOf('chs? chains? sl slst ss slip sts? stitch(?:es)? yo mr co bo sk skip miss')}$`;
+const MINOR = re`^${anyOf('chs? chains? sl slst slk ss slip knot sts? stitch(?:es)? yo mr co bo sk skip miss')}$`;
 const LINKING = re`^(?:${CARDINAL}|${ORDINAL}|${anyOf(`a across all along and around as at back beg
   between bind blo both cast draw each end every flo from front hook in into join last loops? magic
   make marker more nd next of off on once only over plain pm rd rem rep repeat ring rnds? rounds? rows?
@@ -31,12 +31,12 @@ export const HANDIWORK = re`^\W*(?:(?:then|now|next|finally|first),? )?${anyOf(`
   pin place position press pull put remove rotate seam secure sew steam stuff thread tie trim undo
   wash weave whip wind wrap`)}\b`;
 
-/** Whether it is mostly stitch names and the words that link them. */
-export function isNotation(text: string): boolean {
+/** Whether at least a share of it is stitch names and the words that link them. */
+export function isNotation(text: string, share = 0.66): boolean {
   const words = tokensOf(text.slice(0, 400));
   const stitches = words.filter(word => WORKING.test(word) || MINOR.test(word)).length;
   if (stitches === 0) return false;
-  return stitches + words.filter(word => LINKING.test(word)).length >= 0.66 * words.length;
+  return stitches + words.filter(word => LINKING.test(word)).length >= share * words.length;
 }
 
 /** Makes the first loops of a piece. */

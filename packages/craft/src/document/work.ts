@@ -1,0 +1,46 @@
+// Which lines are the pattern's instructions, as against the stories and adverts around them.
+import {asksForRows, type Line} from '../steps/line';
+import {BEGINNING, ENDING, HANDIWORK, isNotation, namesStitches, worksStitches} from '../steps/wording';
+import {anyOf, re} from '../steps/words';
+
+export const COPYRIGHT = /©|\(c\) ?\d{4}|\bcopyright(?:ed)?\b|\ball rights reserved\b/i;
+
+const FURNITURE = /^(?:https?:\/\/|www\.)\S+$|^\S+\.(?:com|co\.uk|net|org)$|^(?:page )?\d+(?: (?:of|\/) \d+)?$|^(?:continued\W*|advertisement)$/;
+const ADVERT = re`\b${anyOf(`affiliate_links? ad-free pin_it pinterest subscribe newsletter follow_me tag_me
+  my_(?:etsy|ravelry)_(?:shop|store) ravelry_queue shop_kit ideas_&_inspiration accessibility_support
+  share_this posted_(?:in|by|on) (?:leave|post)_a_comment`)}\b|^(?:categories|tags|labels):`;
+const CRAFT_TALK = re`\b${anyOf(`yarn sts? stitch(?:es)? sew(?:ing|n)? stuff(?:ing)? embroider\\w* weave ends
+  rows? rounds? rnds? needles? hook chains? felt eyes? seams? loops? strands? tail fringe pom-?poms?
+  tassels? as_for same_as`)}\b`;
+const CASTS_ON = /^[^.]{0,60}\b(?:cast on|co) \d/;
+
+/** Whether a line surely tells the maker to work stitches. */
+export function isWork({label, words, repeats}: Line): boolean {
+  if (label) return label.ranges.length > 0 || namesStitches(words);
+  if (repeats.length > 0) return true;
+  return /\d/.test(words) && !words.includes('=') && (isNotation(words) || CASTS_ON.test(words));
+}
+
+export const isHandiwork = ({words}: Line) =>
+  words.split(/[.,:] /).some(clause => HANDIWORK.test(clause)) ||
+  ENDING.test(words) ||
+  BEGINNING.test(words) ||
+  /^(?:with|using|work|make|join|rep|repeat)\b/.test(words);
+
+export const instructs = (line: Line) =>
+  isWork(line) || (CRAFT_TALK.test(line.words) && isHandiwork(line));
+
+export const isAdvert = (line: Line) =>
+  (FURNITURE.test(line.words) || ADVERT.test(line.words) || COPYRIGHT.test(line.words)) &&
+  !asksForRows(line) &&
+  !isWork(line);
+
+/** Reviews, recipes and sewing have numbered lines and craft words, but no stitches to work. */
+export function holdsPattern(lines: Line[]): boolean {
+  const work = lines.filter(isWork);
+  const stitched = work.filter(({label, words}) => worksStitches(words) || (label && isNotation(words)));
+  const rows = stitched.filter(({label}) => label);
+  if (rows.length >= 2 || rows.some(({words}) => isNotation(words))) return true;
+  const begins = lines.some(({words}) => BEGINNING.test(words));
+  return work.length >= 2 && stitched.length >= (begins ? 1 : 4);
+}
