@@ -74,7 +74,11 @@ const SUPPLY = /\b(?:hooks?|needles?|yarn|skeins?|balls?|dpns?)\b/i;
 function isKeyEntry(text: string): boolean {
   const term = plain(readDefinition(text)?.term ?? '');
   if (!term || term.length > 12 || /^\d/.test(term)) return false;
-  return /^ ?= ?\D/.test(text.slice(term.length)) || /^(?:[bf]lo|[a-z]+ st)$/.test(term) || (!term.includes(' ') && namesStitches(term));
+  return (
+    /^ ?= ?\D/.test(text.slice(term.length)) ||
+    /^(?:[bf]lo|[a-z]+ st)$/.test(term) ||
+    (!term.includes(' ') && namesStitches(term))
+  );
 }
 
 /** Longer paragraphs under the materials are advice. */
@@ -84,13 +88,25 @@ const MEASURE = /\d ?(?:["”]|''|cm|mm|in\b|inch)|[½¼¾]/;
 /** What a document says around its steps. */
 export function readDetails(sections: Section[], craft: Craft): Details {
   const lists: (Topic | null)[] = [null, 'materials', 'gauge', 'sizes', 'measurements', 'aside'];
-  const on = (...topics: (Topic | null)[]) => textsOn(sections, ...topics).filter(text => !isKeyEntry(text));
-  const key = readKey([...textsOn(sections, 'key'), ...textsOn(sections, ...lists).filter(isKeyEntry)]);
+  const on = (...topics: (Topic | null)[]) =>
+    textsOn(sections, ...topics).filter(text => !isKeyEntry(text));
+  const key = readKey([
+    ...textsOn(sections, 'key'),
+    ...textsOn(sections, ...lists).filter(isKeyEntry),
+  ]);
   const loose = on(null);
   const listed = on('materials', 'yarn', 'tool');
-  const isSupply = (text: string) => text.length < 200 && SUPPLY.test(text) && (/\d|material/i.test(text) || WEIGHT.test(plain(text)));
+  const isSupply = (text: string) =>
+    text.length < 200 &&
+    SUPPLY.test(text) &&
+    (/\d|material/i.test(text) || WEIGHT.test(plain(text)));
   const materials = listed.length > 0 ? listed : loose.filter(isSupply);
-  const anywhere = [...materials, ...on('gauge', 'notes'), ...loose, ...on('instructions').slice(0, 5)];
+  const anywhere = [
+    ...materials,
+    ...on('gauge', 'notes'),
+    ...loose,
+    ...on('instructions').slice(0, 5),
+  ];
   const tool = craft === 'knit' ? /needle|dpn|circular/i : /hook/i;
   const clauses = anywhere.flatMap(text => text.split(/[;,] |\. (?=[A-Z][a-z])/));
   const tools = [...on('tool'), ...[...clauses, ...materials].filter(text => tool.test(text))];
@@ -107,7 +123,9 @@ export function readDetails(sections: Section[], craft: Craft): Details {
     yarnWeight: valueNamed(materials, /^yarn weight/i) ?? firstMatch(anywhere, WEIGHT),
     toolSize: firstMatch(tools, TOOL_SIZE) || firstMatch(tools, TOOL_NAME),
     gauge: on('gauge').join('\n'),
-    finishedSize: (sizesMeasure ? on('sizes') : measurements).join('\n') || (loose.find(text => text.length < 120 && /\bmeasures\b/.test(text)) ?? ''),
+    finishedSize:
+      (sizesMeasure ? on('sizes') : measurements).join('\n') ||
+      (loose.find(text => text.length < 120 && /\bmeasures\b/.test(text)) ?? ''),
     abbreviations: key.abbreviations,
     notes: notes.join('\n'),
   };

@@ -79,7 +79,8 @@ function sentenceBreaks(words: string): number[] {
 const cutAt = (text: string, starts: number[]) =>
   [0, ...starts].map((start, index) => text.slice(start, starts[index]).trim()).filter(Boolean);
 
-const STARTS_PIECE_ITSELF = /^(?:foundation|set|start|begin|cast|co\b|step|ch\b|mr\b|magic|f[a-z]?[sd]c|picot)/;
+const STARTS_PIECE_ITSELF =
+  /^(?:foundation|set|start|begin|cast|co\b|step|ch\b|mr\b|magic|f[a-z]?[sd]c|picot)/;
 
 /** Whether "Tail:" in "Tail: Ch 27." is a heading. */
 function isRunInHeading(name: string, rest: string): boolean {
@@ -94,16 +95,23 @@ export function divide(passage: Passage, cased: boolean): Passage[] {
   const words = plain(passage.text);
   if (passage.level && words.length < 80 && !/: .*:/.test(words)) return [passage];
   const topic = readField(passage.text)?.topic ?? 'instructions';
-  const rows = cutAt(passage.text, topic === 'gauge' && !words.includes('row 1') ? [] : labelStarts(words));
+  const rows = cutAt(
+    passage.text,
+    topic === 'gauge' && !words.includes('row 1') ? [] : labelStarts(words),
+  );
   const texts = rows.flatMap((row, index) =>
     topic === 'instructions' || index > 0 ? cutAt(row, sentenceBreaks(plain(row))) : [row],
   );
   return texts.flatMap((text, index) => {
-    const line = texts.length > 1 ? {...passage, text, apart: passage.apart && index === 0, level: 0} : passage;
+    const line =
+      texts.length > 1
+        ? {...passage, text, apart: passage.apart && index === 0, level: 0}
+        : passage;
     const [lead, name = ''] = INLINE_HEADING.exec(text) ?? [];
     if (!lead || line.level || readLabel(plain(text))) return [line];
     const rest = text.slice(lead.length);
-    if (!isRunInHeading(plain(name), plain(rest)) || !couldBeHeading(`${name}:`, cased)) return [line];
+    if (!isRunInHeading(plain(name), plain(rest)) || !couldBeHeading(`${name}:`, cased))
+      return [line];
     return [
       {...line, text: name, level: INLINE_LEVEL},
       {...line, text: rest, apart: false},

@@ -48,7 +48,8 @@ const isInstruction = (words: string) =>
 
 /** Whether a line has the look of a heading, wherever it stands. */
 export function couldBeHeading(text: string, cased: boolean): boolean {
-  if (text.length > 70 || !/^[^\p{L}\d([*]{0,4}(?:\d{1,2}[.)] )?\p{L}[\p{L}-]/u.test(text)) return false;
+  if (text.length > 70 || !/^[^\p{L}\d([*]{0,4}(?:\d{1,2}[.)] )?\p{L}[\p{L}-]/u.test(text))
+    return false;
   const small = cased && /^[a-z][^A-Z].*[^:]$/.test(text);
   if (topicOf(text)) return !small && !/[a-z]\.$/.test(text);
   const {name, copies} = readPieceTitle(text);
@@ -65,9 +66,15 @@ function isBodyText(text: string, cased: boolean): boolean {
   const {label, words, repeats} = readLine(text);
   if (label?.bare) return isNotation(words) && /\d/.test(words);
   if (label) return label.ranges.length > 0 || isNotation(words);
-  if (/^(?:all sizes|sizes? .* only):?$|^[*#]+$/i.test(text) || /\S/.test(readField(text)?.topic === 'instructions' ? '' : (readField(text)?.value ?? ''))) return true;
+  if (
+    /^(?:all sizes|sizes? .* only):?$|^[*#]+$/i.test(text) ||
+    /\S/.test(readField(text)?.topic === 'instructions' ? '' : (readField(text)?.value ?? ''))
+  )
+    return true;
   if (words.replace(/\(.*/, '').split(' ').length > 10) return true;
-  return /\d/.test(text) && (isNotation(words) || repeats.length > 0) && !couldBeHeading(text, cased);
+  return (
+    /\d/.test(text) && (isNotation(words) || repeats.length > 0) && !couldBeHeading(text, cased)
+  );
 }
 
 function levelOf(passage: Passage, next: Passage | undefined, cased: boolean): number {

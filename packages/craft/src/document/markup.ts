@@ -170,7 +170,8 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
         bullet: bullet !== '',
         strong,
         apart,
-        broken: /(?: {2}|\\|\t)$/.test(raw), tabular: raw.endsWith('\t'),
+        broken: /(?: {2}|\\|\t)$/.test(raw),
+        tabular: raw.endsWith('\t'),
       });
     apart = text === '';
   }

@@ -32,7 +32,9 @@ function readForeign(
     cased,
   );
   const sections = readSections(passages);
-  const instructions = sections.filter(({topic}) => isInstructions(topic)).flatMap(({entries}) => entries);
+  const instructions = sections
+    .filter(({topic}) => isInstructions(topic))
+    .flatMap(({entries}) => entries);
   if (!holdsPattern(instructions.map(({line}) => line))) return null;
   const credits = readCredits(passages, sections, own, outer);
   const sizes = readSizeNames(sections);

@@ -20,8 +20,10 @@ export interface Section {
 /** How far below a heading its first stitches may stand. */
 const OPENING_LINES = 8;
 
-export const isInstructions = (topic: Topic | null) => topic === 'instructions' || topic === 'finishing';
-const isList = (topic: Topic | null) => topic !== null && topic !== 'notes' && !isInstructions(topic);
+export const isInstructions = (topic: Topic | null) =>
+  topic === 'instructions' || topic === 'finishing';
+const isList = (topic: Topic | null) =>
+  topic !== null && topic !== 'notes' && !isInstructions(topic);
 
 export const hasWork = ({topic, entries}: Section) =>
   isInstructions(topic) && entries.some(({line}) => isWork(line));
@@ -46,13 +48,19 @@ function cutAtHeadings(passages: Passage[]): Section[] {
   passages.forEach((passage, index) => {
     const topic = passage.level ? topicOf(passage.text) : null;
     const guessed = passage.level > 0 && !isMarked(passage) && !passage.strong;
-    const isSupply = open.topic === 'materials' && (topic === 'yarn' || topic === 'tool') && !passage.apart;
+    const isSupply =
+      open.topic === 'materials' && (topic === 'yarn' || topic === 'tool') && !passage.apart;
     const isItem = guessed && (isSupply || (!topic && isList(open.topic) && !leadsToWork(index)));
     if (!passage.level || isItem) {
-      open.entries.push({...passage, level: 0, line: (!isItem && lines[index]) || readLine(passage.text)});
+      open.entries.push({
+        ...passage,
+        level: 0,
+        line: (!isItem && lines[index]) || readLine(passage.text),
+      });
       return;
     }
-    const isUnder = parent && (open.entries.length === 0 || (isMarked(parent) && passage.level > parent.level));
+    const isUnder =
+      parent && (open.entries.length === 0 || (isMarked(parent) && passage.level > parent.level));
     const inherits = !topic && isUnder && !isInstructions(open.topic) && !leadsToWork(index);
     sections.push(open);
     open = {heading: passage, topic: inherits ? open.topic : topic, entries: []};
@@ -69,7 +77,10 @@ function splitOffWork(section: Section, started: boolean): Section[] {
 
   const isDetail = ({text, line}: Entry) =>
     !line.label &&
-    (readField(text) !== null || (isList(topic) && readDefinition(text) !== null && !/^(?:foundation|set|start|step)/i.test(text)));
+    (readField(text) !== null ||
+      (isList(topic) &&
+        readDefinition(text) !== null &&
+        !/^(?:foundation|set|start|step)/i.test(text)));
   const begins = (entry: Entry) => {
     if (!isWork(entry.line) || isDetail(entry)) return false;
     if (topic === null || entry.line.label) return true;
@@ -78,12 +89,18 @@ function splitOffWork(section: Section, started: boolean): Section[] {
   let start = entries.findIndex(begins);
   if (start < 0) return [section];
 
-  const hasDetails = entries.slice(0, start).some(({text}) => isList(readField(text)?.topic ?? null));
+  const hasDetails = entries
+    .slice(0, start)
+    .some(({text}) => isList(readField(text)?.topic ?? null));
   const namesPiece = heading && heading.level > 1 && start <= OPENING_LINES && !hasDetails;
-  if (topic === null && heading && (started || namesPiece)) return [{...section, topic: 'instructions'}];
+  if (topic === null && heading && (started || namesPiece))
+    return [{...section, topic: 'instructions'}];
 
   const leadsUp = (entry?: Entry) =>
-    entry && !isDetail(entry) && (isWork(entry.line) || isHandiwork(entry.line)) && !/\b(?:i|my|me|gauge)\b/.test(entry.line.words);
+    entry &&
+    !isDetail(entry) &&
+    (isWork(entry.line) || isHandiwork(entry.line)) &&
+    !/\b(?:i|my|me|gauge)\b/.test(entry.line.words);
   while (leadsUp(entries[start - 1])) start--;
   if (start === 0 && topic !== null) return [{...section, topic: 'instructions'}];
   return [
@@ -111,7 +128,8 @@ function openingBefore(sections: Section[], first: number): number {
   while (sections[opening]?.topic === null) opening--;
   if (sections[opening]?.topic === 'instructions' && opening > 1) return opening;
   const above = sections[first - 1];
-  const standsOver = first > 2 && sections[first]?.heading && above?.topic === null && above.entries.length === 0;
+  const standsOver =
+    first > 2 && sections[first]?.heading && above?.topic === null && above.entries.length === 0;
   return standsOver ? first - 1 : first;
 }
 
@@ -119,7 +137,8 @@ function openingBefore(sections: Section[], first: number): number {
 function splitOffFields(section: Section): Section[] {
   const fields: Section[] = [];
   const movable: Topic[] = ['gauge', 'key', 'materials'];
-  if (!isInstructions(section.topic)) movable.push('yarn', 'tool', 'sizes', 'measurements', 'notes', 'aside');
+  if (!isInstructions(section.topic))
+    movable.push('yarn', 'tool', 'sizes', 'measurements', 'notes', 'aside');
   const entries = section.entries.filter(entry => {
     const field = entry.line.label || /^stitches/i.test(entry.text) ? null : readField(entry.text);
     if (!field || field.topic === section.topic || !movable.includes(field.topic)) return true;
@@ -137,15 +156,26 @@ export function readSections(passages: Passage[]): Section[] {
   if (firstWork < 0) return sections;
   const practical = sections.map(({entries}) => entries.some(({line}) => instructs(line)));
   const first = openingBefore(sections, firstWork);
-  const last = sections.map(({topic}, index) => isInstructions(topic) && practical[index]).lastIndexOf(true);
+  const last = sections
+    .map(({topic}, index) => isInstructions(topic) && practical[index])
+    .lastIndexOf(true);
 
   return sections.flatMap((section, index) => {
     let {topic} = section;
     const among = index >= first && index <= last;
     if (topic === null && (among || (index > last && practical[index]))) topic = 'instructions';
     // A note between two pieces is about them; what stands before the first is about them all.
-    else if (topic === 'notes' && index > firstWork && (among || !/notes/i.test(section.heading?.text ?? ''))) topic = 'instructions';
+    else if (
+      topic === 'notes' &&
+      index > firstWork &&
+      (among || !/notes/i.test(section.heading?.text ?? ''))
+    )
+      topic = 'instructions';
     else if (isInstructions(topic) && index < firstWork) topic = 'notes';
-    return splitOffFields({...section, topic, entries: section.entries.filter(({line}) => !isAdvert(line))});
+    return splitOffFields({
+      ...section,
+      topic,
+      entries: section.entries.filter(({line}) => !isAdvert(line)),
+    });
   });
 }

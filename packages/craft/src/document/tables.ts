@@ -19,10 +19,13 @@ function asSentence([first = '', ...rest]: string[], unit: string | null): strin
   const numbered = NUMBERS.test(name) && namesStitches(plain(rest.join(' ')));
   if (rest.length === 0) return first;
   if (!numbered && !(unit && NUMBERS.test(name)) && readLabel(plain(name))?.end !== name.length) {
-    const defines = rest.length === 1 && /[\p{L}\d)*]$/u.test(name) && !/^[-–=:]/.test(rest[0] ?? '');
+    const defines =
+      rest.length === 1 && /[\p{L}\d)*]$/u.test(name) && !/^[-–=:]/.test(rest[0] ?? '');
     return [first, ...rest].join(defines ? ': ' : ' ');
   }
-  const cells = rest.map((cell, i) => (i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell));
+  const cells = rest.map((cell, i) =>
+    i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell,
+  );
   const label = unit && NUMBERS.test(name) ? `${unit} ${name}` : name;
   return `${label}${/[:.)]$/.test(label) ? '' : ':'} ${cells.join(' ')}`;
 }
@@ -52,7 +55,8 @@ export function flattenTables(text: string): string[] {
       return [''];
     }
     // A tab after a bullet or a label only indents a paragraph, which may wrap.
-    const indents = cells.length === 2 && !line.includes('|') && /^\W+$|[:.)]$|^r\D*\d/i.test(first);
+    const indents =
+      cells.length === 2 && !line.includes('|') && /^\W+$|[:.)]$|^r\D*\d/i.test(first);
     return [asSentence(cells, unit).replace(/<br ?\/?>/gi, ' ') + (indents ? '' : '\t')];
   });
 }

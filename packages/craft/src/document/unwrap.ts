@@ -8,7 +8,8 @@ import {readDefinition, readField, topicOf} from './topics';
 
 const LINKING_END = re`(?:^|[ (])${anyOf(`and or to of in into the an each next with from for at as
   until rep repeat on by between every than then & first last following is are your`)}$`;
-const WHOLE_PHRASE = /\b(?:cast|weave|so|sew) (?:on|in)$|[,;=:] rep(?:eat)?$|\bin (?:the )?(?:next|each|last|first)$/;
+const WHOLE_PHRASE =
+  /\b(?:cast|weave|so|sew) (?:on|in)$|[,;=:] rep(?:eat)?$|\bin (?:the )?(?:next|each|last|first)$/;
 /** Ends on a word that a number belongs to, so "3." on the next line is no label. */
 const AWAITS_NUMBER = re`\b${anyOf('ch chain rows? rounds? rnds? skip miss knit purl')}$`;
 const HALF_A_LABEL = /(?:\d(?:st|nd|rd|th),?(?: and| to)?|\bnext(?: \d+)?)$/;
@@ -78,8 +79,10 @@ function runsIntoLabel({first, last, next, end, words, full, small}: Break, labe
     if (OPEN_BRACKET.test(end) && /[\d,-]$/.test(end)) return true;
     return full && !/^\d/.test(first.text) && (dangles(end) || AWAITS_NUMBER.test(end));
   }
-  if (words.slice(0, label.end).includes(':')) return HALF_A_LABEL.test(end) && !/^r[a-z]* ?\d/.test(words);
-  const isMention = label.end >= words.length || /\ba$/.test(end) || (small && /^[^a-z]/.test(first.text));
+  if (words.slice(0, label.end).includes(':'))
+    return HALF_A_LABEL.test(end) && !/^r[a-z]* ?\d/.test(words);
+  const isMention =
+    label.end >= words.length || /\ba$/.test(end) || (small && /^[^a-z]/.test(first.text));
   return dangles(end) || (full && !next.apart && isMention);
 }
 
@@ -103,7 +106,8 @@ function completesRow({first, next, end, words, wrapped}: Break): boolean {
 
 function continuesSentence({first, next, end, words, isRow, full, small, cased}: Break): boolean {
   const unfinished = !ENDS_SENTENCE.test(end);
-  const standsAlone = () => couldBeHeading(next.text, cased) || (!isRow && readDefinition(next.text) !== null);
+  const standsAlone = () =>
+    couldBeHeading(next.text, cased) || (!isRow && readDefinition(next.text) !== null);
   if (!full) {
     const isProse = end.length > 25 && /^[^a-z]/.test(first.text) && !first.bullet;
     return unfinished && small && isProse && !standsAlone() && (!isRow || words.endsWith('.'));
@@ -121,7 +125,14 @@ function continues(at: Break): boolean {
   const label = readLabel(words);
   if (gathers && last === first) return !label || (label.bare && next.bullet);
   // A run-in heading can wrap too: "Shape armholes and right / neck: ...".
-  if (last.level) return !next.apart && !label && /^[^:.]{1,20}:/.test(words) && end.length > 22 && (at.small || /\b(?:shape|and)$/.test(end));
+  if (last.level)
+    return (
+      !next.apart &&
+      !label &&
+      /^[^:.]{1,20}:/.test(words) &&
+      end.length > 22 &&
+      (at.small || /\b(?:shape|and)$/.test(end))
+    );
   if (gathers && !label && (next.bullet ? last.bullet : !next.apart && !last.bullet)) {
     if (!couldBeHeading(next.text, cased) && readLine(next.text).repeats.length === 0) return true;
   }
@@ -132,7 +143,12 @@ function continues(at: Break): boolean {
 
   const totalled = isRow && /[)\]]$/.test(end) && readLine(`sc ${end.slice(-40)}`).printed !== null;
   const isOpenRow = isRow && !totalled;
-  if (isOpenRow && /^\W{0,3}\d.*[a-z)\]]/.test(words) && !/[a-z]/.test(readLine(`around. ${words}`).words.split('.')[1] ?? '')) return true;
+  if (
+    isOpenRow &&
+    /^\W{0,3}\d.*[a-z)\]]/.test(words) &&
+    !/[a-z]/.test(readLine(`around. ${words}`).words.split('.')[1] ?? '')
+  )
+    return true;
   if (next.apart) return !totalled && crossesGap(at);
   if (isOpenRow && completesRow(at)) return true;
   if (last.broken || next.tabular) return false;
@@ -149,7 +165,10 @@ function jointOf({last, first, gathers}: Paragraph, next: Passage): string {
 
 function begin(line: Passage): Paragraph {
   const label = readLabel(plain(line.text));
-  const gathers = label !== null && label.end >= line.text.length && (label.ranges.length > 0 || label.rows < Infinity);
+  const gathers =
+    label !== null &&
+    label.end >= line.text.length &&
+    (label.ranges.length > 0 || label.rows < Infinity);
   return {first: line, last: line, parts: [line.text], isRow: label !== null, gathers};
 }
 

@@ -1,11 +1,19 @@
 // Which lines are the pattern's instructions, as against the stories and adverts around them.
 import {asksForRows, type Line} from '../steps/line';
-import {BEGINNING, ENDING, HANDIWORK, isNotation, namesStitches, worksStitches} from '../steps/wording';
+import {
+  BEGINNING,
+  ENDING,
+  HANDIWORK,
+  isNotation,
+  namesStitches,
+  worksStitches,
+} from '../steps/wording';
 import {anyOf, re} from '../steps/words';
 
 export const COPYRIGHT = /©|\(c\) ?\d{4}|\bcopyright(?:ed)?\b|\ball rights reserved\b/i;
 
-const FURNITURE = /^(?:https?:\/\/|www\.)\S+$|^\S+\.(?:com|co\.uk|net|org)$|^(?:page )?\d+(?: (?:of|\/) \d+)?$|^(?:continued\W*|advertisement)$/;
+const FURNITURE =
+  /^(?:https?:\/\/|www\.)\S+$|^\S+\.(?:com|co\.uk|net|org)$|^(?:page )?\d+(?: (?:of|\/) \d+)?$|^(?:continued\W*|advertisement)$/;
 const ADVERT = re`\b${anyOf(`affiliate_links? ad-free pin_it pinterest subscribe newsletter follow_me tag_me
   my_(?:etsy|ravelry)_(?:shop|store) ravelry_queue shop_kit ideas_&_inspiration accessibility_support
   share_this posted_(?:in|by|on) (?:leave|post)_a_comment`)}\b|^(?:categories|tags|labels):`;
@@ -38,7 +46,9 @@ export const isAdvert = (line: Line) =>
 /** Reviews, recipes and sewing have numbered lines and craft words, but no stitches to work. */
 export function holdsPattern(lines: Line[]): boolean {
   const work = lines.filter(isWork);
-  const stitched = work.filter(({label, words}) => worksStitches(words) || (label && isNotation(words)));
+  const stitched = work.filter(
+    ({label, words}) => worksStitches(words) || (label && isNotation(words)),
+  );
   const rows = stitched.filter(({label}) => label);
   if (rows.length >= 2 || rows.some(({words}) => isNotation(words))) return true;
   const begins = lines.some(({words}) => BEGINNING.test(words));

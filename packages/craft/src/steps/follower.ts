@@ -30,7 +30,8 @@ const UNCHECKED: Verdict = {kind: 'unchecked'};
 
 const isUnlabelledRow = ({words}: Line) =>
   worksStitches(words) &&
-  isNotation(words, 0.9) && !HANDIWORK.test(words) &&
+  isNotation(words, 0.9) &&
+  !HANDIWORK.test(words) &&
   !/\b(?:cast|bind|pick|bo|co)\b/.test(words);
 
 /** Follows a pattern step by step as a maker would, in its first size. */

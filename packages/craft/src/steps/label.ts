@@ -183,7 +183,8 @@ function readUnnumbered(text: string): Label | null {
 
 const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]| - |\t| \| )`;
 
-const ENDS_SIZE_LIST = /^\(?\d+-\d+-\d|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
+const ENDS_SIZE_LIST =
+  /^\(?\d+-\d+-\d|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
 
 function readBare(text: string): Label | null {
   const start = /^[(#]?(?=\d)/.exec(text)?.[0].length;

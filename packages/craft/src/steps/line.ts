@@ -62,7 +62,9 @@ function withPatternRows(line: Line, before: Line | undefined): Line {
   const [repeat] = line.repeats;
   const isEven = !line.label && repeat?.subject.kind === 'fabric' && repeat.subject.name === 'even';
   const rows = isEven && FORMS_PATTERN.exec(before?.words ?? '')?.[1];
-  return rows ? {...line, repeats: [{...repeat, subject: {kind: 'last', rows: valueOf(rows)}}]} : line;
+  return rows
+    ? {...line, repeats: [{...repeat, subject: {kind: 'last', rows: valueOf(rows)}}]}
+    : line;
 }
 
 /** Takes lines apart. A bare number is a row label only in a list that is mostly rows. */

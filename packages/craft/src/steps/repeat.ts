@@ -32,7 +32,8 @@ export interface Repeat {
   altered: boolean;
 }
 
-const PREAMBLE = anyOf(`with using in for_size sizes? (?:all|both)_sizes change switch keeping from working
+const PREAMBLE =
+  anyOf(`with using in for_size sizes? (?:all|both)_sizes change switch keeping from working
   starting beginning beg at_this_point continuing still`);
 const OPENING = re`^[\s*(]*(?:(?:(?:then|now|and|next|finally|you will),?|ch ?\d(?:,| and) turn[,.]
   |${PREAMBLE}\b[^,.:]{0,40}?(?:[,:]| and|(?<=row))) +){0,3}`;

@@ -12,8 +12,7 @@ function rowTargets(followed: FollowedStep): RowTargets {
   if (!last) return {targetRows: null, repeats: null};
   const before = runs.slice(0, -1).reduce((sum, run) => sum + run.rows, 0);
   const rows = before + last.rows;
-  const repeatsTheRest =
-    last.repeats && !last.label && before === last.period;
+  const repeatsTheRest = last.repeats && !last.label && before === last.period;
   const targetRows = countable(last.period);
   if (targetRows && (repeatsTheRest || before === 0)) {
     if (rows === Infinity) return {targetRows, repeats: null, openEnded: true};

@@ -101,7 +101,9 @@ export function findTotal(text: string): Total {
   };
 
   if (!/\d/.test(text)) return {stitches: null, spans: []};
-  const alone = text.length < 200 && readStatement(text.trim().replace(/^[([](?=[^)\]]*[)\]]\.?$)|(?<=[a-z])[)\]]?\.?$/g, ''));
+  const alone =
+    text.length < 200 &&
+    readStatement(text.trim().replace(/^[([](?=[^)\]]*[)\]]\.?$)|(?<=[a-z])[)\]]?\.?$/g, ''));
   if (alone && alone.plainly && alone.stitches !== null) {
     return {stitches: alone.stitches, spans: [{start: 0, end: text.length}]};
   }

@@ -59,14 +59,12 @@ export function inSize<Pattern extends Instructions>(pattern: Pattern, sizeIndex
   const name = pattern.sizes[sizeIndex];
   if (pattern.sizes.length < 2 || name === undefined) return pattern;
   const byStep = pattern.steps.map(step =>
-    step.text
-      .split('\n')
-      .map((text): SizedLine => ({
-        step,
-        text,
-        opens: readBranch(text, pattern.sizes),
-        sizes: null,
-      })),
+    step.text.split('\n').map((text): SizedLine => ({
+      step,
+      text,
+      opens: readBranch(text, pattern.sizes),
+      sizes: null,
+    })),
   );
   markBranches(byStep.flat());
 
