@@ -8,6 +8,7 @@ import {COPYRIGHT} from './work';
 
 const BYLINE =
   /^(?:(?:an? )?(?:original |free )?(?:crochet |knitting )?(?:pattern|design(?:ed)?|written|created)(?: and \w+| designed)? by:?|by:?|(?:designer|author) ?:) +(.{2,60}?)\.?(?: [(|–—-].*|,.*| for .*| on .*)?$/i;
+const SIGNED_TITLE = /^(?:(?:free )?pattern: )?(.*?)(?:(?::|,| [-–—]) by (.{2,40}))?$/i;
 /** What a word processor or a page's template leaves in place of a title or an author. */
 const NO_NAME =
   /^(?:untitled|microsoft word|document\d*$|admin|user$|owner$|unknown$)|\.(?:docx?|pdf|indd|pages|qx[dp])$|^\S*\d{3}\S*$/i;
@@ -66,9 +67,11 @@ export function readCredits(
     .map((text, index) => (index < 12 || !/^by/i.test(text) ? BYLINE.exec(text)?.[1] : undefined))
     .find(name => name && name.split(' ').length <= 5 && !/^(?:the end|now|\w+ing )/.test(name));
   const notices = short.filter(text => COPYRIGHT.test(text) && text.length > 10);
+  const [, title = '', signed] =
+    SIGNED_TITLE.exec(usable(own.title) || readTitle(sections, usable(outer.title))) ?? [];
   return {
-    title: usable(own.title) || readTitle(sections, usable(outer.title)),
-    designer: byline ?? (usable(own.author) || usable(outer.author)),
+    title,
+    designer: byline ?? signed ?? (usable(own.author) || usable(outer.author)),
     copyright: notices.find(text => /©|\d{4}/.test(text)) ?? notices[0] ?? '',
   };
 }

@@ -49,7 +49,7 @@ function readKey(texts: string[]): {abbreviations: Abbreviation[]; remarks: stri
   const remarks: string[] = [];
   for (const text of texts.flatMap(splitKey)) {
     const [, meaning, term] = /^([^().]{3,40}) \(([^()]{1,10})\)$/.exec(text) ?? [];
-    const [, short, long] = /^((?:sl st|[^\s.]{1,7})) (\p{L}[^.:]{2,50})$/iu.exec(text) ?? [];
+    const [, short, long] = /^((?:sl st|[^\s.]{1,7}))\.? (\p{L}[^.:]{2,50})$/iu.exec(text) ?? [];
     const spaced =
       short && long && plain(short)[0] === plain(long)[0] ? {term: short, meaning: long} : null;
     const bracketed =

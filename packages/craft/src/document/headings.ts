@@ -34,7 +34,7 @@ const STARTS_SENTENCE = re`^${anyOf(`with using use change switch start starting
   it this these that now then turn work working continue cont continued keep keeping rep repeat if when
   at in on after before see page by designed and or sizes? all_sizes join_(?:yarn|with|in|to|[a-d])
   mark enjoy happy thanks? make_(?:a|sure) optional proceed`)}\b|^stuff$| only$|follows$`;
-const PUNCTUATED = /[.!?,;=©@|*()]|https?:|: .*\d/;
+const PUNCTUATED = /[.!?,;=©@|*()]|https?:|: .*\d|^(?!part|section|stage|step).*: /;
 const TERSE_ROW = /\d|\b(?:across|around|each|to|all)\b|^(?:knit|purl|sc|h?dc|inc|dec)$/;
 /** The numbers that a heading may have: "2. Body", "Square 2", "2x2 rib". */
 const NUMBERING = /^\d+[.)] |^[a-z ]+ #?\d{1,2}\b(?! [a-z])|\dx\d/g;
@@ -61,17 +61,17 @@ export function couldBeHeading(text: string, cased: boolean): boolean {
   return copies !== undefined || !(small || (text.endsWith('.') && (!cased || /[a-z]/.test(text))));
 }
 
+const NEVER_A_HEADING = re`^${anyOf(`with using change_to switch_to proceed stuff (?:fasten|finish)_off
+  do_not all_sizes`)}\b|^(?:for )?sizes? (?:\d|x*[sml]\b|.* only)|follows:?$|^(?:yo|[^aeiouy]*)$`;
+
 /** Whether a line in large or bold type is part of the text all the same. */
 function isBodyText(text: string, cased: boolean): boolean {
   const {label, words, repeats} = readLine(text);
   if (label?.bare) return isNotation(words) && /\d/.test(words);
   if (label) return label.ranges.length > 0 || isNotation(words);
-  if (
-    /^(?:all sizes|sizes? .* only):?$|^[*#]+$/i.test(text) ||
-    /\S/.test(readField(text)?.topic === 'instructions' ? '' : (readField(text)?.value ?? ''))
-  )
-    return true;
-  if (words.replace(/\(.*/, '').split(' ').length > 10) return true;
+  const field = readField(text);
+  if (field?.value && field.topic !== 'instructions' && field.topic !== 'finishing') return true;
+  if (NEVER_A_HEADING.test(words) || words.replace(/\(.*/, '').split(' ').length > 10) return true;
   return (
     /\d/.test(text) && (isNotation(words) || repeats.length > 0) && !couldBeHeading(text, cased)
   );

@@ -79,6 +79,13 @@ export function stepsOf(sections: Section[], sizes: string[], title: string): St
     if (section.topic === 'finishing') {
       const isOfPiece = shown && piece && isMarked(shown) && shown.level >= piece.level + 1;
       if (!isOfPiece && !runsOn(section)) piece = null;
+    } else if (
+      over &&
+      STRETCH.test(plain(over.text)) &&
+      !pieceOf(over).copies &&
+      !startsPiece(over, section, piece)
+    ) {
+      heading = `${readPieceTitle(over.text).name}: ${heading}`;
     } else if (shown && over && !pieceOf(shown, section).copies) {
       piece = {...pieceOf(over), innerLevel: shown.level};
     } else if (shown && startsPiece(shown, section, piece)) {

@@ -83,7 +83,9 @@ function splitOffWork(section: Section, started: boolean): Section[] {
         !/^(?:foundation|set|start|step)/i.test(text)));
   const begins = (entry: Entry) => {
     if (!isWork(entry.line) || isDetail(entry)) return false;
-    if (topic === null || entry.line.label) return true;
+    const {label} = entry.line;
+    if (topic === null || (label && (!label.bare || (label.ranges[0]?.from ?? 0) <= 1)))
+      return true;
     return !entry.bullet && !/swatch/.test(entry.line.words) && BEGINNING.test(entry.line.words);
   };
   let start = entries.findIndex(begins);
@@ -161,7 +163,15 @@ export function readSections(passages: Passage[]): Section[] {
     .lastIndexOf(true);
 
   return sections.flatMap((section, index) => {
-    let {topic} = section;
+    let {topic, entries} = section;
+    if (topic === 'chart') {
+      // All but the sentences is the debris of a picture.
+      entries = entries.filter(({line}) => (line.words.match(/[a-z]{3,}/g)?.length ?? 0) >= 3);
+      topic =
+        index > first && entries.some(({line}) => /^(?:work|rep|cont|follow|knit)/.test(line.words))
+          ? 'instructions'
+          : 'notes';
+    }
     const among = index >= first && index <= last;
     if (topic === null && (among || (index > last && practical[index]))) topic = 'instructions';
     // A note between two pieces is about them; what stands before the first is about them all.
@@ -175,7 +185,7 @@ export function readSections(passages: Passage[]): Section[] {
     return splitOffFields({
       ...section,
       topic,
-      entries: section.entries.filter(({line}) => !isAdvert(line)),
+      entries: entries.filter(({line}) => !isAdvert(line)),
     });
   });
 }

@@ -6,8 +6,8 @@ const MOST_SIZES = 16;
 const SIZE_NAME =
   /^(?:\d?X{0,4}[SL]|M|\d?X|\d\/\dXL|X?[SML]\/X?[SML]|\d{1,2}(?:[-/]\d{1,2})? ?(?:mos?|months?|yrs?|years?)|(?:x-|extra )?(?:small|medium|large)|newborn|baby|toddler|child|teen|adult)(?= |:|$)/i;
 
-/** How many values the size lists in the instructions have; 0 if there are none. */
-function countSizes(lines: string[]): number {
+/** The numbers of values that the size lists in the instructions have, the largest first. */
+function listLengths(lines: string[]): {sizes: number; lists: number}[] {
   const votes = new Map<number, number>();
   for (const line of lines.filter(
     text => text.length < 5_000 && /\d["”]?,? ?[([{] ?[\d-]|\d-\d+-\d/.test(text),
@@ -25,12 +25,7 @@ function countSizes(lines: string[]): number {
       break;
     }
   }
-  // Branches for some sizes have shorter lists, so the longest that is common wins.
-  const most = Math.max(0, ...votes.values());
-  return Math.max(
-    0,
-    ...[...votes].filter(([, count]) => count * 4 >= most).map(([sizes]) => sizes),
-  );
+  return [...votes].map(([sizes, lists]) => ({sizes, lists})).sort((a, b) => b.sizes - a.sizes);
 }
 
 const namesIn = (list: string) =>
@@ -71,16 +66,21 @@ function candidates(sections: Section[]): string[][] {
 /** The names of a pattern's sizes; numbers where it has sizes but no names are found. */
 export function readSizeNames(sections: Section[]): string[] {
   const lines = textsOn(sections, 'instructions');
-  const count = countSizes(lines);
-  const lists = candidates(sections).filter(
+  const named = candidates(sections).filter(
     names => names.length > 1 && names.every(name => name.length <= 24),
   );
-  if (count === 0) {
+  const lengths = listLengths(lines);
+  // Branches for some sizes have shorter lists, so the longest that is common wins.
+  const common = lengths.filter(({lists}) => lengths.every(other => lists * 4 >= other.lists));
+  const [longest] = common;
+  if (!longest) {
     const branches = lines.some(text => /^(?:for )?sizes? |\d \(\d+\)[^.]/i.test(text));
-    return (branches && lists.find(names => names.every(name => SIZE_NAME.test(name)))) || [];
+    return (branches && named.find(names => names.every(name => SIZE_NAME.test(name)))) || [];
   }
+  const found = named.find(names => names.length === longest.sizes);
+  const isSized =
+    longest.lists >= 3 || lines.some(text => /\b(?:cast on|co|ch|chain) \d+ ?[([]\d/i.test(text));
   return (
-    lists.find(names => names.length === count) ??
-    Array.from({length: count}, (_, index) => `Size ${index + 1}`)
+    found ?? (isSized ? Array.from({length: longest.sizes}, (_, index) => `Size ${index + 1}`) : [])
   );
 }

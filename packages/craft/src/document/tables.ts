@@ -15,7 +15,7 @@ function cellsOf(line: string): string[] | null {
 }
 
 function asSentence([first = '', ...rest]: string[], unit: string | null): string {
-  const name = first.replace(/^[*_]{1,3}|[*_]{1,3}$/g, '');
+  const name = first.replace(/^\[ \] |^[*_]{1,3}|[*_]{1,3}$/g, '');
   const numbered = NUMBERS.test(name) && namesStitches(plain(rest.join(' ')));
   if (rest.length === 0) return first;
   if (!numbered && !(unit && NUMBERS.test(name)) && readLabel(plain(name))?.end !== name.length) {

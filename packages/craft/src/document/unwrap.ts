@@ -1,5 +1,6 @@
 import {readLabel, type Label} from '../steps/label';
 import {readLine} from '../steps/line';
+import {findTotal} from '../steps/total';
 import {HANDIWORK, isNotation, worksStitches} from '../steps/wording';
 import {anyOf, plain, re} from '../steps/words';
 import {couldBeHeading} from './headings';
@@ -77,7 +78,7 @@ function runsIntoLabel({first, last, next, end, words, full, small}: Break, labe
   if (last.broken || ENDS_SENTENCE.test(end)) return false;
   if (label.bare) {
     if (OPEN_BRACKET.test(end) && /[\d,-]$/.test(end)) return true;
-    return full && !/^\d/.test(first.text) && (dangles(end) || AWAITS_NUMBER.test(end));
+    return full && !readLine(first.text).label?.bare && (dangles(end) || AWAITS_NUMBER.test(end));
   }
   if (words.slice(0, label.end).includes(':'))
     return HALF_A_LABEL.test(end) && !/^r[a-z]* ?\d/.test(words);
@@ -104,6 +105,22 @@ function completesRow({first, next, end, words, wrapped}: Break): boolean {
   return endsIt || /[,;:]$/.test(end) || (wrapped && !HANDIWORK.test(words) && end.length > 20);
 }
 
+/** "Shape armholes and right / neck: ..." */
+function headingWraps({next, end, words, small}: Break): boolean {
+  if (next.apart) return false;
+  if (OPEN_BRACKET.test(end)) return /^[^()]{1,20}\)$/.test(words);
+  return end.length > 22 && /^[^:.]{1,20}:/.test(words) && (small || /\b(?:shape|and)$/.test(end));
+}
+
+/** Whether a line opens with the total of the row before it. */
+function opensWithTotal(words: string): boolean {
+  const row = 'knit to end. ';
+  return (
+    /^\W{0,3}\d/.test(words) &&
+    (findTotal(row + words).spans[0]?.start ?? Infinity) <= row.length + 1
+  );
+}
+
 function continuesSentence({first, next, end, words, isRow, full, small, cased}: Break): boolean {
   const unfinished = !ENDS_SENTENCE.test(end);
   const standsAlone = () =>
@@ -124,15 +141,7 @@ function continues(at: Break): boolean {
   if (next.level) return false;
   const label = readLabel(words);
   if (gathers && last === first) return !label || (label.bare && next.bullet);
-  // A run-in heading can wrap too: "Shape armholes and right / neck: ...".
-  if (last.level)
-    return (
-      !next.apart &&
-      !label &&
-      /^[^:.]{1,20}:/.test(words) &&
-      end.length > 22 &&
-      (at.small || /\b(?:shape|and)$/.test(end))
-    );
+  if (last.level) return !label && headingWraps(at);
   if (gathers && !label && (next.bullet ? last.bullet : !next.apart && !last.bullet)) {
     if (!couldBeHeading(next.text, cased) && readLine(next.text).repeats.length === 0) return true;
   }
@@ -143,12 +152,7 @@ function continues(at: Break): boolean {
 
   const totalled = isRow && /[)\]]$/.test(end) && readLine(`sc ${end.slice(-40)}`).printed !== null;
   const isOpenRow = isRow && !totalled;
-  if (
-    isOpenRow &&
-    /^\W{0,3}\d.*[a-z)\]]/.test(words) &&
-    !/[a-z]/.test(readLine(`around. ${words}`).words.split('.')[1] ?? '')
-  )
-    return true;
+  if (isOpenRow && opensWithTotal(words)) return true;
   if (next.apart) return !totalled && crossesGap(at);
   if (isOpenRow && completesRow(at)) return true;
   if (last.broken || next.tabular) return false;

@@ -1,16 +1,14 @@
 import type {Instructions, Step} from '../pattern';
-import {fabricOf, type RowReader, type RowReading, type Verdict} from '../rows';
+import {fabricOf, type RowReader, type RowReading} from '../rows';
 import {readBranch} from './branches';
 import {cachedReader} from './cachedReader';
 import {counted, doubted, presumed, type Edge} from './edge';
-import {fabricRows, rowsAsked} from './extent';
 import {History, type Run, type Source} from './history';
-import {rowsIn} from './label';
 import {asksForRows, readLines, type Line} from './line';
 import {inWorkingOrder, type Turn} from './order';
-import {Passes} from './passes';
 import type {LineReading, RowUnit, Side} from './reading';
 import type {Repeat} from './repeat';
+import {workRun} from './run';
 import {blankOtherSizes} from './sizeLists';
 import {BEGINNING, ENDING, HANDIWORK, isNotation, RESHAPING, worksStitches} from './wording';
 import {blank} from './words';
@@ -26,13 +24,28 @@ export interface FollowedStep {
   work: (Run | Setup)[];
 }
 
-const UNCHECKED: Verdict = {kind: 'unchecked'};
+const CIRCULAR = /\b(?:ring|magic|mr|in the r(?:ou)?nd|around)\b/;
 
 const isUnlabelledRow = ({words}: Line) =>
   worksStitches(words) &&
   isNotation(words, 0.9) &&
+  /,|\b(?:across|around|in|into|to|mr|x ?\d+)\b/.test(words) &&
   !HANDIWORK.test(words) &&
-  !/\b(?:cast|bind|pick|bo|co)\b/.test(words);
+  !/=|^join|\b(?:cast|bind|pick|bo|co)\b/.test(words);
+
+/**
+ * Lines of stitches with no label are rows where the step labels none.
+ * So is the one before "Round 2".
+ */
+function withUnlabelledRows(turns: Turn[]): Turn[] {
+  const first = turns.findIndex(({line}) => asksForRows(line));
+  const implied = turns[first]?.number === 2 ? first - 1 : -1;
+  return turns.map((turn, index) =>
+    (first < 0 || index === implied) && isUnlabelledRow(turn.line)
+      ? {...turn, rows: 1, number: first < 0 ? null : 1}
+      : turn,
+  );
+}
 
 /** Follows a pattern step by step as a maker would, in its first size. */
 export class Follower {
@@ -67,23 +80,13 @@ export class Follower {
       const {from = null, to = null} = parsed[index]?.label?.ranges[0] ?? {};
       return {text, from, to, unit: null, stitches: parsed[index]?.printed ?? null, verdict: null};
     });
-    const firstAsking = parsed.findIndex(asksForRows);
-    // "6 sc in a ring" before "Round 2" is round 1.
-    const impliedFirst = parsed[firstAsking]?.label?.ranges[0]?.from === 2 ? firstAsking - 1 : -1;
 
     const work: FollowedStep['work'] = [];
-    for (let turn of inWorkingOrder(parsed)) {
+    for (const turn of withUnlabelledRows(inWorkingOrder(parsed))) {
       const {line, lineIndex} = turn;
       const shown = lines[lineIndex];
       if (branchings.get(lineIndex)) this.edge = doubted(this.edge);
-      if (!shown || (line.words === '' && line.printed === null && !line.label)) continue;
-      if (
-        !asksForRows(line) &&
-        (firstAsking < 0 || lineIndex === impliedFirst) &&
-        isUnlabelledRow(line)
-      ) {
-        turn = {...turn, rows: 1, number: firstAsking < 0 ? null : 1};
-      }
+      if (!shown) continue;
       this.prepare(turn);
       if (turn.rows === null && line.repeats.length === 0) {
         const reading = this.passBy(line);
@@ -151,9 +154,7 @@ export class Follower {
     } else if (number !== null && number !== (this.number ?? Math.min(0, number - 1)) + 1) {
       this.edge = number > (this.number ?? 0) + 2 ? doubted(this.edge) : presumed(this.edge);
     }
-    const circular =
-      /\b(?:ring|magic|mr|in the r(?:ou)?nd|around)\b/.test(line.words) &&
-      !HANDIWORK.test(line.words);
+    const circular = CIRCULAR.test(line.words) && !HANDIWORK.test(line.words);
     this.unit =
       line.label?.unit ??
       line.repeats[0]?.unit ??
@@ -198,78 +199,26 @@ export class Follower {
     return [second ? {...first, altered: true} : first];
   }
 
-  private cycleOf(own: Source, repeat: Repeat | null): {cycle: Source[]; period: number} {
-    if (!repeat) return {cycle: [own], period: 1};
-    const {subject, altered} = repeat;
-    if (subject.kind === 'fabric') {
-      return {cycle: altered ? [] : fabricRows(subject, own, this.side), period: 1};
-    }
-    const found = this.history.find(subject) ?? [];
-    const period =
-      found.length || (subject.kind === 'last' ? (subject.rows ?? 1) : rowsIn(subject.ranges));
-    const unknown = (source: Source) => ({
-      ...source,
-      instruction: null,
-      even: false,
-      counts: undefined,
-    });
-    return {cycle: altered ? found.map(unknown) : found, period: Math.max(1, period)};
-  }
-
   private work(turn: Turn, own: Source, repeat: Repeat | null) {
-    const {line, lineIndex, number} = turn;
-    const {cycle, period} = this.cycleOf(own, repeat);
-    const [first = {...own, instruction: null}, ...rest] = cycle;
-    const printed =
-      repeat === null || turn.rows !== null || repeat === line.repeats.at(-1) ? line.printed : null;
-    const passes = new Passes(this.reader, this.edge, [first, ...rest], printed);
-    const rows = rowsAsked(turn, repeat, {period, passes, printed, lastNumber: this.number});
-    const repeats = repeat !== null && repeat.subject.kind !== 'fabric';
-
-    // Two passes of an open-ended repeat show whether its count holds.
-    const checked = rows === Infinity ? 2 * (rest.length + 1) : rows;
-    let verdict: Verdict = checked > 0 ? passes.verdict(checked) : {kind: 'agreed'};
-    const end = checked > 0 ? passes.end(checked) : null;
-    const before = this.edge;
-    this.edge = end?.edge ?? before;
-    if (rows === Infinity && passes.at(checked - 1).total !== passes.at(rest.length).total) {
-      this.edge = doubted(before);
-      if (verdict.kind === 'disagreed') verdict = UNCHECKED;
-    }
-    // The rows themselves have been judged where they are written.
-    if (
-      repeats &&
-      verdict.kind === 'disagreed' &&
-      (verdict.fault !== 'makes' || verdict !== end?.reading?.verdict || printed === null)
-    ) {
-      verdict = UNCHECKED;
-    }
-    const stated = printed ?? (repeat?.extent.kind === 'toCount' ? repeat.extent.stitches : null);
-    if (stated !== null && this.edge.fabric.count !== stated)
-      this.edge = presumed(counted(this.edge, stated));
-
-    const run: Run = {
-      lineIndex,
-      rows,
-      period,
-      repeats,
-      label: turn.rows === null ? null : {number, side: own.side},
-      at: index => (end && index === rows - 1 ? end : passes.at(index)),
-    };
-    if (rows > 0) this.history.add(run);
+    const {reader, history, edge, side, number: lastNumber} = this;
+    const worked = workRun(turn, own, repeat, {reader, history, edge, side, lastNumber});
+    const {rows} = worked.run;
+    this.edge = worked.edge;
+    if (rows === 0) return worked;
+    history.add(worked.run);
     this.fresh = false;
-    this.number = rows === Infinity ? null : (number ?? (this.number ?? 0) + 1) + rows - 1;
-    this.side = this.sideAfter(rows, end?.source.instruction);
-    return {
-      run,
-      verdict,
-      total: rows === Infinity ? this.edge.fabric.count : (end?.total ?? this.edge.fabric.count),
-    };
+    this.number = rows === Infinity ? null : (turn.number ?? (lastNumber ?? 0) + 1) + rows - 1;
+    this.side = this.sideAfter(rows, turn.line.words);
+    return worked;
   }
 
-  private sideAfter(rows: number, lastRow?: string | null): Side | null {
-    if (rows === Infinity) return null;
-    if (this.side === null) return /^\W*purl\W*$/i.test(lastRow ?? '') ? 'right' : null;
+  private sideAfter(rows: number, words: string): Side | null {
+    if (
+      /^purl\W*$|\b(?:end|finish)\w* (?:with|on|after) an? (?:purl|p|ws|wrong)\b/.test(words) &&
+      (rows > 1 || !this.side)
+    )
+      return 'right';
+    if (rows === Infinity || this.side === null) return null;
     return (this.side === 'right') === (rows % 2 === 0) ? 'right' : 'wrong';
   }
 }

@@ -53,10 +53,11 @@ export const rowsIn = (ranges: Range[]) =>
   ranges.reduce((sum, {from, to}) => sum + to - from + 1, 0);
 
 const SIDE = /\b(?:([rw])s|(r)ight[ -]side|(w)rong[ -]side)\b/;
-const ASIDE = /[([][^()[\]]{0,70}[)\]]/;
+const ASIDE = /[([][^()[\]]{0,250}[)\]]/;
 const KNOWN_ASIDE = re`[([] ?(?:${SIDE}[^()[\]]{0,30}|\d+ (?:total )?${UNIT}(?: total)?
   |(?:[a-z-]+ ){1,2}${UNIT}|even|odd)\.? ?[)\]]`;
-const MARK = / *(?:[:.]-+|[:;=|)\]>]|\.(?!\d)|-+>|-+(?= |\D)|(?<= )-+|→)/;
+const MARK =
+  / *(?:[:.]-+|[:;_|)\]>]|=(?! ?[\d½¼¾. ]+(?:"|cm|in\b|inch))|\.(?!\d)|-+>|-+(?= |\D)|(?<= )-+|→)/;
 const CLOSED = re`^(?: *${ASIDE}){0,2} *:-*|^(?: *${KNOWN_ASIDE}){0,2}${MARK}`;
 const QUALIFIED = re`^[a-z]?,? ?(?:[a-z&,' /-]|(?<=(?:needle|step|part|side) )\d|${ASIDE}){1,60}:
   |^ (?:and|&) (?:all|every|each|alt)[a-z -]{0,40}${UNIT}(?: ${ASIDE})?(?:${MARK}|,| )
@@ -70,6 +71,8 @@ const TRAILING_SIDE = re`^ *(?:${KNOWN_ASIDE}[.:]?|[rw]s ?[.:-])`;
 const SENTENCE = re`^,? *${anyOf(`is are was were will should can may has have forms? sets? completes?
   creates? makes establish(?:es)? shows? uses starts begins ends looks? gives of (?:and|or|to)_\\d
   for from rows? rounds? rnds? times`)}\b`;
+
+const OPENS_ROW = /^(?:rep|repeat|as|same|work|with|using|change|join|cast|bind)\b|^sl\d/;
 
 function sideIn(words: string): Side | null {
   const letter = SIDE.exec(words)?.slice(1).find(Boolean);
@@ -98,12 +101,14 @@ function closing(text: string, at: number, marked: boolean): number | null {
   if (closed) return at + closed[0].length;
   if (SENTENCE.test(rest)) return null;
   const qualifier = QUALIFIED.exec(rest)?.[0];
-  if (qualifier && (!worksStitches(qualifier) || qualifier.length < 22))
+  const isSentence = /\b(?:you|while|we|i)\b/.test(qualifier?.replace(/\(.*\)|i-cord/, '') ?? '');
+  if (qualifier && !isSentence && (!worksStitches(qualifier) || qualifier.length < 22))
     return at + qualifier.length;
   const gap = marked ? undefined : UNMARKED.exec(rest)?.[0];
   if (gap === undefined) return null;
   const body = rest.slice(gap.length);
-  const opens = /^(?:rep|repeat|as|same|work|with|using|change|join|cast|bind)\b/.test(body);
+  if (SENTENCE.test(body) || /^\([\d ,-]+\)/.test(body)) return null;
+  const opens = OPENS_ROW.test(body) || SIDE.test(gap);
   return body === '' || opens || isNotation(body.slice(0, 40)) || namesStitches(body.slice(0, 12))
     ? at + gap.length
     : null;
@@ -184,7 +189,7 @@ function readUnnumbered(text: string): Label | null {
 const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]| - |\t| \| )`;
 
 const ENDS_SIZE_LIST =
-  /^\(?\d+-\d+-\d|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
+  /^\(\d+(?:,|\) \d+ (?:\(|sts))|^\(?\d+-\d+-\d|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
 
 function readBare(text: string): Label | null {
   const start = /^[(#]?(?=\d)/.exec(text)?.[0].length;

@@ -4,7 +4,7 @@ import {counted, doubted, presumed, workOn, type Edge} from './edge';
 import type {Done, Source} from './history';
 
 /** Rows that keep changing are followed this far; beyond it they are not checked. */
-export const FURTHEST_ROW = 600;
+const FURTHEST_ROW = 600;
 
 type Outcome = Done & {edge: Edge};
 

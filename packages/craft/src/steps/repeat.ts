@@ -40,7 +40,7 @@ const OPENING = re`^[\s*(]*(?:(?:(?:then|now|and|next|finally|you will),?|ch ?\d
 const VERB = re`${OPENING}(re?pe?a?t\.?|rep\.?|(?:(?:cont|continue|keep)(?: to| by)? (?:rep|repeat|repeating|work|working))
   |(?:work |knit |crochet )?(?:the )?(?:same )?as(?: for| in)?|like|work|do|knit|follow|complete|alternate) +(?:from )?(?:the )?(?:pattern |patt? )?`;
 const LAST = re`^(?:(?:these|those|this|that|last|previous|prev|preceding|above) +){1,2}(?:(${CARDINAL})[ -]+)?
-  (?:(?:inc|dec|increase|decrease|pattern) )?(${UNIT})\b|^(${CARDINAL}) (${UNIT}) above|^above\b`;
+  (?:(?:inc|dec|increase|decrease|pattern) )?(${UNIT})\b|^(${CARDINAL}) (${UNIT}) above|^above(?= until| ${CARDINAL})`;
 const NAME = re`^(?:(?!for|every|each|until|to|on|in|a )[a-z]+ ){0,2}(${UNIT}|r)\.? *(?=${CARDINAL})`;
 const UNIT_AFTER = re`^ +(${UNIT})\b`;
 const PART =

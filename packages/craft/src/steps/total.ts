@@ -44,9 +44,10 @@ function readStatement(words: string): Statement | null {
   if (items.length === 0) return null;
   if (counts.length === 0 || /^ *\+/.test(words))
     return {stitches: null, plainly: /st|r[ownud]/.test(words)};
-  if (!counts.every(item => COUNT.test(item) || (PART.test(item) && !INSTRUCTS.test(item))))
-    return null;
-  const whole = counts.length === 1 ? counts[0] : counts.find(item => /total/.test(item));
+  const summed = counts.find(item => item.includes('total') && COUNT.test(item));
+  const isCount = (item: string) => COUNT.test(item) || (PART.test(item) && !INSTRUCTS.test(item));
+  if (!summed && !counts.every(isCount)) return null;
+  const whole = counts.length === 1 ? counts[0] : summed;
   const sized = counts.every(item => /^\d+(?: sts)?$/.test(item)) ? counts[0] : undefined;
   const [, number, unit = ''] = COUNT.exec(whole ?? sized ?? '') ?? [];
   return {

@@ -54,6 +54,15 @@ const isSkipped = (text: string) => {
   return repeats.length > 0 && never && !/[.;].*[a-z]/.test(words);
 };
 
+/** The targets that differ from what the text gives: the user set them, so they hold for any size. */
+function targetsSetByHand(step: Step, read: Step): Partial<Step> {
+  const own: Partial<Step> = {};
+  for (const target of ['targetRows', 'targetStitches', 'repeats'] as const) {
+    if (step[target] !== null && step[target] !== read[target]) own[target] = step[target];
+  }
+  return own.repeats && read.openEnded ? {...own, openEnded: false} : own;
+}
+
 /** The pattern as it reads for one size alone. */
 export function inSize<Pattern extends Instructions>(pattern: Pattern, sizeIndex: number): Pattern {
   const name = pattern.sizes[sizeIndex];
@@ -79,10 +88,12 @@ export function inSize<Pattern extends Instructions>(pattern: Pattern, sizeIndex
     });
     // A step that is all for other sizes hands its heading on.
     const heading = step.heading ?? (orphan?.piece === step.piece ? orphan?.heading : undefined);
-    const sized = {...step, text: lines.join('\n'), ...(heading ? {heading} : {})};
+    const sized = {...step, index, text: lines.join('\n'), ...(heading ? {heading} : {})};
     orphan = lines.length === 0 ? sized : undefined;
     return orphan ? [] : [sized];
   });
   const sized = {...pattern, sizes: [name], steps: steps.length > 0 ? steps : pattern.steps};
-  return {...sized, steps: retarget(sized)};
+  const read = retarget(pattern);
+  const ownTargets = sized.steps.map(step => targetsSetByHand(step, read[step.index] ?? step));
+  return {...sized, steps: retarget(sized).map((step, index) => ({...step, ...ownTargets[index]}))};
 }
