@@ -1,6 +1,7 @@
 import '@locales/i18n';
 import './src/styles/global.css';
 import {Navigator} from '@navigation/Navigator';
+import {ConversionsProvider} from '@providers/ConversionsProvider';
 import {NoticeProvider} from '@providers/NoticeProvider';
 import {ServicesProvider} from '@providers/ServicesProvider';
 import {ThemeProvider} from '@providers/ThemeProvider';
@@ -17,7 +18,9 @@ export function createApp(services: Services) {
           <ServicesProvider services={services}>
             <ThemeProvider>
               <NoticeProvider>
-                <Navigator />
+                <ConversionsProvider>
+                  <Navigator />
+                </ConversionsProvider>
               </NoticeProvider>
             </ThemeProvider>
           </ServicesProvider>

@@ -1,5 +1,7 @@
 import type {KeyValues} from '@storage/keyValues';
 import type {Listener, Unsubscribe} from '@storage/topics';
+import type {Api} from './api/client';
+import type {Converter} from './converter/converter';
 
 /** One secret text, kept out of ordinary storage. */
 export interface TokenStore {
@@ -55,4 +57,5 @@ export interface Services {
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;
   newId(): string;
+  converter(api: Api): Converter;
 }

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {restConverter} from '@services/converter/restConverter';
 import type {Bytes, Files, Services} from '@services/services';
 import {systemClock} from '@services/systemClock';
 import type {KeyValues} from '@storage/keyValues';
@@ -45,6 +46,7 @@ export function memoryServices(overrides: Partial<Services> = {}): Services {
     clock: systemClock,
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     newId: randomUUID,
+    converter: restConverter,
     ...overrides,
   };
 }

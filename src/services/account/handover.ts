@@ -1,5 +1,6 @@
 import {guestSyncReplySchema, idSchema} from '@loopling/contract';
 import {deviceMark, pullCursor} from '@storage/bookkeeping';
+import {adoptConversions} from '@storage/conversions';
 import type {Entry} from '@storage/entries';
 import {defineSetting} from '@storage/settings';
 import type {Store} from '@storage/store';
@@ -59,6 +60,7 @@ export function inheritFromGuest(guest: Store, account: Store) {
   for (const guestOnly of [cachedUser, mediaFolders, deviceMark, pullCursor]) {
     ownSettings.reset(guestOnly);
   }
+  adoptConversions(guest.settings, account.settings);
   ownSettings.moveTo(account.replica.ownSettings);
 }
 

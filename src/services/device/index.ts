@@ -1,5 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import {createMMKV} from 'react-native-mmkv';
+import {restConverter} from '../converter/restConverter';
 import type {Services} from '../services';
 import {systemClock} from '../systemClock';
 import {deviceAppState} from './appState';
@@ -20,4 +21,5 @@ export const deviceServices = ({apiUrl}: {apiUrl: string}): Services => ({
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),
   newId: randomUUID,
+  converter: restConverter,
 });
