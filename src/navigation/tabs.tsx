@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {CreateScreen} from '@screens/CreateScreen';
 import {HomeScreen} from '@screens/HomeScreen';
 import {TabBar} from './TabBar';
 
@@ -7,5 +8,6 @@ export const Tabs = createBottomTabNavigator({
   tabBar: props => <TabBar {...props} />,
   screens: {
     Home: {screen: HomeScreen, linking: 'home'},
+    Create: {screen: CreateScreen, linking: 'create'},
   },
 });

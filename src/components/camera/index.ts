@@ -1,0 +1,2 @@
+export * from './PhotoButtons';
+export * from './Viewfinder';

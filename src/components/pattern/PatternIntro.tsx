@@ -1,0 +1,57 @@
+import {AppText, Badge, CARD} from '@components/common';
+import type {Pattern} from '@loopling/contract';
+import {Image} from 'expo-image';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+/** The cover, the title and who made it. */
+export function PatternIntro({pattern, cover}: {pattern: Pattern; cover: string | undefined}) {
+  const {t} = useTranslation();
+  const {title, designer, craft, level, category, imageUrls} = pattern;
+  const picture = {source: {uri: cover}, cachePolicy: 'memory', alt: ''} as const;
+  return (
+    <View className={CARD}>
+      {imageUrls.length > 0 && (
+        <View aria-hidden className="h-64 overflow-hidden bg-dye-100">
+          {cover && (
+            <>
+              {/* Covers come in any shape, so each is shown whole, on a blur of itself. */}
+              <Image
+                {...picture}
+                blurRadius={30}
+                style={[StyleSheet.absoluteFill, {opacity: 0.6}]}
+              />
+              <Image {...picture} contentFit="contain" style={StyleSheet.absoluteFill} />
+            </>
+          )}
+        </View>
+      )}
+      <View className="gap-1 p-4">
+        <AppText role="heading" aria-level={2} variant="figure">
+          {title}
+        </AppText>
+        {designer !== '' && <AppText colour="muted">{t('patterns.by', {designer})}</AppText>}
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          <Badge label={t(`common.craft.${craft}`)} />
+          <Badge label={t(`common.level.${level}`)} />
+          {category !== 'other' && <Badge label={t(`common.category.${category}`)} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The designer's copyright line, and where a converted pattern came from. */
+export function PatternCredits({pattern: {copyright, original, source}}: {pattern: Pattern}) {
+  const {t} = useTranslation();
+  const lines = [
+    copyright,
+    original?.name && t('patterns.detail.convertedFrom', {name: original.name}),
+    source === 'converted' && t('patterns.detail.private'),
+  ];
+  return (
+    <AppText variant="small" colour="muted" className="px-1 pt-6">
+      {lines.filter(Boolean).join('\n')}
+    </AppText>
+  );
+}

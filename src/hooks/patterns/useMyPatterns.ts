@@ -1,0 +1,47 @@
+import {useSelection} from '@hooks/common';
+import type {Pattern} from '@loopling/contract';
+import {useNavigation} from '@react-navigation/native';
+import {createSearch} from '@utils/search';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDeletePatterns} from './useDeletePatterns';
+import {useOwnPatterns} from './useOwnPatterns';
+
+export function useMyPatterns() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {patterns, pictureOf} = useOwnPatterns();
+  const [query, setQuery] = useState('');
+  const selection = useSelection();
+  const deletion = useDeletePatterns(selection.stop);
+
+  const search = useMemo(
+    () =>
+      createSearch<Pattern>(patterns, {
+        title: {text: ({title}) => title, weight: 4},
+        source: {text: ({designer, original}) => `${designer} ${original?.name ?? ''}`, weight: 2},
+        kind: {
+          text: ({craft, category}) =>
+            `${t(`common.craft.${craft}`)} ${t(`common.category.${category}`)}`,
+        },
+        materials: {text: each => [each.yarnWeight, each.toolSize, ...each.materials].join(' ')},
+        pieces: {text: ({steps}) => [...new Set(steps.map(step => step.piece))].join(' ')},
+      }),
+    [patterns, t],
+  );
+
+  return {
+    hasAny: patterns.length > 0,
+    found: useMemo(() => search(query), [search, query]),
+    pictureOf,
+    query,
+    setQuery,
+    selection,
+    deleteSelected: () => deletion.ask(patterns.filter(({id}) => selection.ids?.has(id))),
+    deleteQuestion: deletion.question,
+    press: (patternId: string) =>
+      selection.ids ? selection.toggle(patternId) : navigation.navigate('Pattern', {patternId}),
+    convert: () => navigation.navigate('Converter'),
+    back: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,63 @@
+import {AppText, Banner, LinkRow, Page, RowGroup, Screen, Section} from '@components/common';
+import {Allowance, ConversionCard, DiscardDraftDialog, InputTiles} from '@components/converter';
+import {PatternCard} from '@components/pattern';
+import {useCreate} from '@hooks/converter/useCreate';
+import {ProfileButton} from '@navigation/ProfileButton';
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import {useTranslation} from 'react-i18next';
+
+export function CreateScreen() {
+  const {t} = useTranslation();
+  const create = useCreate();
+  const {recent, discard} = create;
+  return (
+    <Screen title={t('common.tabs.Create')} actions={<ProfileButton />}>
+      <Page>
+        {!create.online && <Banner kind="offline" message={t('converter.offline')} />}
+        {create.unfinished.length > 0 && (
+          <Section title={t('converter.create.unfinished')}>
+            {create.unfinished.map(conversion => (
+              <ConversionCard
+                key={conversion.id}
+                conversion={conversion}
+                onPress={() => create.carryOn(conversion)}
+                onDiscard={() => discard.request(conversion)}
+              />
+            ))}
+          </Section>
+        )}
+        <Section title={t('converter.title')}>
+          <AppText variant="small" colour="muted" className="-mt-2">
+            {t('converter.create.pitch')}
+          </AppText>
+          <InputTiles onPick={create.convert} />
+          <Allowance left={create.left} />
+        </Section>
+        {recent.patterns.length > 0 ? (
+          <Section
+            title={t('patterns.mine.title')}
+            link={{label: t('common.seeAll'), onPress: create.openMyPatterns}}>
+            {recent.patterns.map(pattern => (
+              <PatternCard
+                key={pattern.id}
+                pattern={pattern}
+                picture={recent.pictureOf(pattern)}
+                onPress={() => create.openPattern(pattern.id)}
+              />
+            ))}
+          </Section>
+        ) : (
+          <RowGroup>
+            <LinkRow
+              icon={FolderHeart}
+              label={t('patterns.mine.title')}
+              detail={t('converter.create.noPatterns')}
+              onPress={create.openMyPatterns}
+            />
+          </RowGroup>
+        )}
+      </Page>
+      {discard.question && <DiscardDraftDialog {...discard.question} />}
+    </Screen>
+  );
+}
