@@ -25,11 +25,14 @@ const NO_PATTERN: Instructions = {
   ],
 };
 
+/** A letter as it is seen: a flag, or a character with its accents, skin tone and joined emoji. */
+const LETTER = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
+
 /** "Hat", or "Hat 2" if that is taken. */
 function freeName(store: Store, name: string): string {
   const taken = new Set(store.list('project').map(project => project.name));
   const unnumbered = name.replace(/ \d+$/, '');
-  const letters = [...(taken.has(unnumbered) ? unnumbered : name)];
+  const letters = (taken.has(unnumbered) ? unnumbered : name).match(LETTER) ?? [];
   let free = name;
   for (let number = 2; taken.has(free); number++) {
     while (`${letters.join('')} ${number}`.length > PROJECT_LIMITS.name) letters.pop();

@@ -1,6 +1,15 @@
 import {countsAfter, isUntouched, NO_COUNTS, restated} from './counts';
 import {lengthOf, type Leg, type Plan} from './plan';
-import {countsAt, isDone, legAt, marked, opened, withCounts, type Position} from './position';
+import {
+  countsAt,
+  isDone,
+  legAt,
+  marked,
+  opened,
+  rowsAt,
+  withCounts,
+  type Position,
+} from './position';
 
 /** The same place in a changed pattern. Steps are known by their words, else by their place in a piece. */
 export function carryOver(from: Plan, position: Position, to: Plan): Position {
@@ -19,19 +28,21 @@ export function carryOver(from: Plan, position: Position, to: Plan): Position {
   }
 
   const resets = position.resetRowOnRepeat;
+  const current = legAt(from, position);
   let carried: Position = {...position, ...NO_COUNTS, stepIndex: 0, copy: 0, done: [], left: []};
   const open = (leg: Leg) => opened(carried, legAt(to, carried), leg);
   for (const [leg, twin] of twins) {
     const finished = isDone(position, leg);
     const counts = countsAt(position, leg);
     if (!finished && isUntouched(counts)) continue;
-    const length = finished && lengthOf(twin.step);
-    const kept = length
-      ? countsAfter(twin.step, length, resets)
-      : restated(twin.step, counts, resets, resets);
-    carried = withCounts(open(twin), twin, kept);
-    if (finished) carried = marked(carried, twin, true);
+    // A step that was left finished stays so; the one in hand keeps its rows, whatever its new length.
+    const length = lengthOf(twin.step);
+    const rows = finished && length && leg !== current ? length : rowsAt(position, leg);
+    const isFree = !leg.step.targetRows && !twin.step.targetRows;
+    const kept = isFree ? counts : {...countsAfter(twin.step, rows, resets), stitch: counts.stitch};
+    carried = withCounts(open(twin), twin, restated(twin.step, kept, resets, resets));
+    if (finished && !length && !lengthOf(leg.step)) carried = marked(carried, twin, true);
   }
-  const current = legAt(from, position);
+
   return open(twins.get(current) ?? to.legs[current.index] ?? to.legs.at(-1)!);
 }

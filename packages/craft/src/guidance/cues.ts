@@ -15,7 +15,7 @@ const sentencesOf = (text: string) => text.split(/(?<=[.!])\s+(?=[A-Z])|\n/);
 const placedLines = perStep((guide, leg) => {
   const lines = guide
     .linesOf(leg)
-    .map(({text, verdict}) => ({text, isRow: verdict !== null, at: 0, rows: 0}));
+    .map(({text, unit}) => ({text, isRow: unit !== null, at: 0, rows: 0}));
   for (const row of firstPassOf(guide, leg)) if (row) lines[row.lineIndex]!.rows++;
   lines.reduce((at, line) => (line.at = at) + line.rows, 0);
   return lines;
@@ -124,10 +124,13 @@ const lateEyes = perStep((guide, leg) => {
 
 export function cuesAt(guide: Guide, position: Position, spot: Spot): Cue[] {
   const eyes = closingRound(guide, spot.leg) === spot.rows && lateEyes(guide, spot.leg);
+  const said = asideCues(guide, position, spot);
+  const colours = colourCues(guide, position, spot);
   return [
     ...(eyes ? [{kind: 'closing' as const, text: eyes}] : []),
-    ...asideCues(guide, position, spot),
-    ...colourCues(guide, position, spot),
+    ...said,
+    // A change between two rows has a line of its own.
+    ...(said.some(({kind}) => kind === 'before') ? [] : colours),
     ...shapingCues(guide, position, spot),
   ];
 }

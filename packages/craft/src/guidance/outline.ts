@@ -13,8 +13,8 @@ export function spreadOut(guide: Guide, position: Position, leg: Leg): OutlineLi
   const spread: OutlineLine[] = [];
   let nextLine = 0;
   const notesUpTo = (end: number) => {
-    for (const {text, verdict} of lines.slice(nextLine, end)) {
-      if (text.trim() && (verdict === null || !passRows)) spread.push({kind: 'note', text});
+    for (const {text, from} of lines.slice(nextLine, end)) {
+      if (text.trim() && (from === null || !passRows)) spread.push({kind: 'note', text});
     }
     nextLine = Math.max(nextLine, end + 1);
   };

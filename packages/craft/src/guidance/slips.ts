@@ -4,6 +4,7 @@ import {spotBefore, type Guide, type Spot} from './guide';
 export type Slip =
   | 'missedTap'
   | 'rowNotWorked'
+  | 'earlierShaping'
   | 'missedIncrease'
   | 'extraIncrease'
   | 'missedDecrease'
@@ -48,16 +49,19 @@ export function diagnose(
     if (totalAt({...spot, rows: spot.rows + 1}) === have)
       return {over, slip: 'missedTap', lastSeen};
     if (below && lastSeen === below) return {over, slip: 'rowNotWorked', lastSeen};
+    if (below && lastSeen && totalAt(below) === expected)
+      return {over, slip: 'earlierShaping', lastSeen};
   }
-  return {over, slip: slipOfHand(guide, spot, over), lastSeen};
+  const gain = expected - ((below && totalAt(below)) ?? expected);
+  return {over, slip: slipOfHand(guide, spot, gain, over), lastSeen};
 }
 
-function slipOfHand(guide: Guide, {leg, rows}: Spot, over: number): Slip {
+function slipOfHand(guide: Guide, {leg, rows}: Spot, gain: number, over: number): Slip {
   const row = guide.rowAt(leg, rows)!;
   const stitches = row.stitches() ?? [];
   const worked = stitches.filter(({role, into}) => !role && into.kind !== 'ring');
-  const increases = worked.some(({counts, uses}) => counts > uses);
-  const decreases = worked.some(({counts, uses}) => counts > 0 && counts < uses);
+  const increases = gain > 0 || worked.some(({counts, uses}) => counts > uses);
+  const decreases = gain < 0 || worked.some(({counts, uses}) => counts > 0 && counts < uses);
   const knitted = guide.instructions.craft === 'knit';
   if (over < 0) {
     if (stitches.some(({stitch}) => stitch === 'yo')) return 'missedYarnOver';

@@ -1,0 +1,42 @@
+import {patternSchema, RECORD_KINDS} from '@loopling/contract';
+import {readDocument} from '@loopling/craft';
+import {openStorage} from '@storage/openStorage';
+import {startPlainCounter, startProject} from '@storage/projects';
+import {randomUUID} from 'node:crypto';
+import {memoryServices} from '../sync/memoryServices';
+import {chooseProfile} from '../sync/records';
+
+/** A saved pattern with what the reader found in a document. */
+export function patternOf(text) {
+  const anHourAgo = new Date(Date.now() - 3_600_000).toISOString();
+  return patternSchema.parse({
+    ...text,
+    id: randomUUID(),
+    source: 'converted',
+    ownerId: null,
+    category: 'other',
+    level: 'beginner',
+    minutes: 0,
+    collectionIds: [],
+    imageUrls: [],
+    premium: false,
+    publishedAt: anHourAgo,
+    updatedAt: anHourAgo,
+  });
+}
+
+export const patternFrom = (lines: string[]) => patternOf(readDocument(lines.join('\n\n')).pattern);
+
+/** A guest past the Welcome screen with one project: a plain counter, if no pattern is given. */
+export function makerWith(pattern?, fields = {}, services = memoryServices()) {
+  const store = openStorage(services).storeOf(null);
+  const id = randomUUID();
+  chooseProfile(store, 'both');
+  if (pattern) startProject(store, {id, pattern: store.save('pattern', pattern)});
+  else startPlainCounter(store, {id, name: 'Counter'});
+  store.update('project', id, fields);
+  return {id, store, services};
+}
+
+export const recordsIn = store =>
+  Object.fromEntries(RECORD_KINDS.map(kind => [kind, store.list(kind)]));
