@@ -51,6 +51,8 @@ export interface Target {
   each?: boolean;
   /** "over the next 3". */
   over?: boolean;
+  /** "the same st as the join". */
+  asJoin?: boolean;
   /** In an earlier row than the last. */
   lower?: boolean;
 }
@@ -129,8 +131,8 @@ export type Node =
   | {kind: 'placeMarker' | 'slipMarker' | 'removeMarker'}
   /** Words that were passed over, and might matter after all. */
   | {kind: 'remark'}
-  /** Words that bear on the stitches and were not understood. */
-  | {kind: 'unread'; shapes: boolean};
+  /** Words that bear on the stitches and were not understood. `idle` ones name no stitch. */
+  | {kind: 'unread'; shapes: boolean; idle?: boolean};
 
 export const ANY_STITCH: Noun = {kind: 'stitch'};
 export const TO_END: Extent = {to: 'end'};

@@ -155,6 +155,18 @@ export const directions: Rule<Node[]> = or<Node[]>(
   means(word('slipMarker'), [{kind: 'slipMarker'}]),
   means(word('removeMarker'), [{kind: 'removeMarker'}]),
   means(yarnMove, []),
+  means(
+    seq(
+      word('with'),
+      when(
+        restOfClause,
+        rest =>
+          rest.some(({key}) => key === '@cast-on') &&
+          !rest.some(({key}, i) => key === 'NUMBER' && rest[i - 1]?.term),
+      ),
+    ),
+    [],
+  ),
   attach,
   join,
   ring,

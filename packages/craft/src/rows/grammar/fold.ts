@@ -9,6 +9,7 @@ import {
   TO_END,
   type Work,
 } from '../tree';
+import {gatherIntoPlaces} from './gather';
 import type {Frequency, Repeat} from './repeats';
 
 /** A row as it is written: nodes, and the marks that relate them to one another. */
@@ -19,6 +20,8 @@ export type Item =
   | {kind: 'star'; stars: number}
   | {kind: 'rule'; rule: ChainRule}
   | {kind: 'modifier'; modifier: Modifier}
+  /** "Repeat around: (...)". */
+  | {kind: 'coming'; frequency: Frequency}
   | {kind: 'place'; target: Target}
   | {kind: 'brackets'; inside: Item[]; target?: Target; frequency?: Frequency};
 
@@ -31,6 +34,13 @@ const makesStitches = (item: Item) =>
 const shapes = (node: Node | undefined) =>
   node?.kind === 'work' && Boolean(node.term.shaping ?? node.term.paired);
 
+/** "inc (2 sc in one st)", "2 sc in next st (inc)", "single crochet (sc)". */
+function explains([first, ...others]: Node[], previous: Node | undefined): boolean {
+  if (shapes(previous)) return true;
+  if (others.length > 0 || first?.kind !== 'work' || previous?.kind !== 'work') return false;
+  return shapes(first) || (first.count === undefined && !first.target && !first.extent);
+}
+
 /** Turns the marks of one level of brackets into a tree. */
 class Folder {
   nodes: Node[] = [];
@@ -40,6 +50,7 @@ class Folder {
   private unrepeated = 0;
   private repeats = 0;
   private place?: Target;
+  private coming?: Frequency;
   private stopped = true;
 
   constructor(private modifier?: Modifier) {}
@@ -59,6 +70,10 @@ class Folder {
         break;
       case 'modifier':
         this.modifier = item.modifier;
+        break;
+      case 'coming':
+        if (this.open.length) this.repeat({...item.frequency, kind: 'repeat', worded: true});
+        else this.coming = item.frequency;
         break;
       case 'place':
         this.place = item.target;
@@ -115,7 +130,8 @@ class Folder {
     }
   }
 
-  private brackets({inside, target, frequency}: Extract<Item, {kind: 'brackets'}>) {
+  private brackets({inside, target, frequency = this.coming}: Extract<Item, {kind: 'brackets'}>) {
+    this.coming = undefined;
     const plain = !target && !frequency && !this.place;
     if (plain && !inside.some(makesStitches)) {
       for (const item of inside)
@@ -124,7 +140,7 @@ class Folder {
     }
     const body = fold(inside, this.modifier);
     const gloss = plain && !this.stopped;
-    if (gloss && (shapes(this.nodes.at(-1)) || (body.length === 1 && shapes(body[0])))) return;
+    if (gloss && explains(body, this.nodes.at(-1))) return;
     if (plain && body.some(({kind}) => kind === 'unread'))
       return void this.nodes.push({kind: 'remark'});
     const group: Group = {kind: 'group', body, target, gloss};
@@ -149,7 +165,10 @@ class Folder {
   }
 
   private star(stars: number) {
-    if (!this.close(stars)) this.open.push({stars, at: this.nodes.length});
+    const group = this.close(stars);
+    if (!group) return void this.open.push({stars, at: this.nodes.length});
+    if (this.coming) count(group, this.coming);
+    this.coming = undefined;
   }
 
   private repeat(repeat: Repeat) {
@@ -216,5 +235,5 @@ function count(
 export function fold(items: Item[], modifier?: Modifier): Node[] {
   const folder = new Folder(modifier);
   for (const item of items) folder.add(item);
-  return folder.nodes;
+  return gatherIntoPlaces(folder.nodes);
 }

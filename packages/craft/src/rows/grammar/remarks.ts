@@ -109,13 +109,31 @@ function judge(tokens: Token[]): Node[] {
     (counted && aboutStitches) ||
     (!harmless && (counted || tokens.length < 3))
   ) {
-    return [{kind: 'unread', shapes: shapes(tokens)}];
+    return [
+      {
+        kind: 'unread',
+        shapes: shapes(tokens),
+        idle: !tokens.some(
+          ({term, key}) => term ?? /^(repeat|times|TIMES|x|UNSIZED|chart|psso|holder)$/.test(key),
+        ),
+      },
+    ];
   }
   return harmless && !aboutStitches ? [] : [{kind: 'remark'}];
 }
 
 /** Whatever no other rule reads. It is passed over only if it cannot bear on the stitches. */
 export const remark: Rule<Node[]> = or<Node[]>(
+  // "Working last sc in top of ch-3" only says where a stitch already asked for goes.
+  map(
+    seq(
+      token(({text}) => text === 'working' || text === 'making'),
+      word('last|first|ORDINAL'),
+      when(restOfClause, rest => !shapes(rest)),
+    ),
+    () => [],
+  ),
+  map(seq(word('or'), many(token(({key}) => !'.()*'.includes(key)))), () => [{kind: 'remark'}]),
   map(
     seq(
       words('picking|hiding|work up? wrap|wraps'),
@@ -134,7 +152,10 @@ export const remark: Rule<Node[]> = or<Node[]>(
       ),
       restOfClause,
     ),
-    ([, tokens]) => (tokens.some(({term}) => term) ? [{kind: 'remark'}] : []),
+    ([, tokens]) =>
+      tokens.some(({term, key}) => term ?? /^(finish|complete|partial|incomplete)$/.test(key))
+        ? [{kind: 'remark'}]
+        : [],
   ),
   map(p.many1(chatter), judge),
 );

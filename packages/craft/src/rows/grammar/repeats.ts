@@ -22,8 +22,8 @@ import {
   word,
   words,
 } from './atoms';
-import {extent} from './places';
-import {type Times, times} from './stitches';
+import {extent} from './extents';
+import {type Times, times} from './details';
 
 /** How often something is worked. */
 export interface Frequency extends Partial<Times> {

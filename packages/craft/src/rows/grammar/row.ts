@@ -24,16 +24,18 @@ import {
   stitch,
   token,
   unless,
+  when,
   word,
   words,
 } from './atoms';
+import {modifier} from './details';
 import {directions} from './directions';
 import {fold, type Item} from './fold';
 import {place} from './places';
 import {aside, remark, report, restOfClause} from './remarks';
 import {frequency, repeat, star} from './repeats';
 import {shaping} from './shaping';
-import {modifier, stitches} from './stitches';
+import {stitches} from './stitches';
 
 const chainSubject = words(
   'this|which|it|these|that? first|beginning|skipped? NUMBER? skipped? @ch|tch? NUMBER? will|always|does?',
@@ -111,6 +113,13 @@ const item = or<Item[]>(
   means(report, []),
   shaping,
   directions,
+  map(
+    onlyBefore(
+      when(repeat, found => !found.stars),
+      seq(words('next|as? follows|pattern|sequence? :? (|*'), words('NUMBER?'), stitch),
+    ),
+    found => [{kind: 'coming', frequency: found}],
+  ),
   map(repeat, found => [found]),
   map(
     or(

@@ -24,7 +24,7 @@ import {
   word,
   words,
 } from './atoms';
-import {extent} from './places';
+import {extent} from './extents';
 import {restOfClause} from './remarks';
 
 const SCHEDULE = keySet('each times TIMES until alt alternate ORDINAL per');

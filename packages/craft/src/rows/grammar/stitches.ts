@@ -18,106 +18,18 @@ import {
   number,
   onlyBefore,
   or,
-  phrases,
   type Rule,
   seq,
   stitch,
   token,
   unless,
-  valueOf,
   when,
   word,
   words,
 } from './atoms';
-import {announcedColour, colour} from './colours';
-import {extent, place, placeAfterOf, skipped} from './places';
-import {aside} from './remarks';
-
-export interface Times {
-  times: number;
-  /** "3 more times" leaves the first pass out; "3 times in all" includes it. */
-  sense?: 'more' | 'total';
-}
-
-const inAll = phrases('in? total', 'in all', 'altogether');
-const bareTimes = map(
-  seq(
-    maybe(
-      or(
-        means(words('for? a? total of'), 'total' as const),
-        means(words('a|an? more'), 'more' as const),
-      ),
-    ),
-    or<[number, unknown]>(
-      seq(valueOf('TIMES'), maybe(word('more|again'))),
-      seq(after('for?', number), before(maybe(word('more')), 'times')),
-      seq(unless(before(number, 'x'), anyOf(stitch, number)), p.emit(undefined)),
-      seq(before(after('x', number), 'times?'), p.emit(undefined)),
-    ),
-    maybe(or(means(word('more'), 'more' as const), means(inAll, 'total' as const))),
-  ),
-  ([first, [times, more], last]): Times => ({times, sense: more ? 'more' : (first ?? last)}),
-);
-export const times = or(bareTimes, bracketed(bareTimes));
-
-export const modifier: Rule<Modifier> = map(
-  after(
-    'work? in|through|on|under? only? unworked|remaining|free?',
-    before(word('MODIFIER'), 'only?'),
-  ),
-  found => found.modifier!,
-);
-
-type Detail = Partial<Pick<Work, 'times' | 'target' | 'extent' | 'colour' | 'fromElsewhere'>> & {
-  modifier?: Modifier;
-};
-
-const FABRICS = 'pattern|rib|ribbing|garter|seed|moss|stockinette|stocking|established';
-const fabricName = anyOf(
-  seq(
-    words('established|reverse|rev|double?'),
-    maybe(phrases('NUMBER x NUMBER', '@k NUMBER ,|/? @p NUMBER')),
-    words(`${FABRICS} st? pattern?`),
-  ),
-  words('reverse|rev? st|g st'),
-);
-const asSet = phrases('as established|group|before', 'st? as they appear|face|present you?');
-const inPattern = anyOf(
-  seq(words('even|straight? in?'), fabricName, maybe(asSet)),
-  asSet,
-  word('even|straight'),
-);
-
-const detail = or<Detail>(
-  map(seq(modifier, maybe(placeAfterOf)), ([found, target]) =>
-    target ? {modifier: found, target} : {modifier: found},
-  ),
-  map(times, found => ({times: found.times + (found.sense === 'more' ? 1 : 0)})),
-  map(extent, found => ({extent: found})),
-  map(
-    or(
-      after('in', onlyBefore(colour, anyOf(clauseEnd, word('in|to|and|across|around')))),
-      after('with', announcedColour),
-      bracketed(colour),
-    ),
-    found => ({colour: found}),
-  ),
-  means(words('from|on|across front|back|left|right|first|ORDINAL? neck|sleeve|thumb? holder'), {
-    fromElsewhere: true,
-  }),
-  map(place, target => ({target})),
-  map(onlyBefore(colour, anyOf(clauseEnd, word('to|and'))), found => ({colour: found})),
-  map(bracketed(modifier), found => ({modifier: found})),
-  means(
-    anyOf(
-      aside,
-      inKnitting(seq(p.ahead(word('in|as|even')), inPattern)),
-      phrases('from cn', 'from left|lh hand? needle', 'as usual', 'only|even'),
-    ),
-    {},
-  ),
-);
-const details = many(p.right(p.not(clauseEnd), detail));
+import {type Detail, details, inPattern, modifier, times} from './details';
+import {extent} from './extents';
+import {place, skipped} from './places';
 
 function workOf(
   term: Term,
@@ -139,7 +51,7 @@ const trailingCount = before(
   unless(
     number,
     anyOf(
-      words('more? times|x'),
+      words('more? times|x|row'),
       token(({term, glued}) => term && glued),
       inCrochet(seq(stitch, word('in'))),
     ),
@@ -149,12 +61,12 @@ const trailingCount = before(
 const gluedCount = map(
   unless(
     token(({key, glued}) => key === 'NUMBER' && glued),
-    word('times'),
+    word('times|row'),
   ),
   ({value}) => value!,
 );
 const countAfter = or(before(gluedCount, 'more? st?'), trailingCount, bracketed(number));
-const countBefore = or(before(number, 'x|more?'), means(word('a|an'), 1));
+const countBefore = or(before(number, 'x|more? :?'), means(word('a|an'), 1));
 const verb = words('continue? to? work|place|put|add?');
 
 const ownStitch = or<Term>(

@@ -50,7 +50,9 @@ function stitchInContext(
   if (
     key === (knit ? 'over' : 'in') &&
     isBreak(tokens[i - 1]) &&
-    (isBreak(tokens[i + 1]) || tokens[i + 1]?.key === 'TIMES')
+    (isBreak(tokens[i + 1]) ||
+      tokens[i + 1]?.key === 'TIMES' ||
+      (!knit && tokens[i + 1]?.key === 'NUMBER' && isBreak(tokens[i + 2])))
   ) {
     return knit ? {stitch: 'yo'} : INCREASE;
   }
@@ -59,9 +61,24 @@ function stitchInContext(
   return !knit && (key === 'double' || key === 'doubles') && counted ? {stitch: 'sc'} : undefined;
 }
 
+const GOES_ON = /^(in|st|to|tog|around|across|of|x|TIMES)$/;
+
+/** The dot of "k. 2 tog." or "1 dc. in next", which ends no sentence. */
+function isAbbreviationDot(tokens: Token[], i: number): boolean {
+  const [earlier, word, dot, next, later] = [-2, -1, 0, 1, 2].map(step => tokens[i + step]);
+  if (dot!.text !== '.' || !dot!.glued || !word || !next) return false;
+  if (/^(repeat|remaining|beginning|next)$/.test(word.key)) return word.longForm !== undefined;
+  if (!word.term || /^(next|each|last|first|same|in)$/.test(earlier?.key ?? '')) return false;
+  if (GOES_ON.test(next.key)) return !/^(next|last|first)$/.test(tokens[i - 3]?.key ?? '');
+  const takesNumber = /^@(k|p|slip|ch|inc|dec|skip)$/.test(word.key) && word.text.length <= 3;
+  return takesNumber && next.key === 'NUMBER' && earlier?.key !== 'NUMBER' && !later?.term;
+}
+
 export function lex(text: string, vocabulary: Vocabulary, size = 0): Token[] {
   const knit = vocabulary.craft === 'knit';
-  const found = phrasesOf(text, vocabulary).filter(({key}) => key !== FILLER);
+  const found = phrasesOf(text, vocabulary).filter(
+    ({key}, i, all) => key !== FILLER && !(key === '.' && isAbbreviationDot(all, i)),
+  );
   const shorthand = !knit && isShorthand(found);
   const tokens = found.map((token, i) => {
     const form = token.term ? undefined : stitchInContext(found, i, knit, shorthand);

@@ -67,7 +67,7 @@ const twist = (lean: 'left' | 'right'): Term => ({
 function knitPhrases(terms: Terms): Phrase[] {
   return [
     reworded(to => STITCHES['bind-off'].name[to], terms, {stitch: 'bind-off'}),
-    ...spelt('binding off, casting off, bindoff', {form: {stitch: 'bind-off'}}),
+    ...spelt('binding off, casting off, bindoff, bind', {form: {stitch: 'bind-off'}}),
     ...spelt('sssk', {form: {stitch: 'ssk', uses: 3}}),
     ...spelt('sssp', {form: {stitch: 'ssp', uses: 3}}),
     ...spelt('kfbf, kyok, kpk', {form: {stitch: 'kfb', makes: 3}}),

@@ -21,7 +21,8 @@ const SYNONYMS: Record<string, string> = {
   last: 'final',
   first: '1st',
   remaining: 'rem, remain, remains, remainder, rest',
-  repeat: 'rep, rpt, repeating, repeated, reps, repeats, rept',
+  bor: 'bor marker, bor m, eor',
+  repeat: 'reperat, repet, repeate, repat, rep, rpt, repeating, repeated, reps, repeats, rept',
   times: 'time',
   more: 'further, additional, another, extra',
   tog: 'together',
@@ -125,12 +126,13 @@ const CRAFT_SYNONYMS: Record<Craft, Record<string, string>> = {
   },
   knit: {
     marker: 'm',
-    bor: 'bor marker, bor m, eor',
     slipMarker:
       'sm, slm, slip marker, sl marker, slip m, sl m, slip the marker, slip stitch marker, slip st marker',
     removeMarker: 'rm, remove marker, remove m, remove the marker',
     psso: 'pass slipped st over, pass slipped stitch over, pass the slipped stitch over, pass sl st over, pass slip st over, pass slip stitch over, pso',
     p2sso: 'pass 2 slipped sts over, pass slipped sts over, pass slipped stitches over, psso2',
+    established:
+      'knit the knits and purl the purls, k the knits and p the purls, knit the knit sts and purl the purl sts, knit the knit stitches and purl the purl stitches, k the k sts and p the p sts',
     yarnBack:
       'yb, ybk, yarn back, yarn to back, yarn to front, bring yarn forward, bring yarn to front, ytf, ytb',
   },

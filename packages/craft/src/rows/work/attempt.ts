@@ -3,6 +3,7 @@ import type {Fabric, Verdict, WorkedStitch} from '../reading';
 import {Bench, type Job} from './bench';
 import {passUnnamedChains, workTurningChain} from './chains';
 import type {Choices} from './choices';
+import {isShaping, isWorked} from './plan';
 import {workNodes} from './run';
 import {shareOut, tallyFor, totalOf} from './tally';
 
@@ -53,6 +54,15 @@ function begin(bench: Bench) {
     else bench.startAfresh();
   } else if (fabric.count === 0 && takesStitches) bench.open = true;
 
+  // A joined round leaves the hook on its first stitch, so the "next" one is the second.
+  const opener = plan.nodes.find(isWorked);
+  if (
+    opener?.target?.which === 'next' &&
+    duties.get(opener) === 'travel' &&
+    !bench.turned &&
+    plan.has.has('join')
+  )
+    bench.cursor = 1;
   if (bench.turned) bench.carry(Math.min(fabric.resting, bench.end));
   if (works.length === 0 || chains.some(duty => duty !== 'trailing' && duty !== 'closing')) return;
   if (fabric.turningChain > 0 && works[0]!.target?.which !== 'fromHook') {
@@ -95,7 +105,8 @@ function finish(bench: Bench): Attempt {
     );
     const meant =
       plan.has.has('leave') ||
-      bench.stoppedAt === bench.cursor ||
+      (bench.stoppedAt === bench.cursor &&
+        (bench.turnsAfter !== null || !plan.has.has('remark'))) ||
       (bench.sought && passedAllSpaces(bench));
     const stops =
       !reachesEnd &&
@@ -109,7 +120,7 @@ function finish(bench: Bench): Attempt {
         !bench.turnsAfter ||
         (!meant &&
           fabric.resting === 0 &&
-          plan.works.at(-1)?.term.form.stitch !== 'wrap' &&
+          !plan.works.slice(-2).some(work => work.term.form.stitch === 'wrap' || isShaping(work)) &&
           plan.works.length > 2);
       bench.carry(bench.end);
     } else partial = !meant && stops;

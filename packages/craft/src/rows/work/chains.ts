@@ -33,10 +33,20 @@ function usuallyCounts(bench: Bench, length: number): boolean {
   );
   if (
     count > 1 &&
-    (which === 'each' || ((which === 'first' || which === 'same') && most === count))
+    ((which === 'each' && first?.target?.noun.kind === 'stitch') ||
+      ((which === 'first' || which === 'same') && most === count))
   )
     return false;
-  const topsUp = others[0]?.target?.which === 'each' && others[0].count === count + 1;
+  const repeat = bench.plan.nodes.find(node => node.kind === 'group');
+  // "Dc in same st, dc in next 2, *2 dc in next, dc in next 2*" opens with a pass of its repeat.
+  const opensAlike =
+    repeat && others.findIndex(work => work === repeat.body[0]) === repeat.body.length - 1;
+  const increase = opensAlike
+    ? others[repeat.body.length - 1]
+    : others[0]?.target?.which === 'each'
+      ? others[0]
+      : undefined;
+  const topsUp = increase?.target !== undefined && increase.count === count + 1;
   return length > 2 || (which === 'same' && topsUp);
 }
 

@@ -10,6 +10,8 @@ export const AMBIGUITIES = {
   bracketTimes: [1],
   /** "2 sc", or "3 sc in next 3 sts": along the row, or together in each place. */
   inOnePlace: [1],
+  /** "3 sc in the same st": the stitch just worked into, or all in the next. */
+  sameStitch: [1],
   /** "dec 3": three decreases, or three stitches together. */
   shapingNumber: [1],
   /** "sc inc": an increase, or a stitch and an increase. */

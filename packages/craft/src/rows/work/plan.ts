@@ -13,6 +13,8 @@ export interface Plan {
   usuallyRepeated: boolean;
   /** The stitches, in order, without slip stitches that travel or join. */
   works: Work[];
+  /** Every node, groups before their contents. */
+  order: Node[];
   duties: Map<Node, Duty>;
   /** The first plain crochet stitch, which bare increases and turning chains take after. */
   base?: StitchId;
@@ -31,6 +33,30 @@ const matters = (node: Node) => isWorked(node) || node.kind === 'chain' || node.
 
 function lastIndex(nodes: Node[], test: (node: Node) => boolean): number {
   return nodes.map(test).lastIndexOf(true);
+}
+
+/** Drops the join of the round before, and excuses idle words once the row is plainly over. */
+function tidied(nodes: Node[]): Node[] {
+  const [first, second] = nodes.filter(matters);
+  const lateJoin =
+    second?.kind === 'chain' &&
+    isSlipStitch(first) &&
+    !first.target &&
+    !first.count &&
+    !first.extent;
+  const last = lastIndex(nodes, isWorked);
+  const over = nodes.findIndex(
+    (node, i) =>
+      i >= last &&
+      (i > last
+        ? ['join', 'turn', 'fastenOff', 'colour'].includes(node.kind)
+        : isWorked(node) && (node.extent?.to === 'end' || node.times)),
+  );
+  return nodes
+    .map((node, i): Node =>
+      over >= 0 && i > over && node.kind === 'unread' && node.idle ? {kind: 'remark'} : node,
+    )
+    .filter(node => !lateJoin || node !== first);
 }
 
 /** A last "sl st in first sc" closes the round. */
@@ -114,7 +140,7 @@ function asRepeat(
 
 export function planOf(tree: Node[]): Plan {
   const duties = new Map<Node, Duty>();
-  const nodes = withJoin(tree, duties);
+  const nodes = withJoin(tidied(tree), duties);
   assignDuties(nodes, duties);
   const all = flatten(nodes);
   const works = all.filter((node): node is Work => node.kind === 'work' && !duties.has(node));
@@ -129,6 +155,7 @@ export function planOf(tree: Node[]): Plan {
     nodes,
     ...asRepeat(nodes, duties),
     works,
+    order: all,
     duties,
     has,
     base: base?.term.form.stitch,

@@ -14,7 +14,7 @@ import {attach, workJoin} from './joins';
 import {keepLoop, moveMarker, passOver} from './knitting';
 import {workRepeat} from './repeat';
 import {isLandmark} from './seek';
-import {settle, stitchErrand} from './stitch';
+import {meansOneStitch, settle, stitchErrand} from './stitch';
 import {type Errand, type Reserve, visit, visitAll} from './visit';
 
 const NOTHING: Reserve = () => 0;
@@ -55,7 +55,13 @@ function stayingErrand(bench: Bench, nodes: Node[], times = 1): Errand {
 }
 
 function errandOf(bench: Bench, node: Work | Group): [Target, Errand] {
-  if (node.kind === 'group') return [node.target!, stayingErrand(bench, node.body)];
+  if (node.kind === 'group') {
+    const movesOn = node.target!.which === 'same' && meansOneStitch(bench, node);
+    return [
+      movesOn ? {which: 'next', noun: ANY_STITCH} : node.target!,
+      stayingErrand(bench, node.body),
+    ];
+  }
   const settled = settle(bench, node);
   const {body} = node.term;
   return [

@@ -23,6 +23,9 @@ function spacesOf(below: Slot[]): Spot[] {
   );
 }
 
+const isInGroup = (below: Slot[], {at, width}: Spot) =>
+  below[at]!.joined && below[at + width]?.joined;
+
 /** Runs of slots that were worked into one place. */
 function groupsOf(below: Slot[]): Spot[] {
   const groups: Spot[] = [];
@@ -51,10 +54,8 @@ function cornersOf(below: Slot[]): Spot[] {
     return groupsOf(below)
       .filter(({width}) => width > 2)
       .map(group => memberOf(below, group, 'centre'));
-  const inner = spaces.filter(({at}) => below[at]!.joined);
-  const closing = spaces.filter(
-    ({at, width}) => !below[at]!.joined && (at === 0 || at + width === below.length),
-  );
+  const inner = spaces.filter(space => isInGroup(below, space));
+  const closing = spaces.filter(({at, width}) => at === 0 || at + width === below.length);
   if (inner.length > 2)
     return inner.length % 2
       ? spaces.filter(space => inner.includes(space) || closing.includes(space))
@@ -92,7 +93,7 @@ function survey({below, turned}: Bench, noun: Noun, whole: boolean): Spot[] {
   const spaces = spacesOf(below);
   if (noun.kind === 'space')
     return spaces.length || noun.size ? sized(spaces, noun.size) : gapsOf(below, !turned);
-  const outer = spaces.filter(({at}) => !below[at]!.joined);
+  const outer = spaces.filter(space => !isInGroup(below, space));
   return outer.length ? outer : gapsOf(below, !turned);
 }
 

@@ -1,9 +1,9 @@
 import type {StitchForm} from '../../stitches/stitch';
 import {makesOf, PLAIN_CROCHET, usesOf} from '../../stitches/table';
-import {ANY_STITCH, type Target, type Work} from '../tree';
+import {ANY_STITCH, type Group, type Target, type Work} from '../tree';
 import type {Bench} from './bench';
 import {baseStitch} from './chains';
-import {isShaping} from './plan';
+import {isShaping, isWorked} from './plan';
 import type {Errand} from './visit';
 
 const EACH: Target = {which: 'each', noun: ANY_STITCH};
@@ -70,10 +70,24 @@ function settleBare(bench: Bench, work: Work, form: StitchForm): Settled {
   return {form, together: 1, target: next(count * (times ?? 1) * width)};
 }
 
+/** "In the same st" after other stitches, not chains, most often means "all in one stitch". */
+export function meansOneStitch(bench: Bench, node: Work | Group): boolean {
+  const {order, duties} = bench.plan;
+  const before = order[order.indexOf(node) - 1];
+  const follows = before !== undefined && isWorked(before) && !duties.has(before);
+  return (
+    node.target?.noun.kind === 'stitch' &&
+    follows &&
+    bench.whether('sameStitch', !node.target.asJoin)
+  );
+}
+
 export function settle(bench: Bench, work: Work): Settled {
   const form = formOf(bench, work);
   const {count = 1, times, target} = work;
   if (!target || usesOf(form) === 0) return settleBare(bench, work, form);
+  if (target.which === 'same' && count > 1 && meansOneStitch(bench, work))
+    return {form, together: count, target: next(times ?? 1)};
   if (
     target.which === 'next' &&
     target.count === undefined &&

@@ -14,11 +14,11 @@ export function totalOf(slots: Slot[], tally: Tally): number {
 }
 
 /** Chains count where they replace skipped stitches; a printed total may show another habit. */
-export function tallyFor({made, plan, end, job: {printed}}: Bench): Tally {
+export function tallyFor({made, plan, end, chainStart, job: {printed}}: Bench): Tally {
   if (!made.some(slot => slot.space)) return WITH_CHAINS;
   const spaces = totalOf(made, WITH_SPACES) - totalOf(made, STITCHES_ONLY);
   const bridges = spaces <= 2 && plan.works.some(({term}) => term.form.stitch === 'skip');
-  const usual = made.length === end || bridges ? WITH_CHAINS : STITCHES_ONLY;
+  const usual = made.length === end - chainStart || bridges ? WITH_CHAINS : STITCHES_ONLY;
   if (printed == null) return usual;
   const kinds = new Set(made.filter(slot => !slot.space).map(slot => slot.stitch));
   const ofOneKind = [...kinds].map(

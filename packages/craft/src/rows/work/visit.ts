@@ -120,7 +120,9 @@ function enterFirst(bench: Bench, target: Target, errand: Errand): number {
       if (bench.placeKind !== 'ring') bench.enter('ring', 0, 0);
       return 1;
     case 'same':
-      if (bench.placeKind !== 'none') bench.cursor += Math.max(0, errand.width - 1);
+      if (target.asJoin && bench.made.length > 4 && bench.start)
+        bench.enter(bench.start.kind, bench.start.at, 0);
+      else if (bench.placeKind !== 'none') bench.cursor += Math.max(0, errand.width - 1);
       else if (wantsSpace && landmarks(bench, {kind: 'space', size: 1}).length)
         enterStartingSpace(bench, noun);
       else enterNext(bench, ANY_STITCH, errand);
@@ -162,10 +164,10 @@ function enterFirst(bench: Bench, target: Target, errand: Errand): number {
         return places;
       if (
         wantsSpace &&
-        bench.firstSpace >= 0 &&
+        bench.start?.kind === 'space' &&
         nextLandmark(bench, noun).at >= bench.end - bench.spent
       ) {
-        bench.enter('space', bench.firstSpace, 0);
+        bench.enter('space', bench.start.at, 0);
         return 1;
       }
       break;

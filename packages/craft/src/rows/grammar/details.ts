@@ -1,0 +1,128 @@
+import * as p from 'peberminta';
+
+import type {Modifier} from '../lexer/token';
+import {TO_END, type Work} from '../tree';
+import {
+  after,
+  anyOf,
+  before,
+  bracketed,
+  clauseEnd,
+  inKnitting,
+  many,
+  map,
+  maybe,
+  means,
+  number,
+  onlyBefore,
+  or,
+  phrases,
+  type Rule,
+  seq,
+  stitch,
+  unless,
+  valueOf,
+  word,
+  words,
+} from './atoms';
+import {announcedColour, colour} from './colours';
+import {extent} from './extents';
+import {place, placeAfterOf} from './places';
+import {aside} from './remarks';
+
+export interface Times {
+  times: number;
+  /** "3 more times" leaves the first pass out; "3 times in all" includes it. */
+  sense?: 'more' | 'total';
+}
+
+const inAll = phrases('in? total', 'in all', 'altogether');
+const bareTimes = map(
+  seq(
+    maybe(
+      or(
+        means(words('for? a? total of'), 'total' as const),
+        means(words('a|an? more'), 'more' as const),
+      ),
+    ),
+    or<[number, unknown]>(
+      seq(valueOf('TIMES'), maybe(word('more|again'))),
+      seq(after('for?', number), before(maybe(word('more')), 'times')),
+      seq(unless(before(number, 'x'), anyOf(stitch, number)), p.emit(undefined)),
+      seq(before(after('x', number), 'times?'), p.emit(undefined)),
+    ),
+    maybe(or(means(word('more'), 'more' as const), means(inAll, 'total' as const))),
+  ),
+  ([first, [times, more], last]): Times => ({times, sense: more ? 'more' : (first ?? last)}),
+);
+export const times = or(bareTimes, bracketed(bareTimes));
+
+export const modifier: Rule<Modifier> = map(
+  after(
+    'work? in|through|on|under? only? unworked|remaining|free?',
+    before(word('MODIFIER'), 'only?'),
+  ),
+  found => found.modifier!,
+);
+
+export type Detail = Partial<
+  Pick<Work, 'times' | 'target' | 'extent' | 'colour' | 'fromElsewhere'>
+> & {
+  modifier?: Modifier;
+};
+
+const FABRICS = 'pattern|rib|ribbing|garter|seed|moss|stockinette|stocking|established';
+const fabricName = anyOf(
+  seq(
+    words('established|reverse|rev|double?'),
+    maybe(phrases('NUMBER x NUMBER', '@k NUMBER ,|/? @p NUMBER')),
+    words(`${FABRICS} st? pattern?`),
+  ),
+  words('reverse|rev? st|g st'),
+);
+const asSet = phrases('as established|group|before', 'st? as they appear|face|present you?');
+export const inPattern = anyOf(
+  seq(words('even|straight? in?'), fabricName, maybe(asSet)),
+  asSet,
+  word('even|straight'),
+);
+
+const detail = or<Detail>(
+  map(seq(modifier, maybe(placeAfterOf)), ([found, target]) =>
+    target ? {modifier: found, target} : {modifier: found},
+  ),
+  map(times, found => ({times: found.times + (found.sense === 'more' ? 1 : 0)})),
+  map(extent, found => ({extent: found})),
+  map(
+    or(
+      after('in', onlyBefore(colour, anyOf(clauseEnd, word('in|to|and|across|around')))),
+      after('with', announcedColour),
+      bracketed(colour),
+    ),
+    found => ({colour: found}),
+  ),
+  means(words('from|on|across front|back|left|right|first|ORDINAL? neck|sleeve|thumb? holder'), {
+    fromElsewhere: true,
+  }),
+  means(
+    onlyBefore(
+      phrases('for? next|a|all|each|NUMBER? more? row even|straight?'),
+      anyOf(clauseEnd, word('and|with|in|(|@inc|@dec')),
+    ),
+    {extent: TO_END},
+  ),
+  map(place, target => ({target})),
+  map(onlyBefore(colour, anyOf(clauseEnd, word('to|and'))), found => ({colour: found})),
+  map(bracketed(modifier), found => ({modifier: found})),
+  means(
+    anyOf(
+      aside,
+      inKnitting(seq(p.ahead(word('in|as|even')), inPattern)),
+      phrases('from cn', 'from left|lh hand? needle', 'as usual', 'only|even'),
+    ),
+    {},
+  ),
+);
+
+/** What may follow a stitch, in any order: where, how often, how far, in which loop and colour. */
+export const details = many(p.right(p.not(clauseEnd), detail));

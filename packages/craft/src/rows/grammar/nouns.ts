@@ -1,0 +1,116 @@
+import * as p from 'peberminta';
+
+import type {Token} from '../lexer/token';
+import {ANY_STITCH, type Noun} from '../tree';
+import {
+  after,
+  anyOf,
+  before,
+  inCrochet,
+  many,
+  map,
+  maybe,
+  means,
+  number,
+  or,
+  phrases,
+  seq,
+  token,
+  unless,
+  word,
+  words,
+} from './atoms';
+
+const SPACE: Noun = {kind: 'space'};
+
+function nounOf({term}: Token): Noun {
+  const {form, body, shaping} = term!;
+  if (body) return {kind: 'group'};
+  return shaping ? ANY_STITCH : {kind: 'stitch', stitch: form.stitch, post: Boolean(form.post)};
+}
+
+export const namedStitch = inCrochet(
+  token(({term, key}) => term && key !== '@ch' && key !== '@ring' && key !== '@skip'),
+);
+
+export const space = or<Noun>(
+  map(after('@ch', before(number, 'space|spaces|loop|gap')), size => ({kind: 'space', size})),
+  map(before(number, '@ch space|loop'), size => ({kind: 'space', size})),
+  map(
+    seq(
+      number,
+      token(({key, glued, dashed}) => key === '@ch' && (glued || dashed)),
+      word('spaces'),
+    ),
+    ([size]) => ({kind: 'space', size}),
+  ),
+  map(
+    after(
+      '@ch',
+      token(({key, dashed}) => key === 'NUMBER' && dashed),
+    ),
+    ({value}) => ({kind: 'space', size: value}),
+  ),
+  means(words('@ch? space|spaces'), SPACE),
+  inCrochet(means(word('gap'), SPACE)),
+);
+
+export const group = or<Noun>(
+  map(seq(number, anyOf(namedStitch, word('st')), word('group|shell')), ([size]) => ({
+    kind: 'group',
+    size,
+  })),
+  map(seq(words('group|shell of'), number, maybe(namedStitch)), ([, size]) => ({
+    kind: 'group',
+    size,
+  })),
+  means(seq(maybe(namedStitch), word('group|shell|vst')), {kind: 'group'}),
+);
+
+export const simpleNoun = or<Noun>(
+  means(seq(word('corner'), maybe(anyOf(space, word('st'), namedStitch))), {kind: 'corner'}),
+  means(phrases('@ch NUMBER corner space|spaces?', 'NUMBER @ch corner space?'), {kind: 'corner'}),
+  means(seq(words('marked centre|corner?'), maybe(anyOf(space, word('st|@ch'), namedStitch))), {
+    kind: 'marked',
+  }),
+  space,
+  p.left(group, maybe(space)),
+  means(word('@ch'), {kind: 'chain'}),
+  means(words('foundation|base @ch'), {kind: 'chain'}),
+  means(words('post st'), {kind: 'stitch', post: true}),
+  map(before(namedStitch, 'st?'), nounOf),
+  means(words('unworked|free|available|live|@k|@p|@cast-on? st|loop|double|doubles'), ANY_STITCH),
+);
+
+/** "each dc and ch-1 sp" names every place on the way. */
+export const noun = map(
+  seq(
+    simpleNoun,
+    many(
+      unless(after('and|or|/ in? each?', p.right(p.not(number), simpleNoun)), word('NUMBER|in|to')),
+    ),
+  ),
+  ([first, others]): Noun => {
+    if (others.length === 0) return first;
+    const kinds = [first, ...others].map(({kind}) => kind);
+    if (kinds.includes('space')) return {kind: 'either', member: 'space'};
+    return kinds.includes('chain') ? {kind: 'either'} : ANY_STITCH;
+  },
+);
+
+type Counted = [count: number | undefined, noun: Noun | undefined];
+export const UNCOUNTED: Counted = [undefined, undefined];
+
+/** A number of places. In "3-dc group" and "2-ch sp" the number belongs to the noun. */
+export const counted = or<Counted>(
+  map(simpleNoun, found => [undefined, found]),
+  seq(
+    unless(number, word('times|x')),
+    maybe(
+      unless(
+        simpleNoun,
+        token(({key, glued}) => key === 'NUMBER' && glued),
+      ),
+    ),
+  ),
+);
