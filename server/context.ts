@@ -1,11 +1,13 @@
 import type {FastifyBaseLogger} from 'fastify';
 import type {Mailer} from './auth/mail';
 import type {Database} from './database/connection';
+import type {Converter} from './extraction';
 import type {Queue} from './jobs/queue';
 
 /** What an entry point hands in. */
 export interface Parts {
   mailer: Mailer;
+  converter: Converter;
   /** The time that phones set their stamps by; the system's, unless given. */
   clock?: () => number;
 }

@@ -2,6 +2,9 @@ import {accountRoutes} from './account/routes';
 import {sweepSignInCodes} from './auth/codes';
 import {authRoutes} from './auth/routes';
 import {sweepSessions} from './auth/sessions';
+import {recoverConversions, sweepConversions} from './conversion/chores';
+import {conversionJob} from './conversion/job';
+import {conversionRoutes} from './conversion/routes';
 import {healthRoutes} from './health/routes';
 import type {Routes} from './http/routes';
 import type {Chore, Job} from './jobs/worker';
@@ -10,13 +13,22 @@ import {mediaRoutes} from './media/routes';
 import {sweepRateWindows} from './rates/queries';
 import {syncRoutes} from './sync/routes';
 
-export const ROUTES: Routes[] = [healthRoutes, authRoutes, accountRoutes, syncRoutes, mediaRoutes];
+export const ROUTES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  syncRoutes,
+  mediaRoutes,
+  conversionRoutes,
+];
 
-export const JOBS: Job[] = [];
+export const JOBS: Job[] = [conversionJob];
 
 const SWEEP_MS = 5 * 60_000;
 
 export const CHORES: Chore[] = [
+  {everyMs: 5_000, run: recoverConversions},
+  {everyMs: SWEEP_MS, run: sweepConversions},
   {everyMs: SWEEP_MS, run: sweepMedia},
   {everyMs: SWEEP_MS, run: sweepSignInCodes},
   {everyMs: SWEEP_MS, run: sweepSessions},

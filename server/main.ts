@@ -1,5 +1,6 @@
 import {createTransport} from 'nodemailer';
 import {readEnvironment} from './environment';
+import {createConverter} from './extraction';
 import {faultCode} from './faults';
 import {startServer} from './start';
 
@@ -16,7 +17,10 @@ async function main() {
       workers: env.ROLE === 'api' ? 0 : env.WORKERS,
       trustedProxies: env.TRUSTED_PROXIES,
     },
-    {mailer: {send: mail => smtp.sendMail({...mail, from: env.MAIL_FROM})}},
+    {
+      mailer: {send: mail => smtp.sendMail({...mail, from: env.MAIL_FROM})},
+      converter: createConverter({workers: env.WORKERS}),
+    },
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
   server.context.log.info({role: env.ROLE, port: server.port}, 'Loopling is ready');

@@ -1,5 +1,6 @@
 import {resolve} from 'node:path';
 import {saveSignInCode, startServer} from '@loopling/server';
+import {createConverter} from '@loopling/server/extraction';
 import {DATABASE_URL, ensureDatabase} from './database';
 import {terminalMailer} from './mailer';
 import {GENEROUS_RATES} from './rates';
@@ -32,7 +33,7 @@ export async function startDevServer({port, host = '127.0.0.1'}: {port: number; 
       rates: GENEROUS_RATES,
       logStream,
     },
-    {mailer},
+    {mailer, converter: createConverter()},
   );
   return {...server, url: `http://127.0.0.1:${server.port}`};
 }

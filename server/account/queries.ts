@@ -13,6 +13,8 @@ export const presentUser = (row: typeof users.$inferSelect): User => ({
   createdAt: row.createdAt.toISOString(),
 });
 
+export const accountGone = () => new Refusal('signed_out', 'The account no longer exists.');
+
 /** A null address always makes a new guest. */
 export async function findOrCreateUser(db: Queryable, authId: string | null) {
   const [row] = await db
@@ -27,10 +29,15 @@ export async function findOrCreateUser(db: Queryable, authId: string | null) {
  * Makes the user's other writes wait for this transaction. Take it before locking any row of
  * theirs, so that two transactions never wait for each other.
  */
-export async function lockUser(tx: Queryable, id: string) {
+export async function lockUserIfPresent(tx: Queryable, id: string) {
   const [row] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
-  if (!row) throw new Refusal('signed_out', 'The account no longer exists.');
-  return presentUser(row);
+  return row && presentUser(row);
+}
+
+export async function lockUser(tx: Queryable, id: string) {
+  const user = await lockUserIfPresent(tx, id);
+  if (!user) throw accountGone();
+  return user;
 }
 
 export async function deleteUser(db: Queryable, id: string) {

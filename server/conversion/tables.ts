@@ -23,6 +23,7 @@ export const conversions = pgTable(
     mediaKeys: text().array().notNull(),
     /** How often a worker has taken the job. Only the latest may end it. */
     attempt: integer().notNull().default(0),
+    createdAt: instant().notNull().defaultNow(),
     /** The last change of state, or the last sign of life from the worker. */
     touchedAt: instant().notNull().defaultNow(),
   },

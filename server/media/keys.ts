@@ -6,3 +6,5 @@ const MEDIA_KEY = /media-[0-9a-f]{32}/g;
 export const newMediaKey = () => `media-${randomBytes(16).toString('hex')}`;
 
 export const mediaKeysIn = (text: string) => [...new Set(text.match(MEDIA_KEY))];
+
+export const isMediaKey = (text: string) => mediaKeysIn(text)[0] === text;

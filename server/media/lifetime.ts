@@ -22,9 +22,16 @@ async function expire(db: Queryable, which: SQL | undefined) {
   return rows.map(({file}) => file);
 }
 
-/** Ends the grace of a user's files, all unless keys are given. Sweep the result after the commit. */
-export const expireMediaOf = (db: Queryable, userId: string, keys?: string[]) =>
-  expire(db, and(eq(media.userId, userId), keys && inArray(media.key, keys)));
+/** Makes all of a user's files due. Sweep the result after the commit. */
+export const expireMediaOf = (tx: Queryable, userId: string) =>
+  expire(tx, eq(media.userId, userId));
+
+/** Removes the files that a job no longer needs, unless something else names them. */
+export async function releaseMedia(context: Context, job: {userId: string; mediaKeys: string[]}) {
+  if (job.mediaKeys.length === 0) return;
+  const named = and(eq(media.userId, job.userId), inArray(media.key, job.mediaKeys));
+  await sweepMedia(context, await expire(context.db, named));
+}
 
 export async function dropUnclaimed(context: Context, files: string[]) {
   const unclaimed = and(isNull(media.userId), inArray(media.file, files));

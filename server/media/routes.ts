@@ -5,12 +5,12 @@ import {Refusal} from '../http/refusal';
 import type {Routes} from '../http/routes';
 import {byUser} from '../rates/limits';
 import {mediaPath} from './files';
-import {mediaKeysIn} from './keys';
+import {isMediaKey} from './keys';
 import {findMedia} from './store';
 import {receiveUpload} from './upload';
 
 const fileSchema = z.unknown().meta({description: 'A PDF, JPEG, PNG or WebP', format: 'binary'});
-const issuedKey = idSchema.refine(key => mediaKeysIn(key)[0] === key, 'Not a media key');
+const issuedKey = idSchema.refine(isMediaKey, 'Not a media key');
 const upload = {
   consumes: ['application/octet-stream'],
   body: fileSchema,

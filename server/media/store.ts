@@ -5,8 +5,8 @@ import type {Context} from '../context';
 import type {Queryable} from '../database/connection';
 import {fromNow, type Interval} from '../database/time';
 import {Refusal} from '../http/refusal';
-import {mediaPath, writeMediaFile} from './files';
-import {newMediaKey} from './keys';
+import {mediaPath, writeMediaFile, type Content} from './files';
+import {isMediaKey, newMediaKey} from './keys';
 import {dropUnclaimed} from './lifetime';
 import {media} from './tables';
 
@@ -16,7 +16,7 @@ export interface StagedMedia {
   file: string;
   key: string;
 }
-export type Stage = (content: AsyncIterable<Uint8Array>, key?: string) => Promise<StagedMedia>;
+export type Stage = (content: Content, key?: string) => Promise<StagedMedia>;
 
 /** Lets `work` write files that belong to no one yet. Those it does not claim are removed. */
 export async function withStaging<Result>(
@@ -63,7 +63,7 @@ export async function findMedia(db: Queryable, userId: string, keys: string[]) {
   const rows = await db
     .select()
     .from(media)
-    .where(and(eq(media.userId, userId), inArray(media.key, keys)));
+    .where(and(eq(media.userId, userId), inArray(media.key, keys.filter(isMediaKey))));
   const ordered = keys.flatMap(key => rows.find(row => row.key === key) ?? []);
   return ordered.length === keys.length ? ordered : null;
 }

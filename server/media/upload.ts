@@ -27,7 +27,9 @@ async function* readWithinLimit({raw}: FastifyRequest) {
 export async function receiveUpload(context: Context, request: FastifyRequest, key?: string) {
   checkSize(Number(request.headers['content-length']));
   return withStaging(context, async stage => {
-    const staged = await stage(readWithinLimit(request), key).finally(() => request.raw.resume());
+    const staged = await stage(() => readWithinLimit(request), key).finally(() =>
+      request.raw.resume(),
+    );
     await transaction(context.db, async tx => {
       const user = await lockUser(tx, request.user.id);
       if (await findMedia(tx, user.id, [staged.key])) return;

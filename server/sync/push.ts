@@ -5,6 +5,7 @@ import {
   type ErrorCode,
   type Outcome,
 } from '@loopling/contract';
+import {accountGone} from '../account/queries';
 import type {Queryable} from '../database/connection';
 import {findVersion, writeVersion} from './queries';
 import {
@@ -36,7 +37,7 @@ export async function storeChange(db: Queryable, sender: Sender, change: Change)
   if (result === 'full') return noRoom;
   const [winner, loser] =
     result === 'won' ? [sent, before] : [await findVersion(db, userId, sent), sent];
-  if (!winner) return refused('signed_out', 'The account no longer exists.');
+  if (!winner) throw accountGone();
 
   const merged = merge && loser && mergeVersions(winner, loser, merge);
   if (merged)

@@ -1,7 +1,7 @@
 import {SYNC_LIMITS} from '@loopling/contract';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
+import {accountGone} from '../account/queries';
 import type {Database, Queryable} from '../database/connection';
-import {Refusal} from '../http/refusal';
 import {mediaKeysIn} from '../media/keys';
 import {records} from './tables';
 import type {Version} from './version';
@@ -50,7 +50,7 @@ export async function writeVersion(db: Queryable, userId: string, version: Versi
     text: WRITE_RECORD,
     values: [userId, kind, id, stamp, cappedFrom, body, kilobytes, mediaKeysIn(text)],
   });
-  if (!rows[0]) throw new Refusal('signed_out', 'The account no longer exists.');
+  if (!rows[0]) throw accountGone();
   return rows[0].result;
 }
 

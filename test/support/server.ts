@@ -1,4 +1,5 @@
 import {startServer, type Mail, type Parts, type Settings} from '@loopling/server';
+import {createConverter} from '@loopling/server/extraction';
 import {GENEROUS_RATES} from '../../dev/server/rates';
 import {apiClient} from './apiClient';
 import {createStorage} from './storage';
@@ -40,7 +41,11 @@ export async function startTestServer(options: Options = {}) {
       trustedProxies,
       logStream: {write: line => logs.push(line)},
     },
-    {mailer: {send: async mail => outbox.push(mail)}, ...parts},
+    {
+      mailer: {send: async mail => outbox.push(mail)},
+      converter: parts.converter ?? createConverter(),
+      ...parts,
+    },
   ).catch(async error => {
     await own?.remove();
     throw error;

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {CONVERSION_FAILURES} from './errors';
+import {CONVERSION_FAILURES, type ErrorCode} from './errors';
 import {idSchema} from './fields';
 import {patternTextSchema} from './records';
 
@@ -25,7 +25,7 @@ export const conversionRequestSchema = z.discriminatedUnion('input', [
   request.extend({input: z.literal('photo'), sourceRef: z.string()}),
   request.extend({
     input: z.literal('text'),
-    sourceRef: z.string().max(CONVERSION_LIMITS.textLength),
+    sourceRef: z.string().max(CONVERSION_LIMITS.textLength, 'text_too_long' satisfies ErrorCode),
   }),
 ]);
 export type ConversionRequest = z.infer<typeof conversionRequestSchema>;

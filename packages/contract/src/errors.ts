@@ -17,6 +17,8 @@ export const CONVERSION_FAILURES = [
   'address_refused',
   'page_too_large',
   'timed_out',
+  'account_full',
+  'server_full',
   'server_fault',
 ] as const;
 export type ConversionFailure = (typeof CONVERSION_FAILURES)[number];
@@ -32,8 +34,6 @@ export const ERROR_CODES = [
   'mail_failed',
   'conversions_used_up',
   'request_too_large',
-  'account_full',
-  'server_full',
   'server_unavailable',
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
