@@ -6,6 +6,8 @@ export interface Term {
   form: StitchForm;
   /** A bare "inc" or "dec", which borrows the stitch of its row. */
   shaping?: 'inc' | 'dec';
+  /** "2 in next st" leaves the stitch to be understood. */
+  implied?: boolean;
   /** "sc inc": one increase, or a stitch and an increase with the comma left out. */
   paired?: boolean;
   /** "C4F": the number may be the whole width or half of it. */
@@ -53,6 +55,8 @@ export interface Target {
   over?: boolean;
   /** "the same st as the join". */
   asJoin?: boolean;
+  /** Only the first of the stitches goes here. */
+  onwards?: boolean;
   /** In an earlier row than the last. */
   lower?: boolean;
 }
@@ -126,8 +130,8 @@ export type Node =
   | {kind: 'colour'; colour: string}
   | {kind: 'passOver'; count: number; span: Span}
   /** Shaping whose places the maker chooses: "dec 5 sts evenly". */
-  | {kind: 'adjust'; by: number; to?: number}
-  | {kind: 'turn' | 'noTurn' | 'otherSide' | 'leave' | 'fastenOff'}
+  | {kind: 'adjust'; by: number; to?: number; every?: number}
+  | {kind: 'turn' | 'noTurn' | 'otherSide' | 'leave' | 'fastenOff' | 'needle'}
   | {kind: 'placeMarker' | 'slipMarker' | 'removeMarker'}
   /** Words that were passed over, and might matter after all. */
   | {kind: 'remark'}

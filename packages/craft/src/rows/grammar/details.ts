@@ -84,7 +84,7 @@ const asSet = phrases('as established|group|before', 'st? as they appear|face|pr
 export const inPattern = anyOf(
   seq(words('even|straight? in?'), fabricName, maybe(asSet)),
   asSet,
-  word('even|straight'),
+  word('even|straight|established'),
 );
 
 const detail = or<Detail>(
@@ -118,7 +118,7 @@ const detail = or<Detail>(
     anyOf(
       aside,
       inKnitting(seq(p.ahead(word('in|as|even')), inPattern)),
-      phrases('from cn', 'from left|lh hand? needle', 'as usual', 'only|even'),
+      phrases('from cn', 'from left|lh hand? needle', 'as usual', 'only|even|below'),
     ),
     {},
   ),

@@ -53,6 +53,15 @@ const attach = map(
   ],
 );
 
+/** "Join B with sc in any st" starts with a stitch. */
+const attachWithStitch = map(
+  onlyBefore(
+    seq(word('join'), or(announcedColour, means(words('new? yarn'), undefined)), words('with a?')),
+    seq(words('MODIFIER? @sc|@hdc|@dc|@tr in')),
+  ),
+  ([, name]) => colourNodes(name),
+);
+
 const toJoin = anyOf(words('to join|close'), words('to form|work|create a? ring|loop'));
 const join = map(
   opening(
@@ -99,7 +108,8 @@ const ring = map(
 const changeColour = map(
   or(
     opening(after('change back? yarn|colour? to', announcedColour)),
-    after('continue|beginning? with|in|use', announcedColour),
+    after('continue|beginning? with|use', announcedColour),
+    onlyBefore(after('continue? in', colour), anyOf(clauseEnd, stitch)),
     after('@pick-up', onlyBefore(colour, clauseEnd)),
     before(colour, ':'),
     bracketed(colour),
@@ -167,6 +177,15 @@ export const directions: Rule<Node[]> = or<Node[]>(
     ),
     [],
   ),
+  means(
+    seq(
+      words('on|for?'),
+      phrases('needle|n NUMBER', 'first|ORDINAL needle'),
+      p.ahead(word(':|,|@k|@p')),
+    ),
+    [{kind: 'needle'}],
+  ),
+  attachWithStitch,
   attach,
   join,
   ring,

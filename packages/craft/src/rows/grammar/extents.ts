@@ -21,6 +21,7 @@ import {
   word,
   words,
 } from './atoms';
+import {colour} from './colours';
 import {counted, simpleNoun} from './nouns';
 import {partOfGroup, turningChain} from './places';
 
@@ -28,7 +29,13 @@ const landmark = or<Extent>(
   means(words('bor|end marker?'), {to: 'last', short: 0, noun: ANY_STITCH}),
   means(phrases('end|beginning of row marker'), {to: 'last', short: 0, noun: ANY_STITCH}),
   means(words('next|first? side|raglan|centre? marker'), {to: 'marker', short: 0}),
-  means(words('last|ORDINAL marker'), {to: 'elsewhere', short: 0}),
+  means(
+    anyOf(
+      words('last|ORDINAL marker'),
+      seq(words('next?'), colour, words('colored|coloured? marker')),
+    ),
+    {to: 'elsewhere', short: 0},
+  ),
   means(phrases('last|previous|first? wrapped|double st', 'ds|gap'), {to: 'gap', short: 0}),
   map(
     or(
@@ -46,7 +53,7 @@ const ofRow = maybe(
     bracketed(words('or end of needle|row')),
   ),
 );
-const amount = or(before(number, 'st?'), means(word('st'), 1));
+const amount = or(p.left(number, maybe(simpleNoun)), means(word('st'), 1));
 const lastOf = ([short = 1, found = ANY_STITCH]: [number?, Noun?]): Extent => ({
   to: 'last',
   short,

@@ -41,6 +41,14 @@ function explains([first, ...others]: Node[], previous: Node | undefined): boole
   return shapes(first) || (first.count === undefined && !first.target && !first.extent);
 }
 
+function startingAt(target: Target, node: Work | Group): Node[] {
+  if (node.kind === 'group') return [UNREAD];
+  const total = (node.count ?? 1) * (node.times ?? 1);
+  const first: Work = {...node, target, count: undefined, times: undefined, extent: undefined};
+  if (node.extent) return [first, node];
+  return total > 1 ? [first, {...node, count: total - 1, times: undefined}] : [first];
+}
+
 /** Turns the marks of one level of brackets into a tree. */
 class Folder {
   nodes: Node[] = [];
@@ -96,8 +104,10 @@ class Folder {
   }
 
   private worked(node: Work | Group) {
-    if (this.place && this.place.which !== 'ring') node.target ??= this.place;
+    const {place} = this;
     this.place = undefined;
+    if (place?.onwards && !node.target) return void this.nodes.push(...startingAt(place, node));
+    node.target ??= place;
     const previous = this.nodes.at(-1);
     const kinds = [previous, node].map(
       one =>

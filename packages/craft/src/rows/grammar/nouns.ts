@@ -79,7 +79,10 @@ export const simpleNoun = or<Noun>(
   means(words('foundation|base @ch'), {kind: 'chain'}),
   means(words('post st'), {kind: 'stitch', post: true}),
   map(before(namedStitch, 'st?'), nounOf),
-  means(words('unworked|free|available|live|@k|@p|@cast-on? st|loop|double|doubles'), ANY_STITCH),
+  means(
+    words('single|unworked|free|available|live|@k|@p|@cast-on? st|loop|double|doubles'),
+    ANY_STITCH,
+  ),
 );
 
 /** "each dc and ch-1 sp" names every place on the way. */
@@ -87,7 +90,13 @@ export const noun = map(
   seq(
     simpleNoun,
     many(
-      unless(after('and|or|/ in? each?', p.right(p.not(number), simpleNoun)), word('NUMBER|in|to')),
+      unless(
+        after(
+          'and|or|/ in? each?',
+          p.right(p.not(anyOf(number, seq(namedStitch, word('to')))), simpleNoun),
+        ),
+        word('NUMBER|in'),
+      ),
     ),
   ),
   ([first, others]): Noun => {

@@ -198,6 +198,8 @@ const placeProper = map(
 );
 
 export const place: Rule<Target> = or<Target>(
+  means(words('per st'), at('each')),
+  means(words('in it'), at('same')),
   map(
     seq(words('all?'), word('in|on|over|across|around|under|through'), placeProper),
     ([, {key}, target]) => (key === 'over' || key === 'across' ? {...target, over: true} : target),

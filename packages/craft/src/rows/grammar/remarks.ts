@@ -60,7 +60,7 @@ const shapes = (tokens: Token[]) => tokens.some(({key}) => SHAPING.has(key));
 const tally = seq(
   words('total? of? NUMBER'),
   anyOf(
-    words('st|spaces|shell|group|row|loop in? total|remaining|left?'),
+    words('st|spaces|shell|group|row|loop in? total|remaining|left|apart?'),
     word('total'),
     p.ahead(word(')')),
   ),
@@ -94,6 +94,12 @@ export const report: Rule<unknown> = anyOf(
   seq(change, restOfClause),
   onlyBefore(tally, clauseEnd),
   seq(word('='), restOfClause),
+  // "Working last sc in top of ch-3" only says where a stitch already asked for goes.
+  seq(
+    token(({text}) => text === 'working' || text === 'making'),
+    word('last|first|ORDINAL'),
+    when(restOfClause, rest => !shapes(rest)),
+  ),
 );
 
 function judge(tokens: Token[]): Node[] {
@@ -124,15 +130,6 @@ function judge(tokens: Token[]): Node[] {
 
 /** Whatever no other rule reads. It is passed over only if it cannot bear on the stitches. */
 export const remark: Rule<Node[]> = or<Node[]>(
-  // "Working last sc in top of ch-3" only says where a stitch already asked for goes.
-  map(
-    seq(
-      token(({text}) => text === 'working' || text === 'making'),
-      word('last|first|ORDINAL'),
-      when(restOfClause, rest => !shapes(rest)),
-    ),
-    () => [],
-  ),
   map(seq(word('or'), many(token(({key}) => !'.()*'.includes(key)))), () => [{kind: 'remark'}]),
   map(
     seq(

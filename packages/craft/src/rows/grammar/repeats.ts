@@ -94,7 +94,7 @@ export const repeat: Rule<Repeat> = map(
       maybe(ending),
       p.not(word('row|last|ORDINAL|first|for|previous|on')),
     ),
-    ([worded, , early, parts]) => worded || early || parts.length,
+    ([worded, , early, parts]) => worded || early || parts.some(part => part.extent?.to !== 'last'),
   ),
   ([, , early, parts, late, count, last]) => {
     const [stars, toStars] = early ?? late ?? [];

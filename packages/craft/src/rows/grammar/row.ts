@@ -31,7 +31,7 @@ import {
 import {modifier} from './details';
 import {directions} from './directions';
 import {fold, type Item} from './fold';
-import {place} from './places';
+import {place, selector} from './places';
 import {aside, remark, report, restOfClause} from './remarks';
 import {frequency, repeat, star} from './repeats';
 import {shaping} from './shaping';
@@ -100,6 +100,23 @@ const placeFirst = map(
   (target): Item[] => [{kind: 'place', target}],
 );
 
+/** "Starting in the 2nd ch from hook, sc 10". */
+const startAt = map(
+  or(
+    after(
+      'beginning|work in|from|at|with|on',
+      onlyBefore(selector, anyOf(clauseEnd, stitch, word('NUMBER|work'))),
+    ),
+    when(after('from', selector), ({which}) => which === 'fromHook' || which === 'nth'),
+  ),
+  (target): Item[] =>
+    target.which === 'fromHook' || (target.which === 'nth' && target.noun.kind === 'chain')
+      ? [{kind: 'place', target: {...target, which: 'fromHook', onwards: true}}]
+      : target.which === 'ring'
+        ? [{kind: 'place', target}]
+        : [{kind: 'remark'}],
+);
+
 const starMark = map(
   seq(star, maybe(unless(frequency, anyOf(stitch, word('('))))),
   ([stars, often]): Item[] =>
@@ -124,11 +141,13 @@ const item = or<Item[]>(
   map(
     or(
       bracketed(modifier),
-      onlyBefore(modifier, anyOf(clauseEnd, word('(|throughout|for|of|this'))),
+      onlyBefore(modifier, anyOf(clauseEnd, word('('))),
+      p.left(modifier, seq(word('throughout|for|of|this'), restOfClause)),
     ),
     found => [{kind: 'modifier', modifier: found}],
   ),
   means(unless(aside, frequency), []),
+  startAt,
   stitches,
   group,
   placeFirst,

@@ -25,6 +25,7 @@ import {
   words,
 } from './atoms';
 import {extent} from './extents';
+import {selector} from './places';
 import {restOfClause} from './remarks';
 
 const SCHEDULE = keySet('each times TIMES until alt alternate ORDINAL per');
@@ -39,7 +40,9 @@ const plainRest = when(
     ),
 );
 
-const sign = map(word('@inc|@dec|@skip'), ({key}) => (key === '@inc' ? 1 : -1));
+const sign = map(word('@inc|@kfb|@dec|@skip|@k2tog|@p2tog'), ({key}) =>
+  key === '@inc' || key === '@kfb' ? 1 : -1,
+);
 const amount = p.left(
   after('by?', or(number, means(word('a'), 1))),
   maybe(
@@ -59,6 +62,13 @@ const evenly = after(
   p.left(
     or<Node[]>(
       map(seq(sign, words('evenly? to'), amount, words('evenly?')), ([, , to]) => adjust(0, to)),
+      map(
+        seq(
+          words('@inc in?'),
+          when(selector, ({which}) => which === 'alternate'),
+        ),
+        ([, {count}]) => [{kind: 'adjust', by: 0, every: count}],
+      ),
       map(seq(word('evenly'), sign, amount), ([, way, count]) => adjust(way * count)),
       map(
         seq(

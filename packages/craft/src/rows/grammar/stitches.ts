@@ -82,6 +82,13 @@ const workable = map(
 );
 
 const head = or<[number | undefined, Modifier[], Term]>(
+  inCrochet(
+    map(onlyBefore(number, words('st? in next|each|last|first|same|ring|@ring')), count => [
+      count,
+      [],
+      {form: {stitch: 'sc'}, implied: true},
+    ]),
+  ),
   map(after('a?', ownStitch), term => [undefined, [], term]),
   seq(maybe(countBefore), many(modifier), after('beginning?', or(workable, ownStitch))),
 );

@@ -79,7 +79,7 @@ const numbered = map(
 const formed = <Value>(rule: Rule<Value>, form: (value: Value) => StitchForm): Rule<Term> =>
   map(rule, value => ({form: form(value)}));
 
-const together = after('next|last|first?', before(number, 'st? tog'));
+const together = after('next|last|first|these?', before(number, 'st? tog'));
 
 const plain = map(
   token(({term}) => term && !term.shaping && PLAIN_CROCHET.includes(term.form.stitch)),
@@ -98,7 +98,7 @@ const varied = map(seq(maybe(prefix), plain, maybe(suffix)), ([first, form, last
   ...first?.modifier,
   ...last?.modifier,
 }));
-const shaping = map(after('inv?', word('@inc|@dec')), ({term}) => term!);
+const shaping = map(after('inv|s|h|d?', word('@inc|@dec')), ({term}) => term!);
 const textured = map(word('@cluster|@bobble|@popcorn|@puff'), ({term}) => term!);
 
 const crochetTerm = or<Term>(
@@ -177,11 +177,28 @@ const knitTerm = or<Term>(
     }),
   ),
   formed(seq(before(width, 'st'), cross), ([size, way]) => halved(size, way)),
+  formed(after('@slip', together), uses => ({stitch: 'slip', uses, makes: uses})),
+  formed(
+    p.right(
+      token(({text}) => text === 'm' || text === 'make'),
+      onlyBefore(
+        when(number, count => count <= 3),
+        word(','),
+      ),
+    ),
+    makes => ({stitch: 'm1', makes}),
+  ),
   formed(onlyBefore(word('seam'), number), () => ({stitch: 'p'})),
 );
 
+/** "Work 2 tog" names no stitch. */
+const workedTogether: Rule<Term> = p.map(after('work?', together), (uses, {options}) => ({
+  form: {stitch: options.knit ? 'k2tog' : 'sc', uses},
+  shaping: 'dec',
+}));
+
 const meaning = or<Meaning>(
-  map(or(inCrochet(crochetTerm), inKnitting(knitTerm)), stitchMeaning),
+  map(or(inCrochet(crochetTerm), inKnitting(knitTerm), workedTogether), stitchMeaning),
   numbered,
   sized,
 );
@@ -194,7 +211,7 @@ const compound: Rule<Token> = p.map(meaning, (found, {tokens}, from, to) =>
 
 const opener = anyOf(
   token(({term}) => term),
-  word('NUMBER MODIFIER ( inv c t tw cr cf cb twist cross seam'),
+  word('NUMBER MODIFIER ( inv s h d work marker c t tw cr cf cb twist cross seam'),
 );
 
 /** Joins the tokens that name one thing: "sc 2 tog", "2/2 LC", "3 rd", a list of sizes. */

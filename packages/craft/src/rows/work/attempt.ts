@@ -45,7 +45,13 @@ function begin(bench: Bench) {
     (fabric.count === 0
       ? works.length === 1 || fabric.ring
       : fabric.ring && bench.end <= SMALL_RING);
-  if (plan.intoRing || impliesRing) {
+  const intoLoop =
+    (fabric.ring || chains.includes('ring')) &&
+    works.length === 1 &&
+    (works[0]!.count ?? 0) > 3 &&
+    works[0]!.target?.which === 'next' &&
+    !works[0]!.target.count;
+  if (plan.intoRing || impliesRing || intoLoop) {
     bench.startAfresh();
     bench.enter('ring', 0, 0);
   } else if (works.length > 0 && !takesStitches) {
@@ -63,14 +69,16 @@ function begin(bench: Bench) {
     plan.has.has('join')
   )
     bench.cursor = 1;
+  if (works[0]?.term.form.stitch === 'skip' && plan.has.has('join') && bench.whether('skipsJoin'))
+    bench.offerAgain(0, 1);
   if (bench.turned) bench.carry(Math.min(fabric.resting, bench.end));
   if (works.length === 0 || chains.some(duty => duty !== 'trailing' && duty !== 'closing')) return;
-  if (fabric.turningChain > 0 && works[0]!.target?.which !== 'fromHook') {
-    workTurningChain(
-      bench,
-      {kind: 'chain', count: fabric.turningChain, span: {start: 0, end: 0}},
-      true,
-    );
+  // Where the row before is unknown, it most likely ended as this one does.
+  const own = plan.nodes.find(node => duties.get(node) === 'trailing');
+  const waiting =
+    bench.bare && own?.kind === 'chain' && own.count <= 4 ? own.count : fabric.turningChain;
+  if (waiting > 0 && works[0]!.target?.which !== 'fromHook') {
+    workTurningChain(bench, {kind: 'chain', count: waiting, span: {start: 0, end: 0}}, true);
   } else if (!fabric.ring && bench.below[0]?.stitch === 'ch' && !bench.below[0].space)
     passUnnamedChains(bench);
 }

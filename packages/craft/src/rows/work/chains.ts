@@ -50,10 +50,15 @@ function usuallyCounts(bench: Bench, length: number): boolean {
   return length > 2 || (which === 'same' && topsUp);
 }
 
-function countsAsStitch(bench: Bench, length: number): boolean {
-  if (length > 1) return bench.whether('turningChain', usuallyCounts(bench, length));
+function countsAsStitch(bench: Bench, length: number, madeAlready: boolean): boolean {
   const {works} = bench.plan;
   const workedInto = works.some(({target}) => target?.which === 'turningChain');
+  const ignored =
+    madeAlready &&
+    !workedInto &&
+    works[0]?.target?.which === 'first' &&
+    works[0].term.form.stitch !== 'skip';
+  if (length > 1) return bench.whether('turningChain', !ignored && usuallyCounts(bench, length));
   return works[0]?.term.form.stitch === 'skip' && bench.whether('turningChain', workedInto);
 }
 
@@ -74,7 +79,7 @@ export function workTurningChain(
   const target = firstTarget(bench);
   const travelled = bench.placeKind !== 'none' && bench.placeKind !== 'ring';
   const isLoop = !rule && count > 2 && bench.plan.base === 'sc' && !bench.whether('turningChain');
-  const counts = !isLoop && (rule?.counts ?? countsAsStitch(bench, count));
+  const counts = !isLoop && (rule?.counts ?? countsAsStitch(bench, count, madeAlready));
   if (travelled && bench.plan.has.has('join'))
     bench.offerAgain(0, counts || target?.which === 'same' ? bench.placeAt : bench.cursor);
   if (!counts)
@@ -111,7 +116,8 @@ function layChain(bench: Bench, count: number, fresh: boolean) {
 }
 
 /** A chain that is worked into at once starts a piece, unless the row goes on into old stitches. */
-function startsPiece({made, cursor, end, plan}: Bench): boolean {
+function startsPiece({made, cursor, end, plan}: Bench, count: number): boolean {
+  if (end > 0 && count < (plan.works[0]?.target?.count ?? 0)) return false;
   return (
     made.length === 0 &&
     cursor === 0 &&
@@ -142,7 +148,7 @@ export function workChain(bench: Bench, chain: Chain): void {
   } else if (duty === 'ring' || duty === 'foundation' || (duty === 'leading' && nothingBelow)) {
     bench.chain(count, span, 'foundation');
     if (!plan.intoRing || duty === 'foundation')
-      layChain(bench, count, duty !== 'foundation' || startsPiece(bench));
+      layChain(bench, count, duty !== 'foundation' || startsPiece(bench, count));
     if (duty === 'leading') passUnnamedChains(bench);
   } else if (duty === 'leading') workTurningChain(bench, chain);
   else if (duty === 'trailing' && (count <= LONGEST_TURNING_CHAIN || rule)) {

@@ -30,6 +30,8 @@ export const AMBIGUITIES = {
   slipStitches: [1],
   /** Whether a stitch into a lower row takes the place of the one above it. */
   lowerRow: [1],
+  /** Whether a stitch skipped at the start of a joined round is worked at its end. */
+  skipsJoin: [1],
   /** Which chain the far side of a foundation starts from. */
   farSide: [1, 1],
   /** Whether what follows a repeat replaces the end of its last pass. */

@@ -6,8 +6,9 @@ import {isLandmark, nextLandmark} from './seek';
 
 /** Closes a round. A tall stitch that does so stands in for the chains of a last space. */
 export function workJoin(bench: Bench, {span, stitch}: Extract<Node, {kind: 'join'}>): void {
+  const again = bench.turnsAfter === false;
   bench.turnsAfter ??= false;
-  if (bench.job.knit || bench.actions?.at(-1)?.role === 'join') return;
+  if (bench.job.knit || again) return;
   const chains = stitch && bench.made.some(slot => slot.space) ? STITCHES[stitch].turningChain : 0;
   for (let i = 0; i < chains; i++) bench.made.push(slotOf('ch', false, false, true));
   bench.record({stitch: stitch ?? 'sl-st', uses: 0, makes: chains}, span, {kind: 'none'}, 'join');

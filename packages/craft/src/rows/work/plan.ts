@@ -19,6 +19,8 @@ export interface Plan {
   /** The first plain crochet stitch, which bare increases and turning chains take after. */
   base?: StitchId;
   has: ReadonlySet<Node['kind']>;
+  /** "The end" is that of each needle, and how the stitches are shared is unknown. */
+  byNeedle: boolean;
   turnsFirst: boolean;
   intoRing: boolean;
 }
@@ -138,6 +140,19 @@ function asRepeat(
   };
 }
 
+function reachesEndTwice(all: Node[]): boolean {
+  const stops = (nodes: Node[]) =>
+    nodes.flatMap(node =>
+      node.kind === 'work' && node.term.form.stitch === 'k' && node.extent?.to === 'last'
+        ? node.extent.short
+        : [],
+    );
+  return (
+    new Set(stops(all)).size < stops(all).length ||
+    all.some(node => node.kind === 'group' && node.times && stops(node.body).length > 0)
+  );
+}
+
 export function planOf(tree: Node[]): Plan {
   const duties = new Map<Node, Duty>();
   const nodes = withJoin(tidied(tree), duties);
@@ -149,7 +164,9 @@ export function planOf(tree: Node[]): Plan {
   const named = works.flatMap(work => (work.term.body ? flatten(work.term.body) : work));
   const base = named.find(
     (node): node is Work =>
-      node.kind === 'work' && !node.term.shaping && PLAIN_CROCHET.includes(node.term.form.stitch),
+      node.kind === 'work' &&
+      !(node.term.shaping ?? node.term.implied) &&
+      PLAIN_CROCHET.includes(node.term.form.stitch),
   );
   return {
     nodes,
@@ -159,6 +176,7 @@ export function planOf(tree: Node[]): Plan {
     duties,
     has,
     base: base?.term.form.stitch,
+    byNeedle: has.has('needle') || reachesEndTwice(all),
     turnsFirst: turn >= 0 && turn < nodes.findIndex(isWorked),
     intoRing: has.has('ring') || all.some(node => isWorked(node) && node.target?.which === 'ring'),
   };

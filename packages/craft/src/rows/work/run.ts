@@ -196,6 +196,7 @@ export function workNodes(bench: Bench, nodes: Node[], outer: Reserve = NOTHING)
         break;
       case 'adjust':
         bench.change += node.to === undefined ? node.by : node.to - bench.end;
+        if (node.every) bench.change += Math.floor(bench.end / node.every);
         bench.vague ||= bench.change !== 0 || bench.cursor < bench.end;
         break;
       case 'turn':

@@ -1,6 +1,7 @@
 import type {Place, Slot} from '../reading';
 import type {Extent, Noun} from '../tree';
 import type {Bench} from './bench';
+import {isWorked} from './plan';
 
 /** A place in the row below: where it starts and how many slots it spans. */
 export interface Spot {
@@ -121,6 +122,9 @@ function firstFrom(spots: Spot[], from: number): Spot | undefined {
 export const isLandmark = ({kind}: Noun) =>
   kind !== 'stitch' && kind !== 'chain' && kind !== 'either';
 
+const isNamed = (slot: Slot, {stitch = slot.stitch ?? undefined, post}: Noun) =>
+  slot.stitch === stitch && (slot.post || !post);
+
 function indexFrom(bench: Bench, from: number, test: (slot: Slot) => boolean): number {
   let at = from;
   while (at < bench.end && !test(bench.below[at]!)) at++;
@@ -142,11 +146,7 @@ export function nextStitch(bench: Bench, noun: Noun, byName: boolean): number {
     (noun.stitch !== undefined || !bench.whether('chainsAsStitches', bench.chainsAreStitches));
   const at = passesChains ? indexFrom(bench, cursor, slot => !slot.space) : cursor;
   if (!byName || !(noun.stitch ?? noun.post)) return at;
-  const named = indexFrom(
-    bench,
-    at,
-    slot => slot.stitch === (noun.stitch ?? slot.stitch) && (slot.post || !noun.post),
-  );
+  const named = indexFrom(bench, at, slot => isNamed(slot, noun));
   if (named === at || named >= bench.end) return at;
   const passesMotif =
     below.slice(at, named + 1).some(slot => slot.space) ||
@@ -192,10 +192,22 @@ export function limitOf(bench: Bench, extent: Extent, reserve: () => number): nu
         .slice(bench.markersPassed)
         .find(at => at - extent.short >= bench.cursor);
       bench.loose = true;
+      // A crocheter's only marker is at the end of the round.
+      if (
+        !bench.job.knit &&
+        extent.short === 0 &&
+        bench.plan.nodes.filter(isWorked).at(-1)?.extent === extent
+      )
+        return bench.end;
       if (bench.vague || fabric.markers.length === 0) return null;
       return ahead === undefined && bench.turned ? null : (ahead ?? bench.end) - extent.short;
     }
     case 'place': {
+      const {stitch, post} = extent.noun;
+      if (stitch ?? post) {
+        const at = indexFrom(bench, bench.cursor, slot => isNamed(slot, extent.noun));
+        return bench.bare ? null : at - extent.short;
+      }
       const spot = isLandmark(extent.noun)
         ? firstFrom(landmarks(bench, extent.noun, !extent.noun.member), bench.cursor)
         : undefined;

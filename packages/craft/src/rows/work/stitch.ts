@@ -19,7 +19,7 @@ export interface Settled {
 function formOf(bench: Bench, {term, target, fromElsewhere}: Work): StitchForm {
   const {form, shaping} = term;
   if (fromElsewhere) return {...form, uses: 0};
-  if (shaping && !bench.job.knit) return {...form, stitch: baseStitch(bench)};
+  if ((shaping ?? term.implied) && !bench.job.knit) return {...form, stitch: baseStitch(bench)};
   if (shaping === 'inc' && !target && bench.whether('knitIncrease')) return {stitch: 'm1'};
   if (form.cable && term.halved && bench.whether('cableWidth')) {
     const width = usesOf(form);
@@ -119,8 +119,9 @@ function travels(bench: Bench, work: Work): boolean {
   const {works, duties} = bench.plan;
   if (work.term.form.stitch !== 'sl-st') return false;
   if (duties.get(work) === 'travel') return true;
+  const stepsIn = work === works[0] && bench.plan.has.has('turn') && work.target !== undefined;
   const atEdge = duties.has(work) || work === works[0] || work === works.at(-1);
-  return atEdge && bench.plan.base !== undefined && bench.whether('slipStitches');
+  return atEdge && bench.plan.base !== undefined && bench.whether('slipStitches', stepsIn);
 }
 
 /** Making one stitch, or several together, in a place. */

@@ -38,8 +38,13 @@ export function enterNext(
   else if (bench.vague && (noun.kind === 'marked' || noun.member === 'centre'))
     bench.enter('stitch', bench.cursor, width);
   else if (noun.kind === 'between' && noun.size) {
-    const at = noun.size > 1 ? nextStitch(bench, ANY_STITCH, false) : bench.cursor - 1;
-    bench.enter('between', at, noun.size > 1 ? 2 : 0);
+    const next = nextStitch(bench, ANY_STITCH, false);
+    // Gap after gap shares a stitch, unless the two stitches are a pair from one place.
+    const shares = bench.placeKind === 'between' && !bench.below[next + 1]?.joined;
+    if (noun.size === 1) bench.enter('between', next - 1, 0);
+    else bench.enter('between', next, shares ? 1 : 2);
+    if (shares && noun.size > 1) bench.placeAt--;
+    bench.lost ||= bench.bare;
     bench.sought = true;
   } else enterSpot(bench, nextLandmark(bench, noun, skips && !noun.member));
 }
@@ -73,6 +78,7 @@ export function visitAll(
   }
   const special = new Map(other && landmarks(bench, other[0]).map(spot => [spot.at, spot]));
   const unseen = other ? special.size === 0 : bench.bare && noun.member === 'space';
+  if (target.which === 'alternate' && !errand.neutral) bench.lost = true;
   if (unseen || errand.width === 0 || (bench.stoppedAt === bench.end && bench.end > 0))
     bench.lost = true;
   while (bench.cursor < limit && bench.proceeds()) {
@@ -132,6 +138,12 @@ function enterFirst(bench: Bench, target: Target, errand: Errand): number {
       return 1;
     case 'nth':
       if (isLandmark(noun)) bench.lost = true;
+      // "1 sc in first st, 2 sc in second st" counts the stitches as it goes.
+      if (bench.placeKind === 'stitch' && !bench.standing && !bench.made.at(-1)?.space) {
+        bench.loose = true;
+        enterNext(bench, noun, errand);
+        return 1;
+      }
       bench.enter(
         'stitch',
         (bench.standing ? bench.placeAt : nextStitch(bench, noun, true)) + count - 1,
