@@ -7,5 +7,6 @@ export const LIMITS = {
   steps: 200_000,
   readings: 48,
   abbreviations: 150,
+  cachedWords: 1_000,
   cachedRows: 5_000,
 };

@@ -1,6 +1,7 @@
 import * as p from 'peberminta';
 
-import {after, before, many, map, maybe, means, number, or, seq, words} from './grammar/atoms';
+import {after, before, number, words} from './grammar/atoms';
+import {many, map, maybe, means, or, seq} from './grammar/rule';
 import {countsAs} from './grammar/row';
 import {lex} from './lexer/lex';
 import type {Vocabulary} from './lexer/vocabulary';

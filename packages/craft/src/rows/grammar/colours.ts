@@ -1,23 +1,17 @@
-import * as p from 'peberminta';
-
 import {
   after,
   anyOf,
   before,
   clauseEnd,
   keySet,
-  map,
-  maybe,
   number,
   onlyBefore,
-  or,
-  seq,
   stitch,
-  token,
   unless,
   word,
   words,
 } from './atoms';
+import {left, map, maybe, not, or, right, seq, token} from './rule';
 
 const SHADES = 'light dark pale deep bright hot off soft baby sky';
 const NAMES =
@@ -43,7 +37,7 @@ export const colour = before(
   or(
     after('yarn|colour?', or(code, named)),
     map(after('yarn|colour', unless(number, stitch)), String),
-    map(p.left(word('main|contrast|contrasting'), word('colour|yarn')), ({key}) =>
+    map(left(word('main|contrast|contrasting'), word('colour|yarn')), ({key}) =>
       key === 'main' ? 'MC' : 'CC',
     ),
   ),
@@ -58,8 +52,8 @@ const anyName = map(
 );
 
 /** After "with" or "change to", any name will do. "With a sl st" names none. */
-export const announcedColour = p.right(
-  p.not(words('a @sl-st|@ring')),
+export const announcedColour = right(
+  not(words('a @sl-st|@ring')),
   onlyBefore(
     or(colour, after('yarn|colour?', before(anyName, 'yarn?'))),
     anyOf(clauseEnd, stitch, word('( and in at on to with for work join NUMBER only')),

@@ -8,23 +8,16 @@ import {
   before,
   bracketed,
   clauseEnd,
-  inKnitting,
-  many,
-  map,
-  maybe,
-  means,
   number,
   onlyBefore,
-  or,
   phrases,
-  type Rule,
-  seq,
   stitch,
   unless,
   valueOf,
   word,
   words,
 } from './atoms';
+import {ahead, inKnitting, many, map, maybe, means, or, type Rule, seq} from './rule';
 import {announcedColour, colour} from './colours';
 import {extent} from './extents';
 import {place, placeAfterOf} from './places';
@@ -106,7 +99,7 @@ const detail = or<Detail>(
   }),
   means(
     onlyBefore(
-      phrases('for? next|a|all|each|NUMBER? more? row even|straight?'),
+      phrases('for? next|last|first|this|a|all|each|NUMBER? more? row even|straight?'),
       anyOf(clauseEnd, word('and|with|in|(|@inc|@dec')),
     ),
     {extent: TO_END},
@@ -117,7 +110,7 @@ const detail = or<Detail>(
   means(
     anyOf(
       aside,
-      inKnitting(seq(p.ahead(word('in|as|even')), inPattern)),
+      inKnitting(seq(ahead(word('in|as|even')), inPattern)),
       phrases('from cn', 'from left|lh hand? needle', 'as usual', 'only|even|below'),
     ),
     {},
@@ -125,4 +118,4 @@ const detail = or<Detail>(
 );
 
 /** What may follow a stitch, in any order: where, how often, how far, in which loop and colour. */
-export const details = many(p.right(p.not(clauseEnd), detail));
+export const details = many(detail);

@@ -7,28 +7,35 @@ import {
   before,
   bracketed,
   clauseEnd,
-  inCrochet,
-  map,
-  maybe,
-  means,
   number,
   onlyBefore,
-  or,
   phrases,
-  type Rule,
-  seq,
   stitch,
   unless,
-  when,
   word,
   words,
 } from './atoms';
+import {
+  ahead,
+  inCrochet,
+  left,
+  map,
+  maybe,
+  means,
+  not,
+  or,
+  right,
+  type Rule,
+  seq,
+  several,
+  when,
+} from './rule';
 import {announcedColour, colour} from './colours';
 import {place, selector} from './places';
 import {restOfClause} from './remarks';
 
 /** The rule, and whatever else its clause says. */
-export const opening = <Value>(rule: Rule<Value>) => p.left(rule, restOfClause);
+export const opening = <Value>(rule: Rule<Value>) => left(rule, restOfClause);
 
 const colourNodes = (name?: string): Node[] => (name ? [{kind: 'colour', colour: name}] : []);
 const withSlipStitch = words('with a? @sl-st');
@@ -95,7 +102,16 @@ const join = map(
 
 const ring = map(
   seq(
-    words('work|form|create|beginning|in? with? a|an? @ring'),
+    anyOf(
+      words('work|form|create|beginning|in? with? a|an? @ring'),
+      onlyBefore(
+        word('mc'),
+        seq(
+          when(word('NUMBER'), ({value}) => value! > 3),
+          clauseEnd,
+        ),
+      ),
+    ),
     maybe(after('of|with?', onlyBefore(or(before(number, 'st?'), bracketed(number)), clauseEnd))),
     words('with|of?'),
   ),
@@ -129,7 +145,7 @@ const otherSide = anyOf(
   ),
 );
 
-const leave = when(opening(after('leave', p.ahead(restOfClause))), tokens =>
+const leave = when(opening(after('leave', ahead(restOfClause))), tokens =>
   tokens.some(({key}) => /^(unworked|remaining|st)$/.test(key)),
 );
 
@@ -181,7 +197,7 @@ export const directions: Rule<Node[]> = or<Node[]>(
     seq(
       words('on|for?'),
       phrases('needle|n NUMBER', 'first|ORDINAL needle'),
-      p.ahead(word(':|,|@k|@p')),
+      ahead(word(':|,|@k|@p')),
     ),
     [{kind: 'needle'}],
   ),
@@ -194,8 +210,8 @@ export const directions: Rule<Node[]> = or<Node[]>(
   means(
     seq(
       word('with'),
-      p.many1(
-        p.right(p.not(anyOf(clauseEnd, stitch, word('(|join|work'), seq(number, stitch))), p.any),
+      several(
+        right(not(anyOf(clauseEnd, stitch, word('(|join|work'), seq(number, stitch))), p.any),
       ),
     ),
     [],

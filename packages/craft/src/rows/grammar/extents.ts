@@ -1,26 +1,18 @@
-import * as p from 'peberminta';
-
 import {ANY_STITCH, type Extent, type Noun, TO_END} from '../tree';
 import {
   after,
   anyOf,
   before,
   bracketed,
-  map,
-  maybe,
-  means,
   number,
   onlyBefore,
-  or,
   phrases,
-  type Rule,
-  seq,
   stitch,
-  token,
   unless,
   word,
   words,
 } from './atoms';
+import {left, map, maybe, means, not, or, type Rule, seq, when} from './rule';
 import {colour} from './colours';
 import {counted, simpleNoun} from './nouns';
 import {partOfGroup, turningChain} from './places';
@@ -53,7 +45,7 @@ const ofRow = maybe(
     bracketed(words('or end of needle|row')),
   ),
 );
-const amount = or(p.left(number, maybe(simpleNoun)), means(word('st'), 1));
+const amount = or(left(number, maybe(simpleNoun)), means(word('st'), 1));
 const lastOf = ([short = 1, found = ANY_STITCH]: [number?, Noun?]): Extent => ({
   to: 'last',
   short,
@@ -62,7 +54,7 @@ const lastOf = ([short = 1, found = ANY_STITCH]: [number?, Noun?]): Extent => ({
 
 const limit = after(
   'to|until within? you? reach|have|get? to? there? is|are? only?',
-  p.left(
+  left(
     or<Extent>(
       means(words('end of first|ORDINAL? needle'), {to: 'elsewhere', short: 0}),
       means(anyOf(word('end|bor'), words('beginning of row marker?'), turningChain), TO_END),
@@ -87,8 +79,8 @@ const wholeWay = anyOf(
   words('for remaining of? row'),
   words('for|on|in this? row'),
   onlyBefore(
-    token(({text}) => text === 'round'),
-    p.not(number),
+    when(word('row'), ({text}) => text === 'round'),
+    not(number),
   ),
 );
 

@@ -90,12 +90,11 @@ class Folder {
         this.brackets(item);
         break;
       case 'work':
-        this.worked({
-          ...item,
-          term: this.modifier
-            ? {...item.term, form: {...this.modifier, ...item.term.form}}
-            : item.term,
-        });
+        this.worked(
+          this.modifier
+            ? {...item, term: {...item.term, form: {...this.modifier, ...item.term.form}}}
+            : item,
+        );
         break;
       default:
         this.nodes.push(item);

@@ -1,25 +1,7 @@
-import * as p from 'peberminta';
-
 import type {Token} from '../lexer/token';
 import {ANY_STITCH, type Noun} from '../tree';
-import {
-  after,
-  anyOf,
-  before,
-  inCrochet,
-  many,
-  map,
-  maybe,
-  means,
-  number,
-  or,
-  phrases,
-  seq,
-  token,
-  unless,
-  word,
-  words,
-} from './atoms';
+import {after, anyOf, before, number, phrases, stitch, unless, word, words} from './atoms';
+import {inCrochet, left, many, map, maybe, means, not, or, right, seq, token, when} from './rule';
 
 const SPACE: Noun = {kind: 'space'};
 
@@ -30,7 +12,7 @@ function nounOf({term}: Token): Noun {
 }
 
 export const namedStitch = inCrochet(
-  token(({term, key}) => term && key !== '@ch' && key !== '@ring' && key !== '@skip'),
+  when(stitch, ({term, key}) => term && key !== '@ch' && key !== '@ring' && key !== '@skip'),
 );
 
 export const space = or<Noun>(
@@ -74,7 +56,7 @@ export const simpleNoun = or<Noun>(
     kind: 'marked',
   }),
   space,
-  p.left(group, maybe(space)),
+  left(group, maybe(space)),
   means(word('@ch'), {kind: 'chain'}),
   means(words('foundation|base @ch'), {kind: 'chain'}),
   means(words('post st'), {kind: 'stitch', post: true}),
@@ -93,7 +75,7 @@ export const noun = map(
       unless(
         after(
           'and|or|/ in? each?',
-          p.right(p.not(anyOf(number, seq(namedStitch, word('to')))), simpleNoun),
+          right(not(anyOf(number, seq(namedStitch, word('to')))), simpleNoun),
         ),
         word('NUMBER|in'),
       ),

@@ -1,27 +1,6 @@
-import * as p from 'peberminta';
-
 import {ANY_STITCH, type Noun, type Target} from '../tree';
-import {
-  after,
-  anyOf,
-  before,
-  many,
-  map,
-  maybe,
-  means,
-  number,
-  or,
-  ordinal,
-  phrases,
-  type Rule,
-  seq,
-  stitch,
-  token,
-  unless,
-  when,
-  word,
-  words,
-} from './atoms';
+import {after, anyOf, before, number, ordinal, phrases, stitch, unless, word, words} from './atoms';
+import {ahead, left, many, map, maybe, means, not, or, right, type Rule, seq, when} from './rule';
 import {counted, group, namedStitch, noun, simpleNoun, space, UNCOUNTED} from './nouns';
 
 const at = (which: Target['which'], found: Noun = ANY_STITCH, count?: number): Target => ({
@@ -54,9 +33,9 @@ const member = or<Noun['member']>(
 const which = map(word('next|first|last|each|same'), ({key}) => key as Target['which']);
 const someGroup = or<Noun>(
   group,
-  map(p.left(number, anyOf(namedStitch, word('st'))), size => ({kind: 'group', size})),
+  map(left(number, anyOf(namedStitch, word('st'))), size => ({kind: 'group', size})),
   means(
-    token(({term, key}) => term?.body || key === '@inc' || key === 'corner'),
+    when(stitch, ({term, key}) => term?.body || key === '@inc' || key === 'corner'),
     {kind: 'group'},
   ),
 );
@@ -64,7 +43,7 @@ const someGroup = or<Noun>(
 export const partOfGroup = map(
   seq(
     maybe(which),
-    or<Noun['member']>(means(after('centre?', space), 'space'), p.left(member, maybe(simpleNoun))),
+    or<Noun['member']>(means(after('centre?', space), 'space'), left(member, maybe(simpleNoun))),
     word('of'),
     maybe(which),
     someGroup,
@@ -93,14 +72,14 @@ const same = map(
     maybe(or(simpleNoun, means(word('place|spot'), ANY_STITCH))),
     maybe(
       seq(
-        after('as|of', before(or(word('last|first|beginning|previous'), p.ahead(p.any)), 'join?')),
+        after('as|of', before(maybe(word('last|first|beginning|previous')), 'join?')),
         maybe(anyOf(words('@ch|tch NUMBER?'), stitch, word('st'))),
       ),
     ),
   ),
   ([, found, likeJoin]) => ({
     ...at('same', likeJoin && found?.size === undefined ? ANY_STITCH : found),
-    asJoin: likeJoin && !/last|previous/.test(likeJoin[0].key),
+    asJoin: likeJoin && !/last|previous/.test(likeJoin[0]?.key ?? ''),
   }),
 );
 
@@ -129,8 +108,8 @@ export const selector: Rule<Target> = or<Target>(
   ),
   means(turningChain, at('turningChain')),
   means(seq(words('st? at? base|foot of beginning|first?'), chainName, chainSize), at('same')),
-  p.right(
-    p.not(words('first|last st of row')),
+  right(
+    not(words('first|last st of row')),
     map(
       seq(member, maybe(simpleNoun), word('of'), maybe(which), someGroup),
       ([part, found, , inner, whole]) =>
@@ -151,7 +130,7 @@ export const selector: Rule<Target> = or<Target>(
     seq(
       after('each|all of?', number),
       maybe(when(simpleNoun, ({kind}) => kind === 'stitch' || kind === 'chain')),
-      p.not(word('group|shell|@ch')),
+      not(word('group|shell|@ch')),
     ),
     ([count, found]) => ({...at('next', found, count), each: true}),
   ),
@@ -204,7 +183,7 @@ export const place: Rule<Target> = or<Target>(
     seq(words('all?'), word('in|on|over|across|around|under|through'), placeProper),
     ([, {key}, target]) => (key === 'over' || key === 'across' ? {...target, over: true} : target),
   ),
-  p.right(p.ahead(word('next|first|last|each|all|remaining|between')), placeProper),
+  right(ahead(word('next|first|last|each|all|remaining|between')), placeProper),
 );
 
 export const placeAfterOf = after('of', placeProper);

@@ -7,19 +7,13 @@ import {
   bracketed,
   clauseEnd,
   keySet,
-  many,
-  map,
   onlyBefore,
-  or,
   phrases,
-  type Rule,
-  seq,
   stitch,
-  token,
-  when,
   word,
   words,
 } from './atoms';
+import {ahead, many, map, not, or, right, type Rule, seq, several, token, when} from './rule';
 
 /** Words that open advice or description, never stitches to work. */
 const OPENERS =
@@ -49,7 +43,7 @@ const nextInstruction = seq(
   words('and then? work|continue? a? NUMBER?'),
   anyOf(stitch, word('turn|join|fastenOff|repeat|change')),
 );
-const chatter = p.right(p.not(anyOf(clauseEnd, nextInstruction)), token(isInside));
+const chatter = right(not(anyOf(clauseEnd, nextInstruction)), token(isInside));
 
 /** The rest of a clause, up to a stop, a bracket or the next instruction. */
 export const restOfClause: Rule<Token[]> = many(chatter);
@@ -62,7 +56,7 @@ const tally = seq(
   anyOf(
     words('st|spaces|shell|group|row|loop in? total|remaining|left|apart?'),
     word('total'),
-    p.ahead(word(')')),
+    ahead(word(')')),
   ),
 );
 const change = phrases(
@@ -96,7 +90,7 @@ export const report: Rule<unknown> = anyOf(
   seq(word('='), restOfClause),
   // "Working last sc in top of ch-3" only says where a stitch already asked for goes.
   seq(
-    token(({text}) => text === 'working' || text === 'making'),
+    when(word('work'), ({text}) => text === 'working' || text === 'making'),
     word('last|first|ORDINAL'),
     when(restOfClause, rest => !shapes(rest)),
   ),
@@ -132,10 +126,7 @@ function judge(tokens: Token[]): Node[] {
 export const remark: Rule<Node[]> = or<Node[]>(
   map(seq(word('or'), many(token(({key}) => !'.()*'.includes(key)))), () => [{kind: 'remark'}]),
   map(
-    seq(
-      words('picking|hiding|work up? wrap|wraps'),
-      many(p.right(p.not(clauseEnd), token(isInside))),
-    ),
+    seq(words('picking|hiding|work up? wrap|wraps'), many(right(not(clauseEnd), token(isInside)))),
     () => [],
   ),
   map(seq(words('as|for for? row|ORDINAL|first|last'), restOfClause), () => [
@@ -154,5 +145,5 @@ export const remark: Rule<Node[]> = or<Node[]>(
         ? [{kind: 'remark'}]
         : [],
   ),
-  map(p.many1(chatter), judge),
+  map(several(chatter), judge),
 );

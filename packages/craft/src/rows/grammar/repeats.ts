@@ -1,27 +1,18 @@
-import * as p from 'peberminta';
-
 import type {Extent} from '../tree';
 import {
   after,
   anyOf,
   clauseEnd,
-  many,
-  map,
-  maybe,
-  means,
   number,
   onlyBefore,
-  or,
   phrases,
-  type Rule,
-  seq,
   stitch,
   unless,
   valueOf,
-  when,
   word,
   words,
 } from './atoms';
+import {many, map, maybe, means, not, or, type Rule, seq, when} from './rule';
 import {extent} from './extents';
 import {type Times, times} from './details';
 
@@ -92,7 +83,7 @@ export const repeat: Rule<Repeat> = map(
       maybe(marks),
       maybe(onlyBefore(number, clauseEnd)),
       maybe(ending),
-      p.not(word('row|last|ORDINAL|first|for|previous|on')),
+      not(word('row|last|ORDINAL|first|for|previous|on')),
     ),
     ([worded, , early, parts]) => worded || early || parts.some(part => part.extent?.to !== 'last'),
   ),

@@ -9,25 +9,31 @@ import {
   before,
   bracketed,
   clauseEnd,
+  number,
+  onlyBefore,
+  phrases,
+  stitch,
+  unless,
+  word,
+  words,
+} from './atoms';
+import {
+  ahead,
   inCrochet,
+  left,
   many,
   map,
   maybe,
   means,
-  number,
-  onlyBefore,
+  not,
   type Options,
   or,
-  phrases,
+  right,
   type Rule,
   seq,
-  stitch,
   token,
-  unless,
   when,
-  word,
-  words,
-} from './atoms';
+} from './rule';
 import {modifier} from './details';
 import {directions} from './directions';
 import {fold, type Item} from './fold';
@@ -63,8 +69,8 @@ const chainRuleWith = (rest: Rule<Token[]>) =>
 
 const chainRule = inCrochet(
   or(
-    bracketed(p.right(chainSubject, chainRuleWith(many(token(({key}) => key !== ')'))))),
-    p.right(p.not(word('=')), after('this|which|it|these|that?', chainRuleWith(restOfClause))),
+    bracketed(right(chainSubject, chainRuleWith(many(token(({key}) => key !== ')'))))),
+    right(not(word('=')), after('this|which|it|these|that?', chainRuleWith(restOfClause))),
     map(bracketed(after('first', stitch)), ({term}): Item[] => [
       {kind: 'rule', rule: {counts: true, stitch: term!.form.stitch}},
     ]),
@@ -94,7 +100,7 @@ const group = map(
 /** "In next st work (dc, ch 1, dc)": the place comes first. */
 const placeFirst = map(
   onlyBefore(
-    p.right(p.ahead(words('work? in')), after('work?', place)),
+    right(ahead(words('work? in')), after('work?', place)),
     seq(words(',|:? work|place?'), anyOf(word('(|NUMBER'), stitch)),
   ),
   (target): Item[] => [{kind: 'place', target}],
@@ -142,7 +148,7 @@ const item = or<Item[]>(
     or(
       bracketed(modifier),
       onlyBefore(modifier, anyOf(clauseEnd, word('('))),
-      p.left(modifier, seq(word('throughout|for|of|this'), restOfClause)),
+      left(modifier, seq(word('throughout|for|of|this'), restOfClause)),
     ),
     found => [{kind: 'modifier', modifier: found}],
   ),
@@ -180,7 +186,7 @@ function balanced(tokens: Token[]): Token[] | null {
 
 export function parseRow(tokens: Token[], options: Options): Node[] {
   const sound = balanced(tokens);
-  const found = sound && p.tryParse(p.left(items, p.end), sound, options);
+  const found = sound && p.tryParse(left(items, p.end), sound, options);
   if (!found) return UNREAD;
   return sound === tokens ? fold(found) : [...fold(found), {kind: 'remark'}];
 }

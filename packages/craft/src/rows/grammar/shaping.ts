@@ -1,29 +1,9 @@
-import * as p from 'peberminta';
-
 import type {Span} from '../../pattern';
 import type {StitchForm} from '../../stitches/stitch';
 import type {Token} from '../lexer/token';
 import {type Node, TO_END, type Work} from '../tree';
-import {
-  after,
-  anyOf,
-  before,
-  inKnitting,
-  keySet,
-  many,
-  map,
-  maybe,
-  means,
-  number,
-  or,
-  phrases,
-  type Rule,
-  seq,
-  token,
-  when,
-  word,
-  words,
-} from './atoms';
+import {after, anyOf, before, keySet, number, phrases, stitch, word, words} from './atoms';
+import {inKnitting, left, many, map, maybe, means, or, type Rule, seq, when} from './rule';
 import {extent} from './extents';
 import {selector} from './places';
 import {restOfClause} from './remarks';
@@ -43,14 +23,9 @@ const plainRest = when(
 const sign = map(word('@inc|@kfb|@dec|@skip|@k2tog|@p2tog'), ({key}) =>
   key === '@inc' || key === '@kfb' ? 1 : -1,
 );
-const amount = p.left(
+const amount = left(
   after('by?', or(number, means(word('a'), 1))),
-  maybe(
-    anyOf(
-      word('st'),
-      token(({term}) => term),
-    ),
-  ),
+  maybe(anyOf(word('st'), stitch)),
 );
 const bothEnds = words('at|on|in? each|both end|ends|side|sides|edge|edges');
 const oneEnd = phrases('at|in beginning|end|centre', 'at neck|armhole|front|side edge');
@@ -59,7 +34,7 @@ const adjust = (by: number, to?: number): Node[] => [{kind: 'adjust', by, to}];
 
 const evenly = after(
   'except|while? work?',
-  p.left(
+  left(
     or<Node[]>(
       map(seq(sign, words('evenly? to'), amount, words('evenly?')), ([, , to]) => adjust(0, to)),
       map(
@@ -145,7 +120,7 @@ const hold = map(
   seq(
     word('place|put|@slip|transfer|move|leave'),
     some,
-    words('on|to|in a? piece|length? of? holder|@hold'),
+    words('of? row? on|to|in a? piece|length? of? holder|@hold'),
     plainRest,
   ),
   ([, count], span) => work({stitch: 'hold'}, count, span),
@@ -166,15 +141,15 @@ const writtenCable = map(
     words('from|on|off cn'),
   ),
   ([held = 1, , where, [first, count = 1], , [second]], span) => {
-    const left = isFront(where);
+    const inFront = isFront(where);
     const purl = first.key === '@p' || second.key === '@p';
     return work(
       {
         stitch: 'cable',
         cable: {
-          front: left ? held : count,
-          back: left ? count : held,
-          lean: left ? 'left' : 'right',
+          front: inFront ? held : count,
+          back: inFront ? count : held,
+          lean: inFront ? 'left' : 'right',
           purl,
         },
       },

@@ -9,24 +9,30 @@ import {
   before,
   bracketed,
   clauseEnd,
+  number,
+  onlyBefore,
+  stitch,
+  unless,
+  word,
+  words,
+} from './atoms';
+import {
+  ahead,
   inCrochet,
   inKnitting,
+  left,
   many,
   map,
   maybe,
   means,
-  number,
-  onlyBefore,
+  not,
   or,
+  right,
   type Rule,
   seq,
-  stitch,
   token,
-  unless,
   when,
-  word,
-  words,
-} from './atoms';
+} from './rule';
 import {type Detail, details, inPattern, modifier, times} from './details';
 import {extent} from './extents';
 import {place, skipped} from './places';
@@ -38,7 +44,16 @@ function workOf(
   count?: number,
   countAfter?: boolean,
 ): Work {
-  const work: Work = {kind: 'work', term, span, count, countAfter};
+  const work: Work = {
+    kind: 'work',
+    term,
+    span,
+    count,
+    countAfter,
+    times: undefined,
+    target: undefined,
+    extent: undefined,
+  };
   for (const {modifier: variation, ...rest} of found) {
     Object.assign(work, rest);
     if (variation) work.term = {...work.term, form: {...work.term.form, ...variation}};
@@ -52,7 +67,7 @@ const trailingCount = before(
     number,
     anyOf(
       words('more? times|x|row'),
-      token(({term, glued}) => term && glued),
+      when(stitch, ({term, glued}) => term && glued),
       inCrochet(seq(stitch, word('in'))),
     ),
   ),
@@ -77,11 +92,13 @@ const ownStitch = or<Term>(
   means(word('shell|vst'), {form: {stitch: 'special'}, opaque: true}),
 );
 const workable = map(
-  token(({term, key}) => term && key !== '@ch' && key !== '@ring'),
+  when(stitch, ({term, key}) => !/^@(ch|ring|cast-on|bind-off|pick-up|hold)$/.test(key) && term),
   ({term}) => term!,
 );
 
-const head = or<[number | undefined, Modifier[], Term]>(
+type Head = [count: number | undefined, variations: Modifier[], term: Term];
+
+const head = or<Head>(
   inCrochet(
     map(onlyBefore(number, words('st? in next|each|last|first|same|ring|@ring')), count => [
       count,
@@ -95,37 +112,33 @@ const head = or<[number | undefined, Modifier[], Term]>(
 
 /** "and in each ch across": more places for the same stitch. */
 const morePlaces = map(
-  after(',? and|then', or<Detail[]>(p.right(p.ahead(anyOf(place, extent)), details))),
+  after(',? and|then', or<Detail[]>(right(ahead(anyOf(place, extent)), details))),
   (found, span) => ({found, span}),
 );
 
-const worked = map(
+type Numbered = [head: Head, variations: Modifier[], trailing?: number];
+
+const numbered = or<Numbered>(
   seq(
-    map(
-      p.chain(seq(verb, many(modifier), head), ([, early, [count, late, term]]) =>
-        map(count === undefined ? afterBare : afterCounted, ([middle, trailing, found]) => ({
-          term,
-          count: count ?? trailing,
-          trailing,
-          found: [...[...early, ...late, ...middle].map(one => ({modifier: one})), ...found],
-        })),
-      ),
-      ({term, found, count, trailing}, span) =>
-        workOf(term, found, span, count, trailing !== undefined),
-    ),
-    many(morePlaces),
+    when(head, ([count]) => count === undefined),
+    many(modifier),
+    countAfter,
   ),
-  ([first, others]): Node[] => [
-    first,
-    ...others.map(({found, span}) => workOf(first.term, found, span, first.count)),
-  ],
+  map(before(head, 'st?'), found => [found, []]),
 );
-type Tail = [Modifier[], number | undefined, Detail[]];
-const afterBare: Rule<Tail> = or<Tail>(
-  seq(many(modifier), countAfter, details),
-  map(after('st?', details), found => [[], undefined, found]),
+
+const oneStitch = map(
+  seq(verb, many(modifier), numbered, details),
+  ([, early, [[count, late, term], middle, trailing], found], span) => {
+    const variations = early.concat(late, middle).map((one): Detail => ({modifier: one}));
+    return workOf(term, variations.concat(found), span, count ?? trailing, trailing !== undefined);
+  },
 );
-const afterCounted: Rule<Tail> = map(after('st?', details), found => [[], undefined, found]);
+
+const worked = map(seq(oneStitch, many(morePlaces)), ([first, others]): Node[] => [
+  first,
+  ...others.map(({found, span}) => workOf(first.term, found, span, first.count)),
+]);
 
 const SKIP: Term = {form: {stitch: 'skip'}};
 const skip = or<Node[]>(
@@ -134,7 +147,7 @@ const skip = or<Node[]>(
       word('@skip'),
       maybe(skipped),
       words('behind|under|beneath'),
-      many(p.right(p.not(clauseEnd), p.any)),
+      many(right(not(clauseEnd), p.any)),
     ),
     [],
   ),
@@ -160,13 +173,13 @@ const skip = or<Node[]>(
 );
 
 const chain = map(
-  p.right(
+  right(
     verb,
     or(
       after('a? foundation|beginning|base? @ch of|x? a? more?', unless(number, word('times'))),
       after('a? tch of?', number),
-      p.left(countBefore, word('@ch|tch')),
-      p.right(
+      left(countBefore, word('@ch|tch')),
+      right(
         word('@ch'),
         map(times, found => found.times),
       ),
@@ -182,15 +195,13 @@ const IN_PATTERN: Term = {form: {stitch: 'special', special: 'in pattern'}, unna
 const unnamed = map(
   when(
     or<[unknown, number | undefined, Detail[]]>(
-      seq(p.right(words('continue? work?'), inPattern), maybe(countAfter), details),
+      seq(right(words('continue? work?'), inPattern), maybe(countAfter), details),
       seq(
         means(words('continue? work'), false),
-        maybe(onlyBefore(trailingCount, p.not(word('row')))),
+        maybe(onlyBefore(trailingCount, not(word('row')))),
         details,
       ),
-      inKnitting(
-        seq(p.emit(true), p.left(number, seq(words('edge|band? st'), inPattern)), details),
-      ),
+      inKnitting(seq(p.emit(true), left(number, seq(words('edge|band? st'), inPattern)), details)),
     ),
     ([named, count, found]) =>
       named || count !== undefined || found.some(one => one.extent ?? one.target),
@@ -201,7 +212,7 @@ const unnamed = map(
 export const stitches: Rule<Node[]> = or<Node[]>(
   skip,
   before(unless(chain, word('space|spaces')), 'more? st?'),
-  inKnitting(p.right(p.ahead(words('work? in? @k NUMBER ,|/? @p NUMBER rib|ribbing')), unnamed)),
+  inKnitting(right(ahead(words('work? in? @k NUMBER ,|/? @p NUMBER rib|ribbing')), unnamed)),
   worked,
   unnamed,
 );

@@ -7,24 +7,30 @@ import {
   anyOf,
   before,
   bracketed,
+  number,
+  onlyBefore,
+  phrases,
+  stitch,
+  unless,
+  word,
+  words,
+} from '../grammar/atoms';
+import {
+  ahead,
   inCrochet,
   inKnitting,
   many,
   map,
   maybe,
   means,
-  number,
-  onlyBefore,
   or,
-  phrases,
+  right,
   type Rule,
   seq,
+  several,
   token,
-  unless,
   when,
-  word,
-  words,
-} from '../grammar/atoms';
+} from '../grammar/rule';
 import type {Term} from '../tree';
 import {type Meaning, stitchMeaning, type Token, tokenOf} from './token';
 
@@ -34,7 +40,7 @@ const dashedNumber = map(
 );
 
 /** In a size list a dash alone stands for none. */
-const blank = means(p.ahead(token(({key, dashed}) => dashed && (key === ',' || key === ')'))), 0);
+const blank = means(ahead(token(({key, dashed}) => dashed && (key === ',' || key === ')'))), 0);
 const sizeList = bracketed(
   when(
     map(
@@ -47,22 +53,24 @@ const sizeList = bracketed(
 
 /** "14 (16, 18)", "14 (16) 18 (20)", "(14, 16)" and "14-16-18". */
 const sizes = or<number[]>(
-  map(seq(number, sizeList, p.many1(seq(number, sizeList)), maybe(number)), all =>
+  map(seq(number, sizeList, several(seq(number, sizeList)), maybe(number)), all =>
     all.flat(3).filter(value => value !== undefined),
   ),
-  map(seq(number, p.many1(sizeList)), all => all.flat(2)),
+  map(seq(number, several(sizeList)), all => all.flat(2)),
   when(
-    map(seq(number, p.many1(or(dashedNumber, after('/', number)))), all => all.flat()),
+    map(seq(number, several(or(dashedNumber, after('/', number)))), all => all.flat()),
     list => list.length > 2,
   ),
   when(
-    map(p.many1(sizeList), lists => lists.flat()),
+    map(several(sizeList), lists => lists.flat()),
     list => list.length > 1,
   ),
 );
 
-const sized: Rule<Meaning> = p.map(sizes, (list, {options: {size}}) =>
-  size < list.length ? {key: 'NUMBER', value: list[size]} : {key: 'UNSIZED'},
+const sized: Rule<Meaning> = p.map(
+  right(ahead(anyOf(word('('), words('NUMBER (|NUMBER|/'))), sizes),
+  (list, {options: {size}}) =>
+    size < list.length ? {key: 'NUMBER', value: list[size]} : {key: 'UNSIZED'},
 );
 
 const numbered = map(
@@ -82,11 +90,11 @@ const formed = <Value>(rule: Rule<Value>, form: (value: Value) => StitchForm): R
 const together = after('next|last|first|these?', before(number, 'st? tog'));
 
 const plain = map(
-  token(({term}) => term && !term.shaping && PLAIN_CROCHET.includes(term.form.stitch)),
+  when(stitch, ({term}) => term && !term.shaping && PLAIN_CROCHET.includes(term.form.stitch)),
   ({term}) => term!.form,
 );
 const prefix = or(
-  token(({modifier}) => modifier?.post),
+  when(word('MODIFIER'), ({modifier}) => modifier?.post),
   onlyBefore(
     word('MODIFIER'),
     token(({glued}) => glued),
@@ -104,7 +112,7 @@ const textured = map(word('@cluster|@bobble|@popcorn|@puff'), ({term}) => term!)
 const crochetTerm = or<Term>(
   formed(seq(after('inv?', varied), together), ([form, uses]) => ({...form, uses})),
   formed(seq(number, varied, word('tog')), ([uses, form]) => ({...form, uses})),
-  p.right(seq(maybe(when(number, size => size > 1)), varied), textured),
+  right(seq(maybe(when(number, size => size > 1)), varied), textured),
   map(seq(after('inv?', varied), shaping), ([form, term]) => ({
     form: {...term.form, ...form},
     paired: true,
@@ -179,8 +187,8 @@ const knitTerm = or<Term>(
   formed(seq(before(width, 'st'), cross), ([size, way]) => halved(size, way)),
   formed(after('@slip', together), uses => ({stitch: 'slip', uses, makes: uses})),
   formed(
-    p.right(
-      token(({text}) => text === 'm' || text === 'make'),
+    right(
+      when(word('marker|work'), ({text}) => text === 'm' || text === 'make'),
       onlyBefore(
         when(number, count => count <= 3),
         word(','),
@@ -210,9 +218,9 @@ const compound: Rule<Token> = p.map(meaning, (found, {tokens}, from, to) =>
 );
 
 const opener = anyOf(
-  token(({term}) => term),
+  stitch,
   word('NUMBER MODIFIER ( inv s h d work marker c t tw cr cf cb twist cross seam'),
 );
 
 /** Joins the tokens that name one thing: "sc 2 tog", "2/2 LC", "3 rd", a list of sizes. */
-export const compounds: Rule<Token[]> = many(or<Token>(p.right(p.ahead(opener), compound), p.any));
+export const compounds: Rule<Token[]> = many(or<Token>(right(ahead(opener), compound), p.any));

@@ -14,7 +14,7 @@ const SYNONYMS: Record<string, string> = {
   space: 'sp, spc, arch, hole',
   spaces: 'sps, arches',
   loop: 'lp, lps, loops',
-  in: 'into, inside, in to',
+  in: 'into, inside, inside of, in to',
   on: 'onto, on to',
   each: 'ea, every',
   next: 'nxt, following, foll, follg',
@@ -58,6 +58,7 @@ const SYNONYMS: Record<string, string> = {
   cn: 'cable needle',
   fastenOff: 'fasten off, fo, f/o, finish off, tie off, end off',
   not: 'dont, doesnt, do not, does not, will not, wont, never, is not',
+  yarn: 'slip knot, slipknot, wool',
   evenly: 'evenly spaced, equally, spaced evenly',
   counts: 'count, counting, counted, acts, stands, serves, replaces',
 };

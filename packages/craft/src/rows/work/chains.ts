@@ -116,12 +116,12 @@ function layChain(bench: Bench, count: number, fresh: boolean) {
 }
 
 /** A chain that is worked into at once starts a piece, unless the row goes on into old stitches. */
-function startsPiece({made, cursor, end, plan}: Bench, count: number): boolean {
+function startsPiece({made, cursor, end, plan, job}: Bench, count: number): boolean {
   if (end > 0 && count < (plan.works[0]?.target?.count ?? 0)) return false;
   return (
     made.length === 0 &&
     cursor === 0 &&
-    (end === 0 ||
+    (job.fabric.count === 0 ||
       !plan.works.some(
         ({target}) =>
           target?.noun.stitch ??
@@ -147,7 +147,7 @@ export function workChain(bench: Bench, chain: Chain): void {
     bench.chain(count, span, undefined, false);
   } else if (duty === 'ring' || duty === 'foundation' || (duty === 'leading' && nothingBelow)) {
     bench.chain(count, span, 'foundation');
-    if (!plan.intoRing || duty === 'foundation')
+    if (bench.placeKind !== 'ring' || duty === 'foundation')
       layChain(bench, count, duty !== 'foundation' || startsPiece(bench, count));
     if (duty === 'leading') passUnnamedChains(bench);
   } else if (duty === 'leading') workTurningChain(bench, chain);

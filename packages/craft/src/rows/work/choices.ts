@@ -38,6 +38,8 @@ export const AMBIGUITIES = {
   lastPass: [1],
   /** Whether the loop left by a bind-off is among the stitches counted next. */
   bindOffLoop: [1],
+  /** "yo twice": two stitches, or one long one. */
+  doubleYarnOver: [1],
   /** A knitted "inc": in a stitch, or between two. */
   knitIncrease: [1],
   /** "C4F": four stitches in all, or four over four. */

@@ -124,7 +124,9 @@ function workStitch(bench: Bench, work: Work, reserve: Reserve) {
   if (pastChain && bench.placeKind === 'stitch' && !bench.staying && work.target?.which !== 'same')
     crossToFarSide(bench);
 
-  bench.colour = work.colour ?? colour;
+  // Worked into a ring, "in MC" is the magic circle.
+  bench.colour =
+    work.colour === 'MC' && bench.placeKind === 'ring' ? colour : (work.colour ?? colour);
   if (term.body) bench.special = term.form.special;
   if (term.inline)
     workRepeat(
@@ -143,7 +145,10 @@ function workStitch(bench: Bench, work: Work, reserve: Reserve) {
     !work.target &&
     !work.extent &&
     times === 1 &&
-    bench.whether('missingComma')
+    bench.whether(
+      'missingComma',
+      work.count !== undefined && plan.works.length === 1 && plan.has.has('group'),
+    )
   )
     workNodes(bench, apart(work), reserve);
   else workAtPlaces(bench, work, reserve);

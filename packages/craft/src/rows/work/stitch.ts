@@ -51,17 +51,34 @@ const mayMeanInOne = ({plan}: Bench) =>
   plan.works.length > 1 &&
   !plan.works.some(work => isShaping(work) || (work.target && (work.count ?? 1) > 1));
 
+/** Nobody writes "(sc, 2 sc) 6 times" for eighteen plain stitches. */
+const isOtherwisePlain = ({plan: {works, order}}: Bench) =>
+  order.some(
+    node => node.kind === 'group' && node.body.length === works.length && node.body.every(isWorked),
+  ) &&
+  works.every(
+    ({term: {form}, colour}) =>
+      form.stitch === works[0]!.term.form.stitch && !form.loop && !form.post && !colour,
+  );
+
 function settleBare(bench: Bench, work: Work, form: StitchForm): Settled {
   const {count, times, extent} = work;
   const width = Math.max(1, usesOf(form));
   const plain = PLAIN_CROCHET.includes(form.stitch) && !isShaping(work);
+  if (form.stitch === 'yo' && (count ?? times) === 2 && bench.whether('doubleYarnOver'))
+    return {form, together: 1, target: next(1)};
   if (count === undefined || count === 1) {
     const fills = times === undefined && (extent ?? (count === undefined && fillsRow(bench, work)));
     return {form, together: 1, target: fills ? EACH : next((times ?? 1) * width)};
   }
   if (plain && extent && count <= 3 && !work.countAfter && bench.whether('inOnePlace', true))
     return {form, together: count, target: EACH};
-  if (plain && count === 2 && (times ?? mayMeanInOne(bench)) && bench.whether('inOnePlace'))
+  if (
+    plain &&
+    count === 2 &&
+    (times ?? mayMeanInOne(bench)) &&
+    bench.whether('inOnePlace', isOtherwisePlain(bench))
+  )
     return {form, together: 2, target: next(times ?? 1)};
   if (work.term.shaping && work.countAfter && count <= 4 && bench.whether('shapingNumber')) {
     const varied = work.term.shaping === 'inc' ? {...form, makes: count} : {...form, uses: count};
