@@ -45,7 +45,8 @@ const splitKey = (text: string) =>
     );
 
 function readKey(texts: string[]): {abbreviations: Abbreviation[]; remarks: string[]} {
-  const abbreviations: Abbreviation[] = [];
+  // A special stitch is often listed twice, by name and in full.
+  const entries = new Map<string, Abbreviation>();
   const remarks: string[] = [];
   for (const text of texts.flatMap(splitKey)) {
     const [, meaning, term] = /^([^().]{3,40}) \(([^()]{1,10})\)$/.exec(text) ?? [];
@@ -59,10 +60,11 @@ function readKey(texts: string[]): {abbreviations: Abbreviation[]; remarks: stri
           : {term: meaning, meaning: term}
         : null;
     const entry = readDefinition(text) ?? bracketed ?? spaced;
-    if (entry) abbreviations.push(entry);
-    else remarks.push(text);
+    if (!entry) remarks.push(text);
+    else if (entry.meaning.length > (entries.get(entry.term)?.meaning.length ?? 0))
+      entries.set(entry.term, entry);
   }
-  return {abbreviations, remarks};
+  return {abbreviations: [...entries.values()], remarks};
 }
 
 /** What a maker must know, wherever in the opening words it stands. */

@@ -38,6 +38,8 @@ function pieceOf(heading: Passage, section?: Section): Piece {
   return {...(copies > 1 ? {copies} : {}), ...readPieceTitle(heading.text), level: heading.level};
 }
 
+const isStretch = ({text}: Passage) => STRETCH.test(plain(text)) || topicOf(text) !== null;
+
 /** Whether its first row is numbered on from the rows before. */
 function runsOn(section: Section): boolean {
   const opening = openingOf(section);
@@ -47,12 +49,39 @@ function runsOn(section: Section): boolean {
 
 function startsPiece(heading: Passage, section: Section, piece: Piece | null): boolean {
   if (pieceOf(heading, section).copies) return true;
-  const stretch = STRETCH.test(plain(heading.text)) || topicOf(heading.text) !== null;
+  const stretch = isStretch(heading);
   if (!piece) return !stretch;
   if (runsOn(section)) return false;
   const anew = openingOf(section).some(({words}) => BEGINNING.test(words));
   if (heading.level >= piece.level + 1) return anew && !stretch && !isMarked(heading);
   return anew || (!stretch && heading.level <= piece.level && heading.level !== piece.innerLevel);
+}
+
+/** The piece and heading of a section. `over` is a heading that stands straight above its own. */
+function place(
+  section: Section,
+  shown: Passage,
+  over: Passage | null,
+  piece: Piece | null,
+): {piece: Piece | null; heading: string} {
+  const heading = readPieceTitle(shown.text).name;
+  const under = (name: string) => (over ? `${readPieceTitle(over.text).name}: ${name}` : name);
+  if (
+    section.topic === 'finishing' ||
+    (over && topicOf(over.text) === 'finishing' && !pieceOf(shown, section).copies)
+  ) {
+    const isOfPiece = piece && isMarked(shown) && (over ?? shown).level >= piece.level + 1;
+    return {piece: isOfPiece || runsOn(section) ? piece : null, heading: under(heading)};
+  }
+  const own = pieceOf(shown, section);
+  const asPiece = {piece: {...own, name: under(own.name)}, heading: ''};
+  if (!over || own.copies) return startsPiece(shown, section, piece) ? asPiece : {piece, heading};
+  const whole = pieceOf(over);
+  if (!whole.copies && isStretch(over) && !startsPiece(over, section, piece))
+    return {piece, heading: under(heading)};
+  const isWithin =
+    whole.copies || isStretch(shown) || (isMarked(shown) && shown.level >= over.level + 1);
+  return isWithin ? {piece: {...whole, innerLevel: shown.level}, heading} : asPiece;
 }
 
 /** The steps of a document, each with its piece and heading but as yet no targets. */
@@ -61,38 +90,18 @@ export function stepsOf(sections: Section[], sizes: string[], title: string): St
   let piece: Piece | null = null;
   /** A heading with nothing under it but the next heading. */
   let above: Passage | null = null;
-  for (const section of sections) {
-    if (!isInstructions(section.topic)) continue;
-    const general =
-      section.heading &&
-      (topicOf(section.heading.text) === 'instructions' ||
-        (section.heading.text === title && steps.length === 0));
-    const own: Passage | null = general ? null : section.heading;
+  for (const section of sections.filter(({topic}) => isInstructions(topic))) {
+    const name = section.heading?.text ?? '';
+    const isGeneral = topicOf(name) === 'instructions' || (name === title && steps.length === 0);
+    const own = isGeneral ? null : section.heading;
     if (section.entries.length === 0) {
       above = own ?? above;
       continue;
     }
     const shown = own ?? above;
-    const over = own && above && above.level <= own.level ? above : null;
+    let heading = '';
+    if (shown) ({piece, heading} = place(section, shown, own && above, piece));
     above = null;
-    let heading = shown ? readPieceTitle(shown.text).name : '';
-    if (section.topic === 'finishing') {
-      const isOfPiece = shown && piece && isMarked(shown) && shown.level >= piece.level + 1;
-      if (!isOfPiece && !runsOn(section)) piece = null;
-    } else if (
-      over &&
-      STRETCH.test(plain(over.text)) &&
-      !pieceOf(over).copies &&
-      !startsPiece(over, section, piece)
-    ) {
-      heading = `${readPieceTitle(over.text).name}: ${heading}`;
-    } else if (shown && over && !pieceOf(shown, section).copies) {
-      piece = {...pieceOf(over), innerLevel: shown.level};
-    } else if (shown && startsPiece(shown, section, piece)) {
-      piece = pieceOf(shown, section);
-      if (over) piece.name = `${readPieceTitle(over.text).name}: ${piece.name}`;
-      heading = '';
-    }
     for (const text of cutIntoSteps(section.entries, sizes)) {
       steps.push(untargetedStep(text, {piece: piece?.name, copies: piece?.copies, heading}));
       heading = '';

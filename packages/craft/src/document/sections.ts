@@ -60,7 +60,10 @@ function cutAtHeadings(passages: Passage[]): Section[] {
       return;
     }
     const isUnder =
-      parent && (open.entries.length === 0 || (isMarked(parent) && passage.level > parent.level));
+      parent &&
+      (open.entries.length === 0 ||
+        /[®™]/.test(passage.text) ||
+        (isMarked(parent) && passage.level > parent.level));
     const inherits = !topic && isUnder && !isInstructions(open.topic) && !leadsToWork(index);
     sections.push(open);
     open = {heading: passage, topic: inherits ? open.topic : topic, entries: []};
@@ -70,7 +73,7 @@ function cutAtHeadings(passages: Passage[]): Section[] {
 }
 
 /** Rows can begin with no heading, under the materials or after a story. */
-function splitOffWork(section: Section, started: boolean): Section[] {
+function splitOffWork(section: Section, started: boolean, titles: number): Section[] {
   const {heading, topic, entries} = section;
   const quotesRows = (topic === 'comments' && started) || /errata/i.test(heading?.text ?? '');
   if (isInstructions(topic) || quotesRows) return [section];
@@ -94,7 +97,8 @@ function splitOffWork(section: Section, started: boolean): Section[] {
   const hasDetails = entries
     .slice(0, start)
     .some(({text}) => isList(readField(text)?.topic ?? null));
-  const namesPiece = heading && heading.level > 1 && start <= OPENING_LINES && !hasDetails;
+  const namesPiece =
+    heading && (heading.level > 1 || titles > 1) && start <= OPENING_LINES && !hasDetails;
   if (topic === null && heading && (started || namesPiece))
     return [{...section, topic: 'instructions'}];
 
@@ -113,12 +117,13 @@ function splitOffWork(section: Section, started: boolean): Section[] {
 
 /** Readers' comments quote rows too, so it takes a run of rows to bring the pattern back. */
 function findWork(sections: Section[]): Section[] {
+  const titles = sections.filter(({heading, topic}) => heading?.level === 1 && !topic).length;
   let [started, ended] = [false, false];
   return sections.flatMap((section): Section[] => {
     const resumes = section.entries.filter(({line}) => line.label).length > 1;
     ended = (started && section.topic === 'comments') || (ended && !resumes);
     if (ended && section.topic === null) return [{...section, topic: 'comments'}];
-    const parts = splitOffWork(section, started);
+    const parts = splitOffWork(section, started, titles);
     started ||= parts.some(hasWork);
     return parts;
   });

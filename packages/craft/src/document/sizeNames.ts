@@ -60,6 +60,7 @@ function candidates(sections: Section[]): string[][] {
     [...new Set(stated.flatMap(text => SIZE_NAME.exec(text) ?? []))],
     changes ? namesIn(`${changes[1]?.replace(/^.*\bsize /i, '')}, ${changes[2]}`) : [],
     namesIn(format?.[1] ?? ''),
+    ...sections.map(({heading}) => namesIn(/^sizes (.*)/i.exec(heading?.text ?? '')?.[1] ?? '')),
   ];
 }
 

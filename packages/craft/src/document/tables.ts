@@ -1,3 +1,4 @@
+import {convertTerms} from '../rows';
 import {readLabel} from '../steps/label';
 import {namesStitches} from '../steps/wording';
 import {plain, re, UNIT} from '../steps/words';
@@ -23,7 +24,9 @@ function asSentence([first = '', ...rest]: string[], unit: string | null): strin
       rest.length === 1 && /[\p{L}\d)*]$/u.test(name) && !/^[-–=:]/.test(rest[0] ?? '');
     return [first, ...rest].join(defines ? ': ' : ' ');
   }
-  const cells = rest.map((cell, i) =>
+  // Side by side in US and UK terms, a row is still one row.
+  const isTranslation = (cell: string, i: number) => /[a-z]/.test(cell) && cell === convertTerms(rest[i - 1] ?? '', 'crochet', 'us', 'uk');
+  const cells = rest.filter((cell, i) => !isTranslation(cell, i)).map((cell, i) =>
     i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell,
   );
   const label = unit && NUMBERS.test(name) ? `${unit} ${name}` : name;

@@ -77,7 +77,10 @@ interface Break extends Paragraph {
 function runsIntoLabel({first, last, next, end, words, full, small}: Break, label: Label): boolean {
   if (last.broken || ENDS_SENTENCE.test(end)) return false;
   if (label.bare) {
-    if (OPEN_BRACKET.test(end) && /[\d,-]$/.test(end)) return true;
+    const inSizeList = OPEN_BRACKET.test(end)
+      ? /[\d,-]$/.test(end)
+      : words.startsWith('(') && /\d(?:st|nd|rd|th)?$/.test(end);
+    if (inSizeList) return true;
     return full && !readLine(first.text).label?.bare && (dangles(end) || AWAITS_NUMBER.test(end));
   }
   if (words.slice(0, label.end).includes(':'))
@@ -125,12 +128,22 @@ function continuesSentence({first, next, end, words, isRow, full, small, cased}:
   const unfinished = !ENDS_SENTENCE.test(end);
   const standsAlone = () =>
     couldBeHeading(next.text, cased) || (!isRow && readDefinition(next.text) !== null);
+  if (/(?:hooks?|needles?|®|™):$/.test(end) && /^\d/.test(words) && !isNotation(words)) return true;
+  if (
+    first.bullet &&
+    unfinished &&
+    end.length > 30 &&
+    !isRow &&
+    !standsAlone() &&
+    !isNotation(words)
+  )
+    return true;
   if (!full) {
     const isProse = end.length > 25 && /^[^a-z]/.test(first.text) && !first.bullet;
     return unfinished && small && isProse && !standsAlone() && (!isRow || words.endsWith('.'));
   }
   if (unfinished) {
-    if (small || /[,;\d-]$/.test(end) || /^[(\d]/.test(words)) return true;
+    if (small || /[,;\d-]$/.test(end) || /^[([\d]/.test(words)) return true;
     return !standsAlone() && readLine(next.text).repeats.length === 0;
   }
   return end.endsWith(':') ? isRow : !standsAlone();

@@ -13,6 +13,11 @@ export function fabricRows(
   const rows = (...instructions: string[]) =>
     instructions.map(instruction => ({...own, instruction, span}));
   if (typeof name === 'object') {
+    if ('rib' in name)
+      return rows(`*k${name.rib}, p${name.rib}; rep from * to end`).map(row => ({
+        ...row,
+        even: true,
+      }));
     return rows(/knit|purl/.test(name.stitch) ? name.stitch : `${name.stitch} in each st`);
   }
   const circular = own.unit === 'round';

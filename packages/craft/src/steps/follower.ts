@@ -10,7 +10,7 @@ import type {LineReading, RowUnit, Side} from './reading';
 import type {Repeat} from './repeat';
 import {workRun} from './run';
 import {blankOtherSizes} from './sizeLists';
-import {BEGINNING, ENDING, HANDIWORK, isNotation, RESHAPING, worksStitches} from './wording';
+import {BEGINNING, ENDING, HANDIWORK, isNotation, isStitching, RESHAPING, worksStitches} from './wording';
 import {blank} from './words';
 
 export interface Setup {
@@ -29,7 +29,7 @@ const CIRCULAR = /\b(?:ring|magic|mr|in the r(?:ou)?nd|around)\b/;
 const isUnlabelledRow = ({words}: Line) =>
   worksStitches(words) &&
   isNotation(words, 0.9) &&
-  /,|\b(?:across|around|in|into|to|mr|x ?\d+)\b/.test(words) &&
+  /,|\b\d+ ?[a-z]{2}|[a-z] \d+$|\b(?:across|around|in|into|to|mr|x ?\d+)\b/.test(words) &&
   !HANDIWORK.test(words) &&
   !/=|^join|\b(?:cast|bind|pick|bo|co)\b/.test(words);
 
@@ -174,7 +174,7 @@ export class Follower {
     } else if (
       RESHAPING.test(words) ||
       BEGINNING.test(words) ||
-      (worksStitches(words) && isNotation(words))
+      isStitching(words)
     ) {
       this.edge = doubted(edge);
     } else if (reading.kind !== 'prose') {

@@ -14,7 +14,7 @@ export interface Source {
   instruction: string | null;
   /** Set where the instruction stands for a name in the text, such as "stocking stitch". */
   span?: Span;
-  /** Without an instruction: whether the count is known to hold. */
+  /** The count is known to hold, whatever the stitches. */
   even?: boolean;
   unit: RowUnit;
   number: number | null;

@@ -25,7 +25,7 @@ export interface Label {
 
 const NAME = re`(?:${UNIT}|r)(?:\(s\))?\.? ?#? *`;
 const FIRST = re`^(${ORDINAL}|${CARDINAL})`;
-const FURTHER = re`^ *(-{1,2}|~|to\b|through\b|thru\b|, ?(?:and\b|&)|,|and\b|&|\+|/) *(?:the )?${NAME}?
+const FURTHER = re`^(?: ?\([\d ,-]+\)(?= ?-))? *(-{1,2}|~|to\b|through\b|thru\b|, ?(?:and\b|&)|,|and\b|&|\+|/) *(?:the )?${NAME}?
   (${ORDINAL}|${CARDINAL})`;
 
 /** Each way to read a list of row numbers at `start`, the longest first. */

@@ -1,5 +1,6 @@
 import type {Label} from './label';
-import {interleaves, type Line} from './line';
+import {asksForRows, interleaves, type Line} from './line';
+import {isStitching} from './wording';
 
 /** A line's turn to be worked. A line such as "all even rows" has many. */
 export interface Turn {
@@ -9,6 +10,8 @@ export interface Turn {
   number: number | null;
   /** How many rows its label asks for in this turn; null without a label. */
   rows: number | null;
+  /** It states no total and unlabelled stitches follow, which may be the rest of it. */
+  mayGoOn: boolean;
 }
 
 /** Interleaved rows are spread out only up to this many. */
@@ -74,7 +77,9 @@ export function inWorkingOrder(lines: Line[]): Turn[] {
       seen.clear();
     }
     if (number !== null) seen.add(number);
-    block.push({lineIndex, line, number, rows: line.label?.rows ?? null});
+    const next = lines[lineIndex + 1];
+    const mayGoOn = line.printed === null && next !== undefined && !asksForRows(next) && isStitching(next.words);
+    block.push({lineIndex, line, number, rows: line.label?.rows ?? null, mayGoOn});
   });
   return [...blocks, spread(block, undefined)].flat();
 }

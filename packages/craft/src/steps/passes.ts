@@ -13,14 +13,18 @@ function workRow(reader: RowReader, edge: Edge, source: Source, stated: number |
   // A row that is worked again on as many stitches gives as many again.
   const printed =
     stated ?? (before !== null && source.counts?.before === before ? source.counts.after : null);
-  if (source.instruction === null) {
+  const worked =
+    source.instruction === null
+      ? null
+      : workOn(edge, reader, source.instruction, {printed, unit: source.unit});
+  // A rib that does not divide into the stitches is still worked on all of them.
+  if (!worked || (source.even && worked.reading.verdict.kind !== 'agreed')) {
     const kept = source.even
       ? {...edge, fabric: fabricOf(before, edge.fabric.colour)}
       : doubted(edge);
     const after = printed === null ? kept : counted(kept, printed);
     return {source, before, total: after.fabric.count, reading: null, edge: presumed(after)};
   }
-  const worked = workOn(edge, reader, source.instruction, {printed, unit: source.unit});
   return {source, before, total: printed ?? worked.reading.makes, ...worked};
 }
 

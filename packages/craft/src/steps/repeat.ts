@@ -12,7 +12,8 @@ export type Subject =
   /** A fabric known by name. Of an even one, all that is known is that the count holds. */
   | {kind: 'fabric'; name: FabricName; span: Span; startsWith: 'knit' | 'purl' | null};
 
-export type FabricName = 'stocking' | 'reverse' | 'garter' | 'even' | {stitch: string};
+export type FabricName =
+  'stocking' | 'reverse' | 'garter' | 'even' | {stitch: string} | {rib: number};
 
 export type Extent =
   /** `beyond` says whether the passes follow the written one; null where the words leave it open. */
@@ -38,13 +39,14 @@ const PREAMBLE =
 const OPENING = re`^[\s*(]*(?:(?:(?:then|now|and|next|finally|you will),?|ch ?\d(?:,| and) turn[,.]
   |${PREAMBLE}\b[^,.:]{0,40}?(?:[,:]| and|(?<=row))) +){0,3}`;
 const VERB = re`${OPENING}(re?pe?a?t\.?|rep\.?|(?:(?:cont|continue|keep)(?: to| by)? (?:rep|repeat|repeating|work|working))
-  |(?:work |knit |crochet )?(?:the )?(?:same )?as(?: for| in)?|like|work|do|knit|follow|complete|alternate) +(?:from )?(?:the )?(?:pattern |patt? )?`;
+  |(?:work |knit |crochet )?(?:the )?(?:same )?as(?: described| given)?(?: for| in)?|like|work|do|knit|follow|complete|alternate) +(?:from )?(?:the )?(?:pattern |patt? )?`;
 const LAST = re`^(?:(?:these|those|this|that|last|previous|prev|preceding|above) +){1,2}(?:(${CARDINAL})[ -]+)?
   (?:(?:inc|dec|increase|decrease|pattern) )?(${UNIT})\b|^(${CARDINAL}) (${UNIT}) above|^above(?= until| ${CARDINAL})`;
-const NAME = re`^(?:(?!for|every|each|until|to|on|in|a )[a-z]+ ){0,2}(${UNIT}|r)\.? *(?=${CARDINAL})`;
+const NAME = re`^(?:(?!(?:for|every|each|until|to|on|in|a) )[a-z]+ ){0,2}(${UNIT}|r)\.? *(?=${CARDINAL})`;
 const UNIT_AFTER = re`^ +(${UNIT})\b`;
 const PART =
   /^ +(?:of|from|as for) +(?:the )?([a-z][a-z -]{1,30}?)(?= *(?:[.,;:(]|$|\d|until|once|twice|for |to ))/;
+const UP_TO = re`^([a-z][a-z ]{1,30}?) (?:through|up to|to (?:the )?end of) (${UNIT}) (\d{1,6})`;
 const MULTIPLIER = re`^ *(?:more |additional )?(?:times?\b|x\b)`;
 
 const TIMES = re`(?:(${CARDINAL}) *(?:\([\d ,-]+\) *)?(?:more |additional |further |total )?(?:times?\b|x\b)|\b(once|twice|thrice)\b|(?:\bx|\*) ?(\d{1,12}))`;
@@ -95,6 +97,15 @@ function readReference(words: string): Reference | null {
     const rows = count ? valueOf(count) : unit && !unit.endsWith('s') ? 1 : null;
     return {subject: {kind: 'last', rows}, unit: unitOf(unit), end: last[0].length};
   }
+  const [borrowed, piece = '', lastUnit, to] = UP_TO.exec(words) ?? [];
+  if (borrowed) {
+    const ranges = [{from: 1, to: Math.max(1, Number(to))}];
+    return {
+      subject: {kind: 'numbered', ranges, part: piece},
+      unit: unitOf(lastUnit),
+      end: borrowed.length,
+    };
+  }
   const name = NAME.exec(words);
   if (!name && ORDINAL.exec(words)?.index !== 0) return null;
   // In "rows 1 and 2, 7 times", the 7 is no row.
@@ -129,7 +140,8 @@ const EVEN =
   /\b(?:even|straight|rib(?:bing)?|(?:moss|seed) st(?:itch)?|in (?:\w+ )?patt?(?:ern)?|as (?:set|established))\b/;
 const ONE_STITCH = re`\b(knit|k|purl|p|sc|hdc|dc|htr|tr)(?= +(?:(?:even|plain|straight|around|across|all sts|in the round|(?:every|each|all) ${UNIT}|for|another|the next|a further),? +)*
   (?:${ROWS}|until (?:[a-z']+ ){1,4}(?:measures?|is)\b|[\d½¼¾./ ]+(?:"|cm|inch)))|(?<=${UNIT} (?:of|in) )(knit|purl|sc|hdc|dc|htr|tr)\b`;
-const STARTS_WITH = /\b(?:start|beg)\w* with an? (?:(k|rs|right)|(?:p|ws|wrong))/;
+const RIB = /\b(?:k ?(\d)[,/]? ?p ?\1|(\d) ?x ?\2)\)? rib/;
+const STARTS_WITH = /\b(?:start|beg)\w* (?:with|on) an? (?:(k|rs|right)|(?:p|ws|wrong))/;
 const STITCH_NAMES: Record<string, string> = {k: 'knit', p: 'purl'};
 
 function readFabric(sentence: string): Repeat | null {
@@ -140,8 +152,10 @@ function readFabric(sentence: string): Repeat | null {
   const words =
     named ?? single ?? even ?? /(?<=^\W*)work(?= \d+ +(?:more )?r[ownud]+s?\b)/.exec(sentence);
   if (!words) return null;
+  const rib = RIB.exec(sentence);
   let name: FabricName = 'even';
   if (named) name = named[3] ? 'garter' : named[1] ? 'reverse' : 'stocking';
+  else if (rib) name = {rib: Number(rib[1] ?? rib[2])};
   else if (single) name = {stitch: STITCH_NAMES[single[0]] ?? single[0]};
   const start = STARTS_WITH.exec(sentence);
   const startsWith = start && (start[1] ? 'knit' : 'purl');

@@ -24,6 +24,9 @@ interface Result {
 }
 
 const UNCHECKED: Verdict = {kind: 'unchecked'};
+/** The row works into something besides the row before it, or stops short on purpose. */
+const REACHES_ELSEWHERE =
+  /\b(?:of|from|on) (?:row|round|rnd) \d|\b(?:rows?|rounds?|rnds?) below|\b(?:bottom|rem|remaining|free|unused) loops|\bnot (?:finish|complete)/;
 
 /** The rows of one pass. There are none where they cannot be found, but their number is known. */
 function cycleOf(own: Source, repeat: Repeat | null, {history, side}: Standing) {
@@ -80,12 +83,9 @@ export function workRun(
 
   // Repeated rows have been judged where they are written: only the line's own total can be wrong.
   const {verdict} = result;
-  if (
-    repeats &&
-    verdict.kind === 'disagreed' &&
-    !(verdict.fault === 'makes' && verdict.printed === printed)
-  ) {
-    result.verdict = UNCHECKED;
+    if (verdict.kind === 'disagreed') {
+    const isOwnTotal = verdict.fault === 'makes' && verdict.printed === printed;
+    if ((repeats ? !isOwnTotal : REACHES_ELSEWHERE.test(line.words)) || turn.mayGoOn) result.verdict = UNCHECKED;
   }
   const stated = printed ?? (repeat?.extent.kind === 'toCount' ? repeat.extent.stitches : null);
   if (stated !== null && result.edge.fabric.count !== stated) {

@@ -1,5 +1,5 @@
 import type {Span} from '../pattern';
-import {CROCHET_STITCH, isNotation, namesStitches, worksStitches} from './wording';
+import {CROCHET_STITCH, isStitching, namesStitches} from './wording';
 import {anyOf, everywhere, re, spanOf, UNIT} from './words';
 
 /** What a line says about its result, as against what it asks the maker to do. */
@@ -61,7 +61,7 @@ const STOP = / *(?=[.!](?!\d)|$|[([][a-z])/;
 const BRACKETED =
   /[([{<]{1,2}((?:[^()[\]{}<>]|[([][\d ,;:/-]+[)\]]){1,100})[)\]}>]{1,2}(?: ?(sts|stitches)\b)?/g;
 const AFTER_MARK = everywhere(
-  re`(?: -+>? ?|(?<=[a-z]{3}|[.)\]])-+>? ?|=>? ?|→ ?|\| ?|: )(?=\d|total)(${WORDS})${STOP}`,
+  re`(?: -+>? ?|(?<=[a-z.)\]])-+>? ?(?=\d+${SIZES}(?:${STITCHES}|${CROCHET_STITCH}|${OTHER_UNIT}|ch-\d)\b|(?<= )\d+$)|=>? ?|→ ?|\| ?|: )(?=\d|total)(${WORDS})${STOP}`,
 );
 const SENTENCE = everywhere(
   re`(?<=[.;,)\]*] {1,40})(?=\(?\d|total|for a total|st(?:itch)? count)(${WORDS})${STOP}`,
@@ -94,8 +94,7 @@ export function findTotal(text: string): Total {
         .replace(/^\W+/, '')
         .split(/[.!]/)[0] ?? '';
     const goesOn =
-      worksStitches(next) &&
-      isNotation(next) &&
+      isStitching(next) &&
       !readStatement(next) &&
       !/^(?:join|sl|ss)/.test(next);
     if (!goesOn && isTotal(statement, before, after)) found.push({...span, ...statement});
@@ -112,16 +111,17 @@ export function findTotal(text: string): Total {
     consider(match, match[1] ?? '', (_, before) => !/\b(?:until|till|when|if|once) $/.test(before));
   }
   for (const match of text.matchAll(AFTER_MARK)) {
-    consider(
-      match,
-      match[1] ?? '',
-      ({plainly}, before) =>
-        /[a-z]/.test(before) &&
-        (plainly ||
-          (!match[0].startsWith(':') &&
-            namesStitches(before) &&
-            !/\b(?:r[ownud]+s?) \d+$|chain$/.test(before))),
-    );
+    consider(match, match[1] ?? '', ({plainly, stitches}, before) => {
+      if (!/[a-z]/.test(before) || (/\br[ownud]+s? \d+$/.test(before) && !/[a-z]/.test(match[0])))
+        return false;
+      // "ch-3 space" and "ch-3" name chains made earlier.
+      if (match[0].startsWith('-') && /\b(?:ch|chain)$/.test(before))
+        return stitches !== null && /[a-z]/.test(match[0]) && (!plainly || stitches > 5);
+      return (
+        plainly ||
+        (!match[0].startsWith(':') && (namesStitches(before) || /\br[ownud]+s? \d/.test(before)))
+      );
+    });
   }
   for (const match of text.matchAll(SENTENCE)) {
     consider(match, match[1] ?? '', ({plainly, stitches}, before) => {
@@ -136,7 +136,8 @@ export function findTotal(text: string): Total {
     consider(match, `${match[1]} ${match[2] ?? ''}`, ({plainly}, before, after) => {
       if (!/[a-z]/.test(before) || (!plainly && IS_GROUP.test(after) && /[a-z]/.test(match[0])))
         return false;
-      if (/(?:\d|next|last|first|rem|these|off|on) *$/.test(before) && match[2]) return false;
+      const listsSizes = /\d ?$/.test(before) && /^\d+[,;-]/.test(match[1] ?? '');
+      if (listsSizes || (match[2] && /(?:\d|next|last|first|rem|these|off|on) *$/.test(before))) return false;
       return (
         plainly ||
         ENDS_INSTRUCTION.test(after) ||

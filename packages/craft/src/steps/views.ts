@@ -1,4 +1,5 @@
-import type {Instructions, Step} from '../pattern';
+import type {Instructions, Step, Terms} from '../pattern';
+import {convertTerms} from '../rows';
 import {readBranch, type Branch} from './branches';
 import {asksForRows, readLine} from './line';
 import {keepOneSize} from './sizeLists';
@@ -96,4 +97,18 @@ export function inSize<Pattern extends Instructions>(pattern: Pattern, sizeIndex
   const read = retarget(pattern);
   const ownTargets = sized.steps.map(step => targetsSetByHand(step, read[step.index] ?? step));
   return {...sized, steps: retarget(sized).map((step, index) => ({...step, ...ownTargets[index]}))};
+}
+
+/** The same pattern in US or UK terms. */
+export function inTerms<Pattern extends Instructions & {gauge?: string}>(pattern: Pattern, terms: Terms): Pattern {
+  if (terms === pattern.terms) return pattern;
+  const convert = (text: string) => convertTerms(text, pattern.craft, pattern.terms, terms);
+  return {
+    ...pattern,
+    ...(pattern.gauge ? {gauge: convert(pattern.gauge)} : {}),
+    terms,
+    notes: convert(pattern.notes),
+    abbreviations: pattern.abbreviations.map(({term, meaning}) => ({term: convert(term), meaning: convert(meaning)})),
+    steps: pattern.steps.map(step => ({...step, text: convert(step.text)})),
+  };
 }
