@@ -37,6 +37,7 @@ const ENTITIES: Record<string, string> = {
 };
 const TAG =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|img|small|su[bp]|center|font|[ou]l|li|table|t[rdh]|tbody|thead|figure|figcaption|iframe|details|summary|section|h[r1-6]|pre|code|input|label|mark)(?:\s[^<>]{0,2000})?\/?>/gi;
+const ONLY_TOTAL = /^[([]\d+(?: [a-z]+)?[)\]]$/;
 const REFERS_TO_STARS = /\b(?:from|at|to|between|after) \*/i;
 
 /** Stars may be emphasis or the marks of a repeat; only emphasis goes. */
@@ -45,7 +46,7 @@ function withoutEmphasis(line: string): string {
     text.replace(pair, (whole: string, stars: string, inner: string, at: number) => {
       const words = plain(inner);
       const label = readLabel(words);
-      if (label && label.end >= words.length) return inner;
+      if ((label && label.end >= words.length) || ONLY_TOTAL.test(words)) return inner;
       const refers = REFERS_TO_STARS.exec(text);
       const named = refers && text.slice(refers.index).match(/\*+/g)?.includes(stars);
       const wholeLine = at === 0 && whole.length === text.length;

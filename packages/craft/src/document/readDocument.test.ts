@@ -3,7 +3,8 @@ import {readDocument} from '.';
 import {readSteps} from '../steps';
 import {HAT, MOUSE} from './test/samples';
 
-const linesOf = (...text) => readDocument(text.join('\n')).pattern.steps.flatMap(step => step.text.split('\n'));
+const linesOf = (...text) =>
+  readDocument(text.join('\n')).pattern.steps.flatMap(step => step.text.split('\n'));
 
 describe('a whole pattern', () => {
   it('gives its details and pieces, without the story or the comments', () => {
@@ -43,13 +44,18 @@ describe('a whole pattern', () => {
         {heading: 'Finishing'},
       ],
     });
-    const verdicts = readSteps(pattern).flatMap(({lines}) => lines.flatMap(({verdict}) => verdict?.kind ?? []));
+    const verdicts = readSteps(pattern).flatMap(({lines}) =>
+      lines.flatMap(({verdict}) => verdict?.kind ?? []),
+    );
     expect(new Set(verdicts)).toEqual(new Set(['agreed']));
   });
 
   it("takes a file's title and author unless a program made them up", () => {
     const rows = 'Row 1: knit.\nRow 2: purl.';
-    expect(readDocument(rows, {title: 'Swatch', author: 'Loopling'}).pattern).toMatchObject({title: 'Swatch', designer: 'Loopling'});
+    expect(readDocument(rows, {title: 'Swatch', author: 'Loopling'}).pattern).toMatchObject({
+      title: 'Swatch',
+      designer: 'Loopling',
+    });
     expect(readDocument(rows, {title: 'Microsoft Word - draft.docx'}).pattern.title).toBe('');
   });
 
@@ -59,7 +65,10 @@ describe('a whole pattern', () => {
     ['Row 1: miss 1, dc in each st.', 'uk', false],
     ['Row 1: dc in each st.', 'us', false],
   ])('tells the terms of "%s"', (row, terms, termsCertain) => {
-    expect(readDocument(`${row}\nRow 2: dc in each st.`)).toMatchObject({pattern: {terms}, termsCertain});
+    expect(readDocument(`${row}\nRow 2: dc in each st.`)).toMatchObject({
+      pattern: {terms},
+      termsCertain,
+    });
   });
 });
 
@@ -81,7 +90,9 @@ describe('lines', () => {
   });
 
   it('are divided where a paragraph holds several rows', () => {
-    expect(linesOf('Cast on 8. Row 1: k8 Row 2: p8. Repeat these 2 rows twice more. Bind off.')).toEqual([
+    expect(
+      linesOf('Cast on 8. Row 1: k8 Row 2: p8. Repeat these 2 rows twice more. Bind off.'),
+    ).toEqual([
       'Cast on 8.',
       'Row 1: k8',
       'Row 2: p8.',
@@ -91,18 +102,31 @@ describe('lines', () => {
   });
 
   it('gather under a label that stands alone', () => {
-    expect(linesOf('### Row 1', '- k2', '- purl to end', '', 'Row 2:', 'knit')).toEqual(['Row 1: k2, purl to end', 'Row 2: knit']);
-  });
-
-  it('come from the rows of a table', () => {
-    expect(linesOf('| Rnd | Work | Sts |', '|---|---|---|', '| 1 | 6 sc in a ring | 6 |', '| 2-3 | sc around | 6 |')).toEqual([
-      'Rnd 1: 6 sc in a ring (6)',
-      'Rnd 2-3: sc around (6)',
+    expect(linesOf('### Row 1', '- k2', '- purl to end', '', 'Row 2:', 'knit')).toEqual([
+      'Row 1: k2, purl to end',
+      'Row 2: knit',
     ]);
   });
 
+  it('come from the rows of a table', () => {
+    expect(
+      linesOf(
+        '| Rnd | Work | Sts |',
+        '|---|---|---|',
+        '| 1 | 6 sc in a ring | 6 |',
+        '| 2-3 | sc around | 6 |',
+      ),
+    ).toEqual(['Rnd 1: 6 sc in a ring (6)', 'Rnd 2-3: sc around (6)']);
+  });
+
   it('lose emphasis but keep the stars of a repeat', () => {
-    expect(linesOf('- [ ] **Row 1:** \\*k1, p1\\* to end', '* __Row 2__: *k2, p2* across *(8 sts)*', 'Row 3: *k1**, p1; rep from *, ending at **')).toEqual([
+    expect(
+      linesOf(
+        '- [ ] **Row 1:** \\*k1, p1\\* to end',
+        '* __Row 2__: *k2, p2* across *(8 sts)*',
+        'Row 3: *k1**, p1; rep from *, ending at **',
+      ),
+    ).toEqual([
       'Row 1: *k1, p1* to end',
       'Row 2: *k2, p2* across (8 sts)',
       'Row 3: *k1**, p1; rep from *, ending at **',
@@ -111,10 +135,22 @@ describe('lines', () => {
 });
 
 it.each([
-  ['a recipe', '# Flatbread\n\n## Method\n1. Mix 200 g of flour with water.\n2. Shape into 6 rounds.\n3. Double the salt if you like.'],
-  ['a review', '# A fine sock yarn\n\nI cast on 64 stitches last week and the crochet hook came out only twice. It knits up evenly over 40 rows.'],
-  ['a teaser', '# Free crochet fox\n\n## Materials\n- 3 mm hook\n- DK yarn\n\n## Pattern\nGet the pattern in my shop.'],
-  ['sewing', '## Instructions\n1. Cut 2 panels.\n2. Stitch the side seams.\n3. Sew 2 rows of gathering stitches.\n4. Slip stitch the gap.'],
+  [
+    'a recipe',
+    '# Flatbread\n\n## Method\n1. Mix 200 g of flour with water.\n2. Shape into 6 rounds.\n3. Double the salt if you like.',
+  ],
+  [
+    'a review',
+    '# A fine sock yarn\n\nI cast on 64 stitches last week and the crochet hook came out only twice. It knits up evenly over 40 rows.',
+  ],
+  [
+    'a teaser',
+    '# Free crochet fox\n\n## Materials\n- 3 mm hook\n- DK yarn\n\n## Pattern\nGet the pattern in my shop.',
+  ],
+  [
+    'sewing',
+    '## Instructions\n1. Cut 2 panels.\n2. Stitch the side seams.\n3. Sew 2 rows of gathering stitches.\n4. Slip stitch the gap.',
+  ],
   ['a quiz', 'Round 1: history\nRound 2: double points\nRound 3: a single question'],
   ['nothing', ''],
 ])('refuses %s', (_, text) => expect(readDocument(text)).toBeNull());

@@ -25,10 +25,11 @@ function asSentence([first = '', ...rest]: string[], unit: string | null): strin
     return [first, ...rest].join(defines ? ': ' : ' ');
   }
   // Side by side in US and UK terms, a row is still one row.
-  const isTranslation = (cell: string, i: number) => /[a-z]/.test(cell) && cell === convertTerms(rest[i - 1] ?? '', 'crochet', 'us', 'uk');
-  const cells = rest.filter((cell, i) => !isTranslation(cell, i)).map((cell, i) =>
-    i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell,
-  );
+  const isTranslation = (cell: string, i: number) =>
+    /[a-z]/.test(cell) && cell === convertTerms(rest[i - 1] ?? '', 'crochet', 'us', 'uk');
+  const cells = rest
+    .filter((cell, i) => !isTranslation(cell, i))
+    .map((cell, i) => (i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell));
   const label = unit && NUMBERS.test(name) ? `${unit} ${name}` : name;
   return `${label}${/[:.)]$/.test(label) ? '' : ':'} ${cells.join(' ')}`;
 }

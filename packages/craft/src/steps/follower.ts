@@ -10,7 +10,15 @@ import type {LineReading, RowUnit, Side} from './reading';
 import type {Repeat} from './repeat';
 import {workRun} from './run';
 import {blankOtherSizes} from './sizeLists';
-import {BEGINNING, ENDING, HANDIWORK, isNotation, isStitching, RESHAPING, worksStitches} from './wording';
+import {
+  BEGINNING,
+  ENDING,
+  HANDIWORK,
+  isNotation,
+  isStitching,
+  RESHAPING,
+  worksStitches,
+} from './wording';
 import {blank} from './words';
 
 export interface Setup {
@@ -171,11 +179,7 @@ export class Follower {
       this.edge = {fabric: reading.fabric, others: holds ? edge.others : []};
       if (reading.kind === 'row' || (!holds && edge.fabric.count !== 0))
         this.edge = presumed(this.edge);
-    } else if (
-      RESHAPING.test(words) ||
-      BEGINNING.test(words) ||
-      isStitching(words)
-    ) {
+    } else if (RESHAPING.test(words) || BEGINNING.test(words) || isStitching(words)) {
       this.edge = doubted(edge);
     } else if (reading.kind !== 'prose') {
       this.edge = presumed(edge);

@@ -78,7 +78,8 @@ export function inWorkingOrder(lines: Line[]): Turn[] {
     }
     if (number !== null) seen.add(number);
     const next = lines[lineIndex + 1];
-    const mayGoOn = line.printed === null && next !== undefined && !asksForRows(next) && isStitching(next.words);
+    const mayGoOn =
+      line.printed === null && next !== undefined && !asksForRows(next) && isStitching(next.words);
     block.push({lineIndex, line, number, rows: line.label?.rows ?? null, mayGoOn});
   });
   return [...blocks, spread(block, undefined)].flat();

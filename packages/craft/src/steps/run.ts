@@ -83,9 +83,10 @@ export function workRun(
 
   // Repeated rows have been judged where they are written: only the line's own total can be wrong.
   const {verdict} = result;
-    if (verdict.kind === 'disagreed') {
+  if (verdict.kind === 'disagreed') {
     const isOwnTotal = verdict.fault === 'makes' && verdict.printed === printed;
-    if ((repeats ? !isOwnTotal : REACHES_ELSEWHERE.test(line.words)) || turn.mayGoOn) result.verdict = UNCHECKED;
+    if ((repeats ? !isOwnTotal : REACHES_ELSEWHERE.test(line.words)) || turn.mayGoOn)
+      result.verdict = UNCHECKED;
   }
   const stated = printed ?? (repeat?.extent.kind === 'toCount' ? repeat.extent.stitches : null);
   if (stated !== null && result.edge.fabric.count !== stated) {

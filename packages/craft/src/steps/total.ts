@@ -61,7 +61,7 @@ const STOP = / *(?=[.!](?!\d)|$|[([][a-z])/;
 const BRACKETED =
   /[([{<]{1,2}((?:[^()[\]{}<>]|[([][\d ,;:/-]+[)\]]){1,100})[)\]}>]{1,2}(?: ?(sts|stitches)\b)?/g;
 const AFTER_MARK = everywhere(
-  re`(?: -+>? ?|(?<=[a-z.)\]])-+>? ?(?=\d+${SIZES}(?:${STITCHES}|${CROCHET_STITCH}|${OTHER_UNIT}|ch-\d)\b|(?<= )\d+$)|=>? ?|→ ?|\| ?|: )(?=\d|total)(${WORDS})${STOP}`,
+  re`(?: -+>? ?|(?<=[a-z.)\]])-+>? ?(?!(?<=\bch-|chain-)\d+ (?:sp|l))(?=\d+${SIZES}(?:${STITCHES}|${CROCHET_STITCH}|${OTHER_UNIT}|ch-\d)\b|(?<= )\d+$)|=>? ?|→ ?|\| ?|: )(?=\d|total)(${WORDS})${STOP}`,
 );
 const SENTENCE = everywhere(
   re`(?<=[.;,)\]*] {1,40})(?=\(?\d|total|for a total|st(?:itch)? count)(${WORDS})${STOP}`,
@@ -93,10 +93,7 @@ export function findTotal(text: string): Total {
         .replace(/[([][^()[\]]*[)\]]/g, '')
         .replace(/^\W+/, '')
         .split(/[.!]/)[0] ?? '';
-    const goesOn =
-      isStitching(next) &&
-      !readStatement(next) &&
-      !/^(?:join|sl|ss)/.test(next);
+    const goesOn = isStitching(next) && !readStatement(next) && !/^(?:join|sl|ss)/.test(next);
     if (!goesOn && isTotal(statement, before, after)) found.push({...span, ...statement});
   };
 
@@ -137,7 +134,8 @@ export function findTotal(text: string): Total {
       if (!/[a-z]/.test(before) || (!plainly && IS_GROUP.test(after) && /[a-z]/.test(match[0])))
         return false;
       const listsSizes = /\d ?$/.test(before) && /^\d+[,;-]/.test(match[1] ?? '');
-      if (listsSizes || (match[2] && /(?:\d|next|last|first|rem|these|off|on) *$/.test(before))) return false;
+      if (listsSizes || (match[2] && /(?:\d|next|last|first|rem|these|off|on) *$/.test(before)))
+        return false;
       return (
         plainly ||
         ENDS_INSTRUCTION.test(after) ||

@@ -100,7 +100,10 @@ export function inSize<Pattern extends Instructions>(pattern: Pattern, sizeIndex
 }
 
 /** The same pattern in US or UK terms. */
-export function inTerms<Pattern extends Instructions & {gauge?: string}>(pattern: Pattern, terms: Terms): Pattern {
+export function inTerms<Pattern extends Instructions & {gauge?: string}>(
+  pattern: Pattern,
+  terms: Terms,
+): Pattern {
   if (terms === pattern.terms) return pattern;
   const convert = (text: string) => convertTerms(text, pattern.craft, pattern.terms, terms);
   return {
@@ -108,7 +111,10 @@ export function inTerms<Pattern extends Instructions & {gauge?: string}>(pattern
     ...(pattern.gauge ? {gauge: convert(pattern.gauge)} : {}),
     terms,
     notes: convert(pattern.notes),
-    abbreviations: pattern.abbreviations.map(({term, meaning}) => ({term: convert(term), meaning: convert(meaning)})),
+    abbreviations: pattern.abbreviations.map(({term, meaning}) => ({
+      term: convert(term),
+      meaning: convert(meaning),
+    })),
     steps: pattern.steps.map(step => ({...step, text: convert(step.text)})),
   };
 }

@@ -7,8 +7,23 @@ type Draft = string[] | (Partial<Step> & {lines: string[]});
 export function instructionsOf(craft: Craft, drafts: Draft[], sizes: string[] = []): Instructions {
   const steps = drafts.map((draft, index) => {
     const {lines, ...rest} = Array.isArray(draft) ? {lines: draft} : draft;
-    return {index, text: lines.join('\n'), targetRows: null, targetStitches: null, repeats: null, videoId: null, ...rest};
+    return {
+      index,
+      text: lines.join('\n'),
+      targetRows: null,
+      targetStitches: null,
+      repeats: null,
+      videoId: null,
+      ...rest,
+    };
   });
-  const instructions: Instructions = {craft, terms: 'us', sizes, abbreviations: [], notes: '', steps};
+  const instructions: Instructions = {
+    craft,
+    terms: 'us',
+    sizes,
+    abbreviations: [],
+    notes: '',
+    steps,
+  };
   return {...instructions, steps: retarget(instructions)};
 }
