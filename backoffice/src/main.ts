@@ -1,4 +1,5 @@
 import {program} from 'commander';
+import {renderClipsCommand} from './verbs/renderClips';
 
 // Each verb is imported when it runs, so that none waits for the libraries of the others.
 program.name('backoffice').description("The content editor's commands.");
@@ -13,5 +14,10 @@ program
   .command('count')
   .description('count the stitches of rows given as JSON lines on standard input')
   .action(async () => (await import('./verbs/count')).count());
+
+program
+  .command('render')
+  .description('Render clips or covers into content/.')
+  .addCommand(renderClipsCommand);
 
 await program.parseAsync();

@@ -1,0 +1,80 @@
+import {type Vector, add, clamp, ease, mix, rotate} from '../../maths';
+import {type Loop, type Track, along, during, strandsOver, through, tween} from '../stage';
+import {HEIGHT, WIDTH} from './places';
+import {type Crochet, RESTING_ROLL} from './work';
+
+/** A way into the fabric. */
+export interface Entry {
+  hole: Vector;
+  pitch: number;
+  /** The legs of the target that must end up over the hook, and how many other strands may. */
+  legs: string[];
+  others?: number;
+}
+
+export const FRONT_LEG = '-';
+export const BACK_LEG = '+';
+
+export const BOTH_LOOPS: Entry = {hole: [0, -2.6, 0], pitch: 12, legs: [FRONT_LEG, BACK_LEG]};
+export const BACK_LOOP: Entry = {hole: [0, 0.3, -0.3], pitch: 46, legs: [BACK_LEG]};
+export const FRONT_LOOP: Entry = {hole: [0, 0.6, 0], pitch: -38, legs: [FRONT_LEG]};
+export const CHAIN_SPACE: Entry = {...BOTH_LOOPS, hole: [0, -6.5, 0], pitch: 18, others: 1};
+
+/** How much of the hook goes through the fabric. */
+export const DEPTH = 16;
+const YAW = 64;
+
+/** The strands of earlier work that lie over the hook, or on the side at `angle`. */
+export const fabricOver = (work: Crochet, height = 9, angle = 0) =>
+  work.strands
+    .flatMap(strand => strandsOver(strand, work.hook.pose, height, angle))
+    .filter(crossing => !work.ownLoops.some(({name}) => name === crossing.slice(0, -1)));
+
+/** A yarn over would slip round the tip as the hook swings, unless the finger swings with it. */
+export function swingFinger(work: Crochet, angle: number): Track {
+  const rest = work.finger;
+  const swing = work.held.at(-1)!.root ? 0 : angle;
+  return time => {
+    work.finger = rotate(rest, [0, 1, 0], -swing * ease(time));
+  };
+}
+
+export const light = (work: Crochet, ...loops: Loop[]) =>
+  work.play(0.3, ...loops.map(loop => tween(loop, 'glow', 1)));
+
+/** Pushes the hook from front to back into the next stitch, or into one further `ahead`. */
+export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOOPS, ahead = 0) {
+  const {hook} = work;
+  const target = work.targets[ahead]!;
+  const tallness = clamp((work.height - HEIGHT.sc) / (HEIGHT.tr - HEIGHT.sc));
+  const swing = swingFinger(work, 55);
+  work.hole = work.place(add(hole, [-WIDTH * ahead, 0, 0]));
+  const poised = through(work.hole, -6, YAW + work.turn, pitch, RESTING_ROLL);
+
+  if (!target.glow) light(work, target);
+  work.play(
+    0.9,
+    hook.moveTo(poised, add(work.fromMaker([0, 1, 6]), work.origin, -1)),
+    ...work.slide(work.held.length > 1 ? 9 : 7),
+    during(0, 0.7, swing),
+    during(0.2, 1, tween(work, 'lean', mix(34, 60, Math.sqrt(tallness)) - (pitch - 12) / 2)),
+  );
+  const entered = {...poised, tip: along(poised, -6 - DEPTH)};
+  work.play(0.8, hook.moveTo(entered), ...work.slide(DEPTH + mix(8.5, 14, tallness)));
+
+  const over = fabricOver(work);
+  const own = over.filter(crossing => crossing.slice(0, -1) === target.name);
+  work.expect(
+    'the stitch over the hook',
+    own.slice(0, legs.length),
+    legs.map(leg => target.name + leg),
+  );
+  work.expect(
+    `the count of strands over the hook (${over.join(' ')})`,
+    over.length,
+    legs.length + others,
+  );
+  // Levelling the hook brings its tip into view behind the fabric.
+  const level = through(work.hole, DEPTH, poised.yaw - 6, pitch / 4 - 4, RESTING_ROLL);
+  work.play(0.45, hook.moveTo(level), time => swing(1 - time));
+}

@@ -1,0 +1,139 @@
+import {type Vector, add, clamp, degrees, ease, mix, rotate, subtract} from '../../maths';
+import {
+  COLOURS,
+  type Loop,
+  type Pose,
+  type Ring,
+  Stage,
+  type Strand,
+  type Track,
+  angleAround,
+  glide,
+  ringOn,
+  through,
+  tween,
+} from '../stage';
+import {Hook, SHAFT} from './hook';
+import {HEIGHT, carried} from './places';
+
+const UPRIGHT: Vector = [0, 1, 0];
+const LOOP_SPACING = 3.6;
+export const RESTING_ROLL = 25;
+
+/** A right-hander's crochet in progress. Places are measured from the stitch being worked into. */
+export class Crochet extends Stage {
+  readonly hook = new Hook(through([0, 0, 0], 0, 0, 0));
+  /** The strand that leads to the ball. */
+  yarn!: Strand;
+  /** The colour that loops take once they are on the shaft. */
+  rowColour: Vector = COLOURS.row;
+  /** Where the unseen finger holds the working yarn. */
+  finger: Vector = [-22, 19, -27];
+  /** The hook's yaw between moves. */
+  yaw = 24;
+  /** Loops on the shaft, oldest first. */
+  held: Loop[] = [];
+  caught?: Loop;
+  /** The loops of this row, which are not the fabric that it is worked into. */
+  ownLoops: Loop[] = [];
+  /** Unworked tops of the row below, next first. */
+  targets: Loop[] = [];
+  /** Where the hook passes through the fabric, while it does. */
+  hole?: Vector;
+  /** How far the loops on the shaft have opened to let the hook's head by, 0 to 1. */
+  opening = 0;
+  /** How far the newest stitches bow towards the hook, in degrees. */
+  lean = 0;
+  /** How far the fabric folds back on both sides of the stitch, 0 to 1; forward if negative. */
+  fold = 0;
+
+  /** `radius` is that of a tube, worked from outside. */
+  constructor(
+    readonly height = HEIGHT.sc,
+    readonly radius = Infinity,
+  ) {
+    super();
+    this.props.add(this.hook);
+  }
+
+  /** Ends the laying: leads a strand on to the finger, as the working yarn. */
+  leadToFinger(yarn: Strand, via: Vector[]) {
+    this.yarn = yarn;
+    yarn.colour = COLOURS.working;
+    yarn.leadsToBall = true;
+    yarn.lay([...via, this.fromMaker(this.finger)]);
+    yarn.end.place = () => this.fromMaker(this.finger);
+    this.finishLaying();
+  }
+
+  /** A place on the stage, from one in the fabric. */
+  readonly place = ([x, y, z]: Vector) => {
+    const {radius} = this;
+    if (radius === Infinity) return this.fromMaker([x, y, z]);
+    const onTube = rotate([0, y, radius + z], UPRIGHT, degrees(x / radius));
+    return this.fromMaker(add(onTube, [0, 0, -radius]));
+  };
+
+  /** The hook between moves, with its first loop at a place in the fabric. */
+  above(point: Vector): Pose {
+    return through(this.place(point), SHAFT, this.yaw + this.turn, 8, RESTING_ROLL);
+  }
+
+  /** Holds a head at a place in the fabric, giving as the fabric leans and folds. */
+  resting(ring: Ring) {
+    const still = carried(ring, this.place);
+    return (): Ring => {
+      if (!this.lean && !this.fold) return still;
+      const [x, y] = this.toMaker(still.centre);
+      return this.fold || (y > 2 && x > -8 && x < 48) ? {...still, warp: this.give} : still;
+    };
+  }
+
+  centreOf(loop: Loop) {
+    const {centre, warp} = loop.ring();
+    return warp?.(centre) ?? centre;
+  }
+
+  /** A loop on the shaft turns its head away from where it leaves the fabric. */
+  onShaft(loop: Loop) {
+    const root = (loop.root ?? this.held[0]?.root)?.();
+    const {pose} = this.hook;
+    const towards = root ? angleAround(pose, root) : 180;
+    // The root passes the hook on the side that the row leans from.
+    const away = towards + (towards < Math.sign(this.lean) * 70 ? 180 : -180);
+    const angle = loop.root ? away : 0.8 * away;
+    return ringOn(pose, loop.at, angle, mix(3.3, 4.2, this.opening), mix(105, 120, this.opening));
+  }
+
+  /** Slides loops along the shaft, keeping them together. */
+  slide(newestAt: number, loops = this.held): Track[] {
+    const spacing = this.held.length > 4 ? 2.9 : LOOP_SPACING;
+    return loops.map((loop, age) =>
+      tween(loop, 'at', newestAt + spacing * (loops.length - 1 - age)),
+    );
+  }
+
+  /** Makes another place in the fabric the middle of the picture. */
+  moveOn(to: Vector): Track[] {
+    const turn = this.turn - degrees(to[0] / this.radius);
+    return [glide<'origin'>(this, 'origin', this.place(to)), tween<'turn'>(this, 'turn', turn)];
+  }
+
+  fromMaker(point: Vector) {
+    return add(this.origin, this.turn ? rotate(point, UPRIGHT, -this.turn) : point);
+  }
+
+  toMaker(point: Vector) {
+    const offset = subtract(point, this.origin);
+    return this.turn ? rotate(offset, UPRIGHT, this.turn) : offset;
+  }
+
+  private readonly give = (point: Vector) => {
+    const [x, y, z] = this.toMaker(point);
+    const bow = y > 0 && x > -12 ? this.lean * ease(x, 46, 10) * ease(y, 0, 5) : 0;
+    const angle = bow * mix(0.5, 1, clamp(y / this.height));
+    const leaning = rotate([x - (y * Math.abs(bow)) / 400, y, z], [1, 0, 0], angle);
+    const back = 12 * ease(Math.abs(x), 1, 11) + 0.3 * Math.abs(x) - 9;
+    return this.fromMaker(add(leaning, [0, 0, -back * this.fold]));
+  };
+}

@@ -1,0 +1,47 @@
+import {join} from 'node:path';
+import {CLIP_FORMAT, clipSchema} from '../manifest';
+import {TECHNIQUES} from '../techniques';
+import {type SheetOptions, writeSheet} from './sheet';
+import {solved} from './solved';
+import {describeClip, writeClip} from './writeClip';
+
+export interface ClipOptions extends SheetOptions {
+  /** Where each clip has its folder. */
+  clipsFolder: string;
+  /** For solved frames and contact sheets. */
+  workFolder: string;
+  /** Draw contact sheets instead of clips. */
+  sheets?: boolean;
+}
+
+/** Solves, checks and films the named techniques, or all. One with a fault gets no clip. */
+export async function* renderClips(names: string[], options: ClipOptions) {
+  const known = Object.keys(TECHNIQUES);
+  const unknown = names.filter(name => !known.includes(name));
+  if (unknown.length) {
+    throw new Error(
+      `No technique is called ${unknown.join(' or ')}. There are: ${known.join(', ')}.`,
+    );
+  }
+  for (const id of names.length ? names : known) {
+    const technique = TECHNIQUES[id]!;
+    const {frames, measures, ...footage} = solved(
+      technique,
+      join(options.workFolder, 'solved', id),
+    );
+    const wording = clipSchema.safeParse(describeClip(id, technique, frames)).error?.issues ?? [];
+    const faults = [
+      ...footage.faults,
+      ...wording.map(({path, message}) => `${path.join('.')}: ${message}`),
+    ];
+    let wrote: string | undefined;
+    if (options.sheets) {
+      wrote = join(options.workFolder, `${id}.jpg`);
+      await writeSheet(wrote, technique, frames, options);
+    } else if (!faults.length) {
+      wrote = join(options.clipsFolder, id);
+      await writeClip(wrote, id, technique, frames);
+    }
+    yield {id, seconds: frames.length / CLIP_FORMAT.fps, ...measures, faults, wrote};
+  }
+}

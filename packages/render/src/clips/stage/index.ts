@@ -1,0 +1,11 @@
+export type {Bead, Stretch} from '../solver/beads';
+export type {Rod} from '../solver/rodContacts';
+export * from './checks';
+export * from './colours';
+export * from './footage';
+export * from './pose';
+export * from './ring';
+export * from './stage';
+export * from './strand';
+export * from './tool';
+export * from './tracks';
