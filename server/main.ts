@@ -1,6 +1,7 @@
 import {createTransport} from 'nodemailer';
 import {readEnvironment} from './environment';
-import {createConverter} from './extraction';
+// The folder's index would load the image library, which only the converter's own processes need.
+import {createConverter} from './extraction/converter';
 import {faultCode} from './faults';
 import {startServer} from './start';
 

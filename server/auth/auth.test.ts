@@ -88,6 +88,13 @@ describe('a sign-in code', () => {
 });
 
 describe('a token', () => {
+  test('finds its own user among many that call at once', async () => {
+    const users = await times(8, () => guest(server));
+    await users[0].call('POST', '/auth/signout');
+    const found = await times(40, async n => (await users[n % 8].account()).id);
+    expect(found).toEqual(found.map((_, n) => (n % 8 ? users[n % 8].id : undefined)));
+  });
+
   test("ends at sign-out, and the account's other tokens go on", async () => {
     const [one, two] = [
       await member(server, 'two@loopling.test'),

@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import type {Grant} from '@loopling/contract';
+import DataLoader from 'dataloader';
 import {and, eq, gt, isNull, lte, or, sql} from 'drizzle-orm';
 import {findOrCreateUser, presentUser} from '../account/queries';
 import {users} from '../account/tables';
@@ -29,12 +30,13 @@ export async function closeSession(db: Queryable, token: string) {
 
 export const sessionQuery = (db: Database) =>
   db
-    .select({user: users, expiresAt: sessions.expiresAt})
+    .select({tokenHash: sessions.tokenHash, user: users, expiresAt: sessions.expiresAt})
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        // The subquery hides the list's length, or PostgreSQL would plan every call afresh.
+        sql`${sessions.tokenHash} = any((select ${sql.placeholder('hashes')}::text[])::text[])`,
         or(isNull(sessions.expiresAt), gt(sessions.expiresAt, now)),
       ),
     );
@@ -42,9 +44,18 @@ export const sessionQuery = (db: Database) =>
 /** Finds a token's user. A session in use is renewed, once a day at most. */
 export function prepareUserLookup(db: Database) {
   const query = sessionQuery(db).prepare('find_session');
+  // Requests that arrive together share a query. Nothing is cached, so a sign-out holds at once.
+  const loader = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const found = await query.execute({hashes});
+      return hashes.map(hash => found.find(session => session.tokenHash === hash));
+    },
+    {cache: false, maxBatchSize: 100, batchScheduleFn: run => setImmediate(run)},
+  );
+
   return async (token: string) => {
     const tokenHash = digest(token);
-    const [session] = await query.execute({tokenHash});
+    const session = await loader.load(tokenHash);
     if (!session) return null;
     const {user, expiresAt} = session;
     if (expiresAt && expiresAt.getTime() - Date.now() < (SESSION_DAYS - 1) * DAY_MS) {

@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import {SERVER_TIME_HEADER} from '@loopling/contract';
 import Fastify, {LogController, type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
@@ -12,6 +11,12 @@ import {refuse} from './errors';
 import {addOpenApi} from './openApi';
 import {Refusal} from './refusal';
 import type {Routes} from './routes';
+
+/** No reply is a page, so a browser may neither run nor frame any of them. */
+const SAFE_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
 
 export interface HttpSettings {
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
@@ -46,7 +51,7 @@ export async function serveApi(
     throw new Refusal('not_found', 'There is no such route.');
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, context.clock());
+    reply.headers(SAFE_HEADERS).header(SERVER_TIME_HEADER, context.clock());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done();
   });
@@ -58,8 +63,7 @@ export async function serveApi(
     maxAge: 86_400,
     strictPreflight: false,
   });
-  await app.register(helmet, {crossOriginResourcePolicy: {policy: 'cross-origin'}});
-  await app.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false});
+  await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
   guardRoutes(app, context.db);
   await addRateLimits(app, context.db, rates);
   await addOpenApi(app);

@@ -25,6 +25,17 @@ test('a cursor gives only what changed after it, however old the stamp', async (
   expect(idsIn(await pullAll(user, cursor))).toEqual([offline.id]);
 });
 
+test('a cursor from before the database was restored still gets new changes', async () => {
+  const user = await member(server);
+  await user.put(project());
+  const {cursor} = await user.pull();
+  await server.sql('delete from records where user_id = $1', [user.id]);
+  await server.sql('update users set revision = 0 where id = $1', [user.id]);
+  const later = project();
+  await user.put(later);
+  expect(idsIn(await pullAll(user, cursor))).toEqual([later.id]);
+});
+
 test('pages are limited by count', async () => {
   const user = await member(server);
   const changes = Array.from({length: 400}, () => change('project', project()));

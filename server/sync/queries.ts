@@ -11,14 +11,16 @@ const PAGE_KILOBYTES = 2 * 1024;
 
 /**
  * Taking a revision locks the user's row until the commit, so revisions become visible in order
- * and a cursor cannot pass one that is still being written.
+ * and a cursor cannot pass one that is still being written. Revisions keep up with the clock, so
+ * that they stay ahead of the phones' cursors after the database is restored from a backup.
  *
  * The later stamp wins; on a tie a deletion does, then the greater text. A future stamp is capped
  * to a new time whenever it arrives, so one that is no later than the last such is a replay.
  */
 export const WRITE_RECORD = `
   with account as (
-    update users set revision = revision + 1 where id = $1
+    update users set revision = greatest(revision + 1, (date_part('epoch', now()) * 1000)::bigint)
+    where id = $1
     returning revision, record_kilobytes + $7 <= ${ACCOUNT_RECORD_KILOBYTES} or exists (
       select from records where user_id = $1 and kind = $2 and id = $3 and kilobytes >= $7
     ) as has_room

@@ -1,13 +1,12 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
+import {scripts} from '../../package.json';
 
-/** Runs the production entry as a process of its own, with only the given settings. */
+/** Runs the command of `npm run server` as a process of its own, with only the given settings. */
 export function spawnServer(settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(process.execPath, scripts.server.split(' ').slice(1), {
     env: {PATH: process.env.PATH, PORT: '0', ...settings},
-    // A group of its own, so that a kill takes its converter too.
-    detached: true,
   });
   const output: string[] = [];
   const exited = once(child, 'close').then(([code]) => code as number | null);
@@ -20,21 +19,18 @@ export function spawnServer(settings: Record<string, string>) {
     });
   });
   const failed = () => Promise.reject(new Error(`The server ended:\n${output.join('\n')}`));
+  function end(signal: NodeJS.Signals) {
+    child.kill(signal);
+    return exited;
+  }
 
   return {
     pid: child.pid!,
     exited,
     output: () => output.join('\n'),
     ready: () => Promise.race([url, exited.then(failed)]),
-    stop() {
-      child.kill('SIGTERM');
-      return exited;
-    },
-    async kill() {
-      if (child.exitCode === null && child.signalCode === null)
-        process.kill(-child.pid!, 'SIGKILL');
-      await exited;
-    },
+    stop: () => end('SIGTERM'),
+    kill: () => end('SIGKILL'),
   };
 }
 
