@@ -1,6 +1,6 @@
 import {join} from 'node:path';
 import {sourceOfFile} from './fileKind';
-import type {Conversion, LocalSource, OnProgress, Source} from './types';
+import type {Conversion, LocalSource, Oversight, Source} from './types';
 import {createDownloader, parseAddress} from './web/download';
 import {createWorkers} from './workers';
 
@@ -13,9 +13,13 @@ interface ConverterOptions {
   allowedAddresses?: string[];
 }
 
+interface Job extends Oversight {
+  /** For downloads and pictures. The caller makes it and removes it. */
+  folder: string;
+}
+
 export interface Converter {
-  /** Downloads and pictures go into `folder`, which the caller makes and removes. */
-  convert(source: Source, options: {folder: string; onProgress?: OnProgress}): Promise<Conversion>;
+  convert(source: Source, job: Job): Promise<Conversion>;
   close(): Promise<void>;
 }
 
@@ -28,30 +32,35 @@ export function createConverter({
   const workers = createWorkers(count, pageTimeMs);
   const download = createDownloader(allowedAddresses, downloadTimeMs);
 
-  async function bringIn(source: Source, folder: string): Promise<{local: LocalSource; url?: URL}> {
+  async function bringIn(
+    source: Source,
+    {folder, signal}: Job,
+  ): Promise<{local: LocalSource; url?: URL}> {
     if (source.input === 'file') return {local: await sourceOfFile(source.path)};
     if (source.input !== 'web') return {local: source};
     const path = join(folder, 'download');
-    const {url, contentType} = await download(parseAddress(source.address), path);
+    const {url, contentType} = await download(parseAddress(source.address), path, signal);
     return {local: await sourceOfFile(path, contentType), url};
   }
 
-  async function fetchCover(address: string, page: URL, folder: string) {
+  async function fetchCover(address: string, page: URL, {folder, signal}: Job) {
     const path = join(folder, 'lead-image');
-    await download(parseAddress(address, page), path);
-    return workers.run('drawCover', {path, folder});
+    await download(parseAddress(address, page), path, signal);
+    return workers.run('drawCover', {path, folder}, {signal});
   }
 
   return {
-    async convert(source, {folder, onProgress}) {
-      const {local, url} = await bringIn(source, folder);
-      const {leadImage, ...found} = await workers.run('findPattern', local, onProgress);
+    async convert(source, job) {
+      const {folder, signal} = job;
+      const {local, url} = await bringIn(source, job);
+      const {leadImage, ...found} = await workers.run('findPattern', local, job);
       return {
         ...found,
         async drawPictures() {
-          if (!url || !leadImage) return workers.run('drawPictures', {source: local, folder});
+          if (!url || !leadImage)
+            return workers.run('drawPictures', {source: local, folder}, {signal});
           // A pattern is whole without its cover, so a picture that cannot be had fails nothing.
-          return {cover: await fetchCover(leadImage, url, folder).catch(() => null), pages: []};
+          return {cover: await fetchCover(leadImage, url, job).catch(() => null), pages: []};
         },
       };
     },

@@ -3,7 +3,7 @@ import type {Sharp} from 'sharp';
 import {withPdf} from './pdf/document';
 import {drawCoverPhoto, drawPage} from './pdf/raster';
 import {openPhoto} from './photo/intake';
-import {turnUpright} from './photo/recognise';
+import {orient} from './photo/orientation';
 import type {LocalSource, OnProgress, Pictures} from './types';
 
 /** Enough to read 7-point type and a chart's symbols. */
@@ -36,12 +36,14 @@ export async function savePictures(source: LocalSource, folder: string, onProgre
 
   if (source.input === 'photo') {
     for (const path of source.paths) {
-      await addPage(await turnUpright(await openPhoto(path)), source.paths.length);
+      const photo = await openPhoto(path);
+      const {turn} = await orient(photo);
+      await addPage(photo.rotate(turn), source.paths.length);
     }
   } else if (source.input === 'pdf') {
     await withPdf(source.path, async pdf => {
-      for (const page of pdf.pages()) {
-        const photo = pictures.pages.length === 0 && drawCoverPhoto(page, COVER_EDGE);
+      for (const [page, index] of pdf.pages()) {
+        const photo = index === 0 && drawCoverPhoto(page, COVER_EDGE);
         if (photo) pictures.cover = await saveCover(photo, folder);
         await addPage(drawPage(page, PAGE_EDGE), pdf.pageCount);
       }

@@ -20,6 +20,12 @@ export interface Progress {
 }
 export type OnProgress = (progress: Progress) => void;
 
+export interface Oversight {
+  onProgress?: OnProgress;
+  /** Stops the work, pictures included, which then fails as `timed_out`. */
+  signal?: AbortSignal;
+}
+
 export interface ExtractedText {
   /** One printed line a line, a blank line between blocks, tabs between cells, `#` headings. */
   text: string;

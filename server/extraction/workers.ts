@@ -3,7 +3,7 @@ import {pathToFileURL} from 'node:url';
 import pLimit from 'p-limit';
 import {Tinypool} from 'tinypool';
 import {ConversionError} from './errors';
-import type {OnProgress, Outcome, Progress} from './types';
+import type {Outcome, Oversight, Progress} from './types';
 import type * as tasks from './worker';
 
 type Tasks = typeof tasks;
@@ -13,6 +13,8 @@ type Result<Name extends keyof Tasks> = Extract<
 >['value'];
 
 const HEAP_MEGABYTES = 320;
+/** Large enough that a page's glyphs are garbage before a collection has to copy them. */
+const NURSERY_MEGABYTES = 32;
 const WASM_MEGABYTES = 384;
 const WASM_PAGES_PER_MEGABYTE = 16;
 
@@ -23,7 +25,7 @@ export function createWorkers(count: number, pageTimeMs: number) {
   const inTurn = pLimit(count);
   let pool: Tinypool | undefined;
 
-  async function runNow<Value>(name: string, task: unknown, onProgress?: OnProgress) {
+  async function runNow<Value>(name: string, task: unknown, {onProgress, signal}: Oversight) {
     pool ??= new Tinypool({
       filename: new URL('./worker.ts', import.meta.url).href,
       runtime: 'child_process',
@@ -33,10 +35,13 @@ export function createWorkers(count: number, pageTimeMs: number) {
       execArgv: [
         `--import=${typeScriptLoader}`,
         `--max-old-space-size=${HEAP_MEGABYTES}`,
+        `--min-semi-space-size=${NURSERY_MEGABYTES}`,
+        `--max-semi-space-size=${NURSERY_MEGABYTES}`,
         `--wasm-max-mem-pages=${WASM_MEGABYTES * WASM_PAGES_PER_MEGABYTE}`,
       ],
     });
     const overdue = new AbortController();
+    const stop = AbortSignal.any(signal ? [signal, overdue.signal] : [overdue.signal]);
     const timer = setTimeout(() => overdue.abort(), pageTimeMs);
     const channel = {
       postMessage(progress: Progress) {
@@ -45,9 +50,9 @@ export function createWorkers(count: number, pageTimeMs: number) {
       },
     };
     const outcome: Outcome<Value> = await pool
-      .run(task, {name, channel, signal: overdue.signal})
+      .run(task, {name, channel, signal: stop})
       .catch(cause => {
-        throw new ConversionError(overdue.signal.aborted ? 'timed_out' : 'server_fault', {cause});
+        throw new ConversionError(stop.aborted ? 'timed_out' : 'server_fault', {cause});
       })
       .finally(() => clearTimeout(timer));
     if ('failure' in outcome) throw new ConversionError(outcome.failure);
@@ -58,8 +63,8 @@ export function createWorkers(count: number, pageTimeMs: number) {
     run: <Name extends keyof Tasks>(
       name: Name,
       task: Parameters<Tasks[Name]>[0],
-      onProgress?: OnProgress,
-    ) => inTurn(() => runNow<Result<Name>>(name, task, onProgress)),
+      oversight: Oversight,
+    ) => inTurn(() => runNow<Result<Name>>(name, task, oversight)),
     close: async () => pool?.destroy(),
   };
 }

@@ -1,9 +1,20 @@
-import {isCountAlone} from '../wording';
+import {isCountAlone, isLabelAlone} from '../wording';
 import {lastOf} from './lists';
 import type {Block} from './order';
 import {firstStored, lastStored, type Line, type Phrase} from './sheet';
 
 const MOST_LINES_IN_A_ROW = 9;
+const MOST_SHARED_LINES = 3;
+
+/** A short first cell stands half a line below the top of a wrapped second one. */
+const isCentredBeside = ([cell]: Line, above?: Line) =>
+  !!above && cell.right < above[0].left && cell.baseline - above[0].baseline < cell.size;
+
+/** The lines of a table that is stored column by column interleave too. */
+const isOneRow = (lines: Line[]) =>
+  lines.length <= MOST_LINES_IN_A_ROW &&
+  lines.filter(line => line.length > 1).length <= MOST_SHARED_LINES &&
+  lines.filter(([{text}]) => isLabelAlone(text) || /^\d+$/.test(text)).length <= 1;
 
 /** A table's row is stored cell by cell, so the lines of its wrapped cells interleave in the file. */
 function joinStoredRows(block: Block): Line[] {
@@ -11,7 +22,8 @@ function joinStoredRows(block: Block): Line[] {
   for (const line of block) {
     const group = {lines: [line], first: firstStored(line), last: lastStored(line)};
     for (let above = groups.at(-1); above; above = groups.at(-1)) {
-      if (above.last < group.first || above.first > group.last) break;
+      if (above.last < group.first) break;
+      if (above.first > group.last && !isCentredBeside(line, above.lines.at(-1))) break;
       group.lines = [...above.lines, ...group.lines];
       group.first = Math.min(above.first, group.first);
       group.last = Math.max(above.last, group.last);
@@ -20,7 +32,7 @@ function joinStoredRows(block: Block): Line[] {
     groups.push(group);
   }
   return groups.flatMap(({lines, first, last}): Line[] => {
-    if (lines.length === 1 || lines.length > MOST_LINES_IN_A_ROW) return lines;
+    if (lines.length === 1 || !isOneRow(lines)) return lines;
     const [opening, ...rest] = lines.flat().sort((a, b) => a.order - b.order);
     return opening && rest.length === last - first ? [[opening, ...rest]] : lines;
   });

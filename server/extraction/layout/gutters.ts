@@ -41,7 +41,7 @@ function guttersIn(lines: Line[], em: number): Gutter[] {
 }
 
 /** How often the file goes from the left side straight on to text beside it on the right. */
-export function crossings(left: Phrase[], right: Phrase[]) {
+function crossings(left: Phrase[], right: Phrase[]) {
   const stored = new Map(left.map(phrase => [phrase.order, phrase]));
   return right.filter(({order, baseline, size}) => {
     const rise = (stored.get(order - 1)?.baseline ?? Infinity) - baseline;

@@ -54,6 +54,7 @@ export function trimMargins(sheets: Sheet[]): {pages: Phrase[][]; running: Phras
   });
 
   const running = new Set<Phrase>();
+  let isKeyKept = false;
   sheets.forEach((sheet, page) => {
     const recurs = (phrase: Phrase) =>
       signaturesOf(phrase, sheet, page).some(signature => {
@@ -68,14 +69,15 @@ export function trimMargins(sheets: Sheet[]): {pages: Phrase[][]; running: Phras
         lengthOf(line.filter(recurs)) > lengthOf(line) / 2);
 
     for (const {lines, count} of margins[page] ?? []) {
-      let held: Phrase[] = [];
-      for (const [index, line] of lines.slice(0, count).entries()) {
-        if (!isRunning(line)) break;
-        held.push(...line);
-        if (!standsApart(line, lines[index + 1])) continue;
-        for (const phrase of held) running.add(phrase);
-        held = [];
-      }
+      const firstOwn = lines.findIndex((line, index) => index >= count || !isRunning(line));
+      const repeated = firstOwn < 0 ? lines : lines.slice(0, firstOwn);
+      const depth =
+        1 + repeated.findLastIndex((line, index) => standsApart(line, lines[index + 1]));
+      const phrases = lines.slice(0, depth).flat();
+      // A key to the abbreviations may head every page.
+      if (!isKeyKept && phrases.filter(({text}) => text.includes('=')).length >= 3)
+        isKeyKept = true;
+      else for (const phrase of phrases) running.add(phrase);
     }
   });
 

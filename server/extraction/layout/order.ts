@@ -1,4 +1,5 @@
-import {crossings, findGutter, sidesOf, type Gutter} from './gutters';
+import {hasWord} from '../wording';
+import {findGutter, sidesOf, type Gutter} from './gutters';
 import {greatest} from './lists';
 import {firstStored, lastStored, leftOf, linesOf, type Line, type Phrase} from './sheet';
 
@@ -19,21 +20,25 @@ function endOfColumns(lines: Line[], {x, end}: Gutter) {
   return greatest(ends, index => Math.round(4 * dropTo(lines, index))) ?? end;
 }
 
+const isStoredNext = (above?: Line, below?: Line) =>
+  !!above && !!below && firstStored(below) === lastStored(above) + 1;
+
 /**
  * Sections that are each set in columns share one gutter. The sign is a gap right across them,
- * with both columns above it stored before anything below.
+ * which the file never steps over, though above it it climbs from the left column to the right.
  */
 function endOfSection(lines: Line[], {x, start, end}: Gutter) {
   for (let index = start + 2; index < end; index++) {
     if (dropTo(lines, index) < 1.8) continue;
-    const above = lines.slice(start, index);
-    const [left, right] = sidesOf(above, x);
-    const isSection =
-      Math.min(linesOf(left).length, linesOf(right).length) >= 2 &&
-      crossings(left, right) <= 1 &&
-      lastStored(left) < firstStored(right) &&
-      lastStored(right) < firstStored(lines.slice(index, end).flat());
-    if (isSection) return index;
+    const above = sidesOf(lines.slice(start, index), x);
+    const heights = new Map(above[0].map(({order, baseline}) => [order, baseline]));
+    const climbs = above[1].some(
+      ({text, order, baseline, size}) =>
+        hasWord(text) && (heights.get(order - 1) ?? -Infinity) > baseline + size,
+    );
+    const stepsOver = (below: Phrase[], side: number) =>
+      isStoredNext(linesOf(above[side] ?? []).at(-1), linesOf(below)[0]);
+    if (climbs && !sidesOf(lines.slice(index, end), x).some(stepsOver)) return index;
   }
   return end;
 }
@@ -50,7 +55,7 @@ function cut(lines: Line[]): Block[] {
 /** Whether a block stands right under another and is stored right after it. */
 function continues(above: Block, [first]: Block) {
   const last = above.at(-1);
-  if (!last || !first || firstStored(first) !== lastStored(last) + 1) return false;
+  if (!last || !first || !isStoredNext(last, first)) return false;
   const drop = dropTo([last, first], 1);
   return drop > 0 && drop < 3 && Math.abs(leftOf(first) - leftOf(last)) < 3 * last[0].size;
 }

@@ -9,8 +9,8 @@ const SECURITY_ERROR = 5;
 interface Pdf {
   pageCount: number;
   metadata(name: 'Title' | 'Author'): string | undefined;
-  /** Each page is closed when the next is asked for. */
-  pages(): Iterable<number>;
+  /** All the pages, or those with the given indexes. Each is closed when the next is asked for. */
+  pages(only?: number[]): Iterable<readonly [page: number, index: number]>;
 }
 
 function whyUnopened(bytes: Buffer) {
@@ -19,12 +19,12 @@ function whyUnopened(bytes: Buffer) {
   return bytes.length === 0 || bytes.includes('%PDF-') ? 'file_damaged' : 'file_type';
 }
 
-function* pagesOf(document: number, pageCount: number) {
-  for (let index = 0; index < pageCount; index++) {
+function* pagesOf(document: number, indexes: Iterable<number>) {
+  for (const index of indexes) {
     const page = pdfium.FPDF_LoadPage(document, index);
     if (!page) throw new ConversionError('file_damaged');
     try {
-      yield page;
+      yield [page, index] as const;
     } finally {
       pdfium.FPDF_ClosePage(page);
     }
@@ -44,7 +44,7 @@ export async function withPdf<Value>(path: string, work: (pdf: Pdf) => Promise<V
       pageCount,
       metadata: name =>
         outText(pdfium.FPDF_GetMetaText(document, name, OUT, OUT_BYTES), 'utf16le') || undefined,
-      pages: () => pagesOf(document, pageCount),
+      pages: only => pagesOf(document, only ?? Array(pageCount).keys()),
     });
   } finally {
     pdfium.FPDF_CloseDocument(document);

@@ -1,4 +1,5 @@
 import {transform} from './boxes';
+import {UNNAMED} from './ligatures';
 import {
   OUT,
   OUT_BYTES,
@@ -25,6 +26,7 @@ const BOLD_FONT = /bold|black|heavy|demi|-(?:bd|blk|hv|sb)|cmbx|sfbx/i;
 const PICTURE_FONT = /wingdings|webdings|dingbats/i;
 /** PDFium's mark for a hyphen that ends a line. */
 const LINE_END_HYPHEN = 2;
+const SPACE = 0x20;
 
 interface Style {
   frame: Matrix;
@@ -39,8 +41,8 @@ export interface Glyph {
   left: number;
   right: number;
   style: Style;
-  /** The file has a space before it. Many files have none, and only leave a gap. */
-  afterSpace: boolean;
+  /** Many files store no spaces and only leave gaps, at which PDFium suspects one. */
+  spaceBefore: 'stored' | 'suspected' | null;
 }
 
 function styleAt(textPage: number, index: number, fontName: string): Style | null {
@@ -63,12 +65,12 @@ function styleAt(textPage: number, index: number, fontName: string): Style | nul
 }
 
 const isSpace = (code: number) =>
-  code <= 0x20 ? code !== LINE_END_HYPHEN : code > 0x7e && /\s/.test(String.fromCharCode(code));
+  (code <= SPACE || code > 0x7e) && /\s/.test(String.fromCharCode(code));
 
 function textOf(code: number, style: Style) {
   if (code === LINE_END_HYPHEN) return '-';
   if (style.isPicture) return '•';
-  return code > 0x10ffff ? '' : String.fromCodePoint(code);
+  return code < SPACE || code > 0x10ffff ? UNNAMED : String.fromCodePoint(code);
 }
 
 /** The glyphs that a person sees on a page, in the order in which the file stores them. */
@@ -89,14 +91,15 @@ export function glyphsOf(page: number, scene: Scene): Glyph[] {
     const count = pdfium.FPDFText_CountChars(textPage);
     let lastObject = 0;
     let style: Style | null = null;
-    let afterSpace = false;
+    let spaceBefore: Glyph['spaceBefore'] = null;
     // Judged at the first glyph of each word.
     let shown: boolean | null = null;
 
     for (let index = 0; index < count; index++) {
       const code = pdfium.FPDFText_GetUnicode(textPage, index);
       if (isSpace(code)) {
-        afterSpace ||= pdfium.FPDFText_IsGenerated(textPage, index) === 0;
+        if (pdfium.FPDFText_IsGenerated(textPage, index) === 0) spaceBefore = 'stored';
+        else if (code === SPACE) spaceBefore ??= 'suspected';
         shown = null;
         continue;
       }
@@ -112,8 +115,8 @@ export function glyphsOf(page: number, scene: Scene): Glyph[] {
       shown ??= isShown(scene, object, (box.x0 + box.x1) / 2, (box.y0 + box.y1) / 2);
       if (!shown) continue;
       const {x0: left, x1: right} = transform(box, style.frame);
-      glyphs.push({text: textOf(code, style), left, right, style, afterSpace});
-      afterSpace = false;
+      glyphs.push({text: textOf(code, style), left, right, style, spaceBefore});
+      spaceBefore = null;
     }
     return glyphs;
   } finally {

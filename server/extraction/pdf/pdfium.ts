@@ -5,9 +5,19 @@ import {ConversionError} from '../errors';
 
 const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
 
-/** PDFium's C API. Documents, pages and objects are pointers, which their owner must close. */
-export const pdfium = await init({wasmBinary: new Uint8Array(await readFile(wasmPath)).buffer});
-pdfium.PDFiumExt_Init();
+const wrapped = await init({wasmBinary: new Uint8Array(await readFile(wasmPath)).buffer});
+wrapped.PDFiumExt_Init();
+
+/**
+ * PDFium's C API. Documents, pages and objects are pointers, which their owner must close.
+ * The wrappers cost more than the calls made for each glyph, so only calls with a string keep one.
+ */
+export const pdfium: typeof wrapped = {
+  ...wrapped,
+  ...wrapped.pdfium.wasmExports,
+  FPDF_LoadMemDocument: wrapped.FPDF_LoadMemDocument,
+  FPDF_GetMetaText: wrapped.FPDF_GetMetaText,
+};
 
 /** The views are replaced whenever the memory grows, so none may be kept. */
 export const memory: {

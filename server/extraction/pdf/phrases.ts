@@ -1,11 +1,15 @@
-import {median, splitWhere} from '../layout/lists';
+import {median, splitWhere, type Some} from '../layout/lists';
 import {PHRASE_GAP, type Phrase, type Sheet} from '../layout/sheet';
 import {transform} from './boxes';
 import {glyphsOf, READING_FRAMES, type Glyph} from './glyphs';
+import {spellLigatures} from './ligatures';
 import type {Scene} from './scene';
 
 /** In ems, like every distance here. */
 const WORD_GAP = 0.14;
+const SUSPECTED_WORD_GAP = 0.02;
+
+const TRACKING_SAMPLE = 16;
 
 const gapBetween = (before: Glyph, glyph: Glyph) =>
   (glyph.left - before.right) / Math.max(before.style.size, glyph.style.size);
@@ -19,21 +23,27 @@ function endsPhrase(before: Glyph, glyph: Glyph) {
   );
 }
 
-/** The gap that a letter-spaced title leaves between all its letters. */
-function trackingOf(glyphs: Glyph[]) {
+/** The gap that a letter-spaced title leaves between all its letters; negative for slanted type. */
+function trackingOf(glyphs: Some<Glyph>) {
   const gaps: number[] = [];
-  glyphs.forEach((glyph, index) => {
-    const before = glyphs[index - 1];
-    if (before && !glyph.afterSpace) gaps.push(gapBetween(before, glyph));
-  });
-  const isSpaced = gaps.length >= 3 && gaps.filter(gap => gap > 0.05).length > 0.75 * gaps.length;
+  let [wide, before] = [0, glyphs[0]];
+  for (const glyph of glyphs.slice(1, TRACKING_SAMPLE)) {
+    const gap = gapBetween(before, glyph);
+    before = glyph;
+    if (glyph.spaceBefore === 'stored') continue;
+    gaps.push(gap);
+    if (Math.abs(gap) > 0.05) wide++;
+  }
+  const isSpaced = gaps.length >= 3 && wide > 0.75 * gaps.length;
   return isSpaced && /\p{L}{3}/u.test(glyphs.map(glyph => glyph.text).join('')) ? median(gaps) : 0;
 }
 
 function startsWord(before: Glyph, glyph: Glyph, tracking: number) {
   const gap = gapBetween(before, glyph) - tracking;
   // Some files follow a ligature with a space that takes no room.
-  if (glyph.afterSpace) return Math.abs(gap) > 0.01 || !/[filﬀ-ﬄ]/.test(before.text);
+  if (glyph.spaceBefore === 'stored') return Math.abs(gap) > 0.01 || !/[filﬀ-ﬄ]/.test(before.text);
+  // An f leans over the space after it.
+  if (glyph.spaceBefore && tracking <= 0) return gap > SUSPECTED_WORD_GAP || before.text === 'f';
   // The small, raised 1 of a fraction must not turn 6 1/2 into 61/2.
   const startsFraction =
     glyph.style.size < 0.8 * before.style.size && /^\d\d$/.test(before.text + glyph.text);
@@ -41,14 +51,14 @@ function startsWord(before: Glyph, glyph: Glyph, tracking: number) {
 }
 
 const tidy = (text: string) =>
-  text
-    .replace(/[ﬀ-ﬆ]/g, ligature => ligature.normalize('NFKC'))
+  spellLigatures(text)
+    .replace(/(?<=\d)(?=[1357](?:⁄[248]|\/[248]["”]))/g, ' ')
     .replace(/\u00ad$|[\u2010\u2011]/g, '-')
     .replace(/^[\p{Co}●○◦▪■□☐‣∙·](?= |$)/u, '•')
     .replace(/[\p{C}\ufffd]/gu, '')
     .trim();
 
-function phraseOf(glyphs: [Glyph, ...Glyph[]]): Omit<Phrase, 'order'> {
+function phraseOf(glyphs: Some<Glyph>): Omit<Phrase, 'order'> {
   const tracking = trackingOf(glyphs);
   let [before] = glyphs;
   let {text, style, right} = before;

@@ -10,7 +10,6 @@ import {withPdf} from './document';
 import {sheetsOf} from './phrases';
 import {sceneOf, type Scene} from './scene';
 
-const SCAN_EDGE = 2800;
 /** No more characters than a scanner's stamp or a caption has. */
 const FEW_CHARACTERS = 120;
 /** Lettering turned into outlines leaves an object for each letter or line. */
@@ -27,10 +26,14 @@ function needsRecognition(scene: Scene, sheets: Sheet[]) {
   return length > 0 ? pictured > 0.7 : pictured > 0.1 || scene.objectCount > MANY_OBJECTS;
 }
 
-async function recognisePage(page: number) {
+/** Beside pages of text, a pictured page is mostly a photo, so a glance must show print on it. */
+async function recognisePage(page: number, isAmongText: boolean) {
   const {drawPage} = await import('./raster');
+  const {READING_EDGE} = await import('../photo/prepare');
+  const {orient} = await import('../photo/orientation');
   const {recognise} = await import('../photo/recognise');
-  return recognise(drawPage(page, SCAN_EDGE));
+  const scan = await orient(drawPage(page, READING_EDGE));
+  return scan.showsPrint || !isAmongText ? recognise(scan.page) : null;
 }
 
 /** A few words that run across a page's main text label a diagram, unless they give credit. */
@@ -47,23 +50,31 @@ function withoutLabels(sheets: Sheet[]) {
 export const readPdf = (path: string, onProgress: OnProgress): Promise<ExtractedText> =>
   withPdf(path, async pdf => {
     const pages: Sheet[][] = [];
-    let recognised = false;
-    let length = 0;
-    for (const page of pdf.pages()) {
+    const pictured: number[] = [];
+    let [done, length, recognised] = [0, 0, false];
+    const finishPage = () => onProgress({page: ++done, pages: pdf.pageCount});
+
+    for (const [page, index] of pdf.pages()) {
       const scene = sceneOf(page);
-      let sheets: Sheet[] = withoutLabels(sheetsOf(page, scene));
-      if (needsRecognition(scene, sheets)) {
-        const scan = await recognisePage(page);
-        if (lengthOf(scan.phrases) > 2 * lengthOfPage(sheets)) {
-          sheets = [scan];
-          recognised = true;
-        }
-      }
+      const sheets = withoutLabels(sheetsOf(page, scene));
       length += lengthOfPage(sheets);
       if (length > CONVERSION_LIMITS.textLength) throw new ConversionError('text_too_long');
       pages.push(sheets);
-      onProgress({page: pages.length, pages: pdf.pageCount});
+      if (needsRecognition(scene, sheets)) pictured.push(index);
+      else finishPage();
     }
+
+    const isAmongText = pictured.length < pdf.pageCount / 2;
+    for (const [page, index] of pdf.pages(pictured)) {
+      const stored = lengthOfPage(pages[index] ?? []);
+      const scan = isAmongText && stored > 0 ? null : await recognisePage(page, isAmongText);
+      if (scan && lengthOf(scan.phrases) > (isAmongText ? FEW_CHARACTERS : 2 * stored)) {
+        pages[index] = [scan];
+        recognised = true;
+      }
+      finishPage();
+    }
+
     const hints = {title: pdf.metadata('Title'), author: pdf.metadata('Author')};
     return {text: writeSheets(pages.flat()), hints, recognised};
   });

@@ -1,6 +1,6 @@
 import {PHOTO_LIMITS} from '@loopling/contract';
 import {fileTypeFromBuffer} from 'file-type';
-import sharp, {type Sharp} from 'sharp';
+import type {Sharp} from 'sharp';
 import {ConversionError, failAs} from '../errors';
 import {readWithinLimit} from '../files';
 
@@ -13,6 +13,8 @@ export async function openPhoto(path: string): Promise<Sharp> {
   const bytes = await readWithinLimit(path);
   const type = await fileTypeFromBuffer(bytes).catch(failAs('file_damaged'));
   if (!type || !FORMATS.includes(type.ext)) throw new ConversionError('file_type');
+  // Loaded here, so that a process that only answers requests never loads it.
+  const {default: sharp} = await import('sharp');
   const photo = sharp(bytes, {autoOrient: true, failOn: 'error', limitInputPixels: false});
   const {width, height} = await photo.metadata().catch(failAs('file_damaged'));
   if (width * height > MOST_PIXELS) throw new ConversionError('photo_too_large');

@@ -4,9 +4,19 @@ import {failAs} from '../errors';
 // Each picture is used once, so libvips's cache would only hold memory.
 sharp.cache(false);
 
-/** The long edge, in pixels, at which a page of ordinary print is recognised best. */
-const READING_EDGE = 3000;
-const LIGHT_MAP_EDGE = 200;
+/** The long edge, in pixels, at which a page of ordinary print is recognised. */
+export const READING_EDGE = 2400;
+/** Along the long edge. Each is about a letter wide, so it nearly always holds some bare paper. */
+const PATCHES = 200;
+/** Of the paper's brightness: anything lighter is grain. */
+const WHITE_POINT = 0.9;
+/** Darkens faint ink. */
+const INK_GAMMA = 1.6;
+
+const TONES = Uint8Array.from(
+  {length: 256},
+  (_, tone) => 255 * Math.min(1, tone / 255 / WHITE_POINT) ** INK_GAMMA,
+);
 
 export interface Grey {
   pixels: Buffer;
@@ -22,20 +32,43 @@ export async function toGrey(picture: Sharp): Promise<Grey> {
 export const fromGrey = ({pixels, width, height}: Grey) =>
   sharp(pixels, {raw: {width, height, channels: 1}});
 
+/** Patterns print each size's numbers in a colour, and a pale one is dark in one channel alone. */
+async function darkestChannelOf(picture: Sharp): Promise<Grey> {
+  const {data, info} = await picture
+    .clone()
+    .resize(READING_EDGE, READING_EDGE, {fit: 'inside', withoutEnlargement: true})
+    .raw()
+    .toBuffer({resolveWithObject: true})
+    .catch(failAs('file_damaged'));
+  const pixels = Buffer.alloc(info.width * info.height);
+  for (let i = 0, at = 0; i < pixels.length; i++, at += info.channels) {
+    pixels[i] = Math.min(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0);
+  }
+  return {pixels, width: info.width, height: info.height};
+}
+
+/** The picture as it would look without its ink. */
+async function paperOf({pixels, width, height}: Grey) {
+  const side = Math.ceil(Math.max(width, height) / PATCHES);
+  const size = {width: Math.ceil(width / side), height: Math.ceil(height / side)};
+  const brightest = Buffer.alloc(size.width * size.height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const patch = Math.floor(y / side) * size.width + Math.floor(x / side);
+      brightest[patch] = Math.max(brightest[patch] ?? 0, pixels[y * width + x] ?? 0);
+    }
+  }
+  const smooth = await toGrey(fromGrey({pixels: brightest, ...size}).blur(1));
+  return toGrey(fromGrey(smooth).resize(width, height, {fit: 'fill', kernel: 'linear'}));
+}
+
 /** Divides a picture by the brightness of its paper, which takes the shadows out. */
 export async function evenLight(picture: Sharp): Promise<Grey> {
-  const fitted = picture
-    .clone()
-    .resize(READING_EDGE, READING_EDGE, {fit: 'inside', withoutEnlargement: true});
-  const page = await toGrey(fitted).catch(failAs('file_damaged'));
-  const small = await toGrey(fromGrey(page).resize(LIGHT_MAP_EDGE, LIGHT_MAP_EDGE, {fit: 'fill'}));
-  const paper = await toGrey(fromGrey(small).median(9));
-  const light = await toGrey(
-    fromGrey(paper).resize(page.width, page.height, {fit: 'fill', kernel: 'linear'}),
-  );
+  const page = await darkestChannelOf(picture);
+  const {pixels: paper} = await paperOf(page);
   const {pixels} = page;
   for (let i = 0; i < pixels.length; i++) {
-    pixels[i] = Math.min(255, (265 * (pixels[i] ?? 0)) / (light.pixels[i] || 1));
+    pixels[i] = TONES[Math.min(255, Math.floor((255 * (pixels[i] ?? 0)) / (paper[i] || 1)))] ?? 0;
   }
   return page;
 }

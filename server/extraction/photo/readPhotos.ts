@@ -2,6 +2,7 @@ import type {Sheet} from '../layout/sheet';
 import {writeSheets} from '../layout/write';
 import type {ExtractedText, OnProgress} from '../types';
 import {openPhoto} from './intake';
+import {orient} from './orientation';
 import {recognise} from './recognise';
 
 export async function readPhotos(paths: string[], onProgress: OnProgress): Promise<ExtractedText> {
@@ -9,7 +10,8 @@ export async function readPhotos(paths: string[], onProgress: OnProgress): Promi
   for (const path of paths) await openPhoto(path);
   const sheets: Sheet[] = [];
   for (const path of paths) {
-    sheets.push(await recognise(await openPhoto(path)));
+    const {page} = await orient(await openPhoto(path));
+    sheets.push(await recognise(page));
     onProgress({page: sheets.length, pages: paths.length});
   }
   return {text: writeSheets(sheets), recognised: true};

@@ -3,7 +3,7 @@ import type {Grey} from './prepare';
 
 const INK = 190;
 const GREATEST_TILT = 20;
-const SAMPLES = 40_000;
+const SAMPLES = 25_000;
 
 function inkOf({pixels, width}: Grey) {
   let count = 0;
@@ -25,10 +25,10 @@ const around = (centre: number, reach: number, step: number) =>
   );
 
 /**
- * The clockwise angle at which the lines of print run, in degrees: near 0, or near 90 on a page
- * that lies sideways. Seen along its lines, a page's ink falls into the sharpest stripes.
+ * The clockwise angles at which the lines of print may run, in degrees, the likelier first: one
+ * near 0 and one near 90. Seen along its lines, a page's ink falls into the sharpest stripes.
  */
-export function tiltOf(page: Grey) {
+export function tiltsOf(page: Grey): [number, number] {
   const ink = inkOf(page);
   const reach = page.width + page.height;
   const stripe = reach / 900;
@@ -44,20 +44,25 @@ export function tiltOf(page: Grey) {
     return stripes.reduce((total, count, i) => total + Math.abs(count - (stripes[i - 2] ?? 0)), 0);
   }
 
-  const rough = [0, 90].flatMap(centre => around(centre, GREATEST_TILT, 0.5));
-  return greatest(around(greatest(rough, sharpnessAt) ?? 0, 0.5, 0.1), sharpnessAt) ?? 0;
+  function sharpestNear(centre: number) {
+    const rough = greatest(around(centre, GREATEST_TILT, 0.5), sharpnessAt) ?? centre;
+    return greatest(around(rough, 0.5, 0.1), sharpnessAt) ?? rough;
+  }
+
+  const [level, sideways] = [sharpestNear(0), sharpestNear(90)];
+  return sharpnessAt(level) >= sharpnessAt(sideways) ? [level, sideways] : [sideways, level];
 }
 
 /** The part of a straightened page that looks most like lines of print. */
 export function sampleOf({pixels, width, height}: Grey) {
-  const size = {width: Math.floor(width / 4), height: Math.floor(height / 12)};
+  const size = {width: Math.ceil(width / 4), height: Math.ceil(height / 12)};
   const tiles = Array.from({length: 7 * 12}, (_, i) => ({
-    left: Math.floor(((i % 7) * size.width) / 2),
-    top: Math.floor(i / 7) * size.height,
+    left: Math.floor(((i % 7) / 6) * (width - size.width)),
+    top: Math.floor((Math.floor(i / 7) / 11) * (height - size.height)),
     ...size,
   }));
   // Print alternates between rows of many strokes and rows of none; a photograph has no clear rows.
-  return greatest(tiles, ({left, top}) => {
+  const best = greatest(tiles, ({left, top}) => {
     let [strokes, clearRows] = [0, 0];
     for (let y = top; y < top + size.height; y += 3) {
       let inRow = 0;
@@ -69,4 +74,5 @@ export function sampleOf({pixels, width, height}: Grey) {
     }
     return strokes * Math.min(clearRows, size.height / 15);
   });
+  return best ?? {left: 0, top: 0, ...size};
 }

@@ -42,8 +42,9 @@ export function createDownloader(allowIPAddressList: string[], timeMs: number) {
     https: new RequestFilteringHttpsAgent({allowIPAddressList}),
   };
 
-  return async function download(url: URL, path: string) {
-    const signal = AbortSignal.timeout(timeMs);
+  return async function download(url: URL, path: string, cancel?: AbortSignal) {
+    const overdue = AbortSignal.timeout(timeMs);
+    const signal = cancel ? AbortSignal.any([cancel, overdue]) : overdue;
     const request = got.stream(url, {agent, headers: HEADERS, maxRedirects: 5});
     const contentType = () => request.response?.headers['content-type'] ?? 'text/html';
 
@@ -62,7 +63,10 @@ export function createDownloader(allowIPAddressList: string[], timeMs: number) {
     }
 
     await pipeline(request, withinLimit, createWriteStream(path), {signal}).catch(cause => {
-      throw new ConversionError(signal.aborted ? 'timed_out' : failureOf(cause), {cause});
+      throw new ConversionError(
+        overdue.aborted || cancel?.aborted ? 'timed_out' : failureOf(cause),
+        {cause},
+      );
     });
     return {url: request.redirectUrls.at(-1) ?? url, contentType: contentType()};
   };

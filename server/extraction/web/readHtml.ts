@@ -20,7 +20,6 @@ const blocks = (selectors: string[], breaks: number) =>
 const toText = compile({
   wordwrap: false,
   baseElements: {selectors: []},
-  limits: {maxDepth: 300},
   selectors: [
     {selector: 'a', format: 'inline'},
     {selector: 'img', format: 'skip'},
@@ -83,7 +82,7 @@ export function readHtml(html: string): ExtractedText {
   const content = toText(page.innerHTML)
     .replace(/[\u00ad\u200b\ufeff]/g, '')
     .split('\n')
-    .map(line => line.trim())
+    .map(line => line.trim().replace(/ {2,}/g, ' '))
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
