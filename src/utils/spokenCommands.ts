@@ -1,4 +1,4 @@
-export const VOICE_COMMANDS = ['row', 'rowBack', 'stitch', 'undo'] as const;
+export const VOICE_COMMANDS = ['row', 'rowBack', 'stitch', 'undo', 'done'] as const;
 export type VoiceCommand = (typeof VOICE_COMMANDS)[number];
 export type Vocabulary = Record<VoiceCommand, string[]>;
 

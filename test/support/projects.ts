@@ -1,31 +1,9 @@
-import {patternSchema, RECORD_KINDS} from '@loopling/contract';
-import {readDocument} from '@loopling/craft';
+import {RECORD_KINDS} from '@loopling/contract';
 import {openStorage} from '@storage/openStorage';
 import {startPlainCounter, startProject} from '@storage/projects';
 import {randomUUID} from 'node:crypto';
 import {memoryServices} from '../sync/memoryServices';
 import {chooseProfile} from '../sync/records';
-
-/** A saved pattern with what the reader found in a document. */
-export function patternOf(text) {
-  const anHourAgo = new Date(Date.now() - 3_600_000).toISOString();
-  return patternSchema.parse({
-    ...text,
-    id: randomUUID(),
-    source: 'converted',
-    ownerId: null,
-    category: 'other',
-    level: 'beginner',
-    minutes: 0,
-    collectionIds: [],
-    imageUrls: [],
-    premium: false,
-    publishedAt: anHourAgo,
-    updatedAt: anHourAgo,
-  });
-}
-
-export const patternFrom = (lines: string[]) => patternOf(readDocument(lines.join('\n\n')).pattern);
 
 /** A guest past the Welcome screen with one project: a plain counter, if no pattern is given. */
 export function makerWith(pattern?, fields = {}, services = memoryServices()) {

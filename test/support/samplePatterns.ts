@@ -1,3 +1,8 @@
+import {readDocument} from '@loopling/craft';
+import {pattern} from './records';
+
+export const patternFrom = (lines: string[]) => pattern(readDocument(lines.join('\n\n')).pattern);
+
 /** 36 rounds: a head of 14, two ears of 5 and a body of 12. */
 export const MOUSE = [
   '# Pocket Mouse',

@@ -3,8 +3,8 @@ import {createGuide} from '@loopling/craft';
 import {openStorage} from '@storage/openStorage';
 import * as projects from '@storage/projects';
 import {expect, test, vi} from 'vitest';
-import {makerWith, patternFrom} from '../support/projects';
-import {MOUSE} from '../support/samplePatterns';
+import {makerWith} from '../support/projects';
+import {MOUSE, patternFrom} from '../support/samplePatterns';
 
 const REMINDER = {
   id: 'cable',

@@ -6,6 +6,7 @@ const VOCABULARY = {
   rowBack: ['back'],
   stitch: ['stitch'],
   undo: ['undo'],
+  done: ['continue'],
 };
 
 /** A result that ends in a full stop is final; a number is that many milliseconds of silence. */

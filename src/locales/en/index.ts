@@ -4,3 +4,4 @@ export {converter} from './converter';
 export {errors} from './errors';
 export {home} from './home';
 export {patterns} from './patterns';
+export {tracker} from './tracker';

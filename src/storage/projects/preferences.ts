@@ -28,5 +28,5 @@ export const ownVoiceWords = defineSetting({
   name: 'ownVoiceWords',
   scope: 'account',
   schema: z.record(z.enum(VOICE_COMMANDS), z.array(z.string())),
-  initial: {row: [], rowBack: [], stitch: [], undo: []},
+  initial: {row: [], rowBack: [], stitch: [], undo: [], done: []},
 });

@@ -59,7 +59,8 @@ function attempt(plan: Plan, position: Position, leg: Leg, move: Move): Moved {
     case 'repeatBack':
       return quietly(takePass(position, leg));
     case 'done':
-      return passOn(plan, lengthOf(leg.step) ? position : marked(position, leg, true), leg);
+      if (lengthOf(leg.step) && !isDone(position, leg)) return quietly(position);
+      return passOn(plan, marked(position, leg, true), leg);
     case 'open':
       return quietly(opened(position, leg, plan.legs[move.leg] ?? leg));
     case 'jump':

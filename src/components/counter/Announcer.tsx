@@ -1,0 +1,47 @@
+import type {Tracker} from '@hooks/tracker/useTracker';
+import {legTitle, rowWords} from '@utils/trackerWords';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Platform, Text} from 'react-native';
+import {nextStitchLine} from './NextStitchLine';
+import type {NudgeProps} from './Nudge';
+
+/** Has a screen reader say each new count, and whatever falls due with it. */
+export function Announcer({
+  tracker: {standing, guide, mood},
+  nudges,
+}: {
+  tracker: Tracker;
+  nudges: NudgeProps[];
+}) {
+  const {t} = useTranslation();
+  const {position, name, closed, leg, rows} = standing;
+  const value = (counter: 'stitch' | 'repeat') =>
+    t('tracker.value', {name: t(`tracker.${counter}.name`), value: position[counter]});
+  const parts =
+    position.stitch > 0
+      ? [value('stitch'), nextStitchLine(t, standing, guide.instructions.terms)]
+      : [
+          rows === 0 && leg.step.text && legTitle(t, leg),
+          t(`tracker.done.${name.unit}`, {count: position.row}),
+          position.repeat > 0 && value('repeat'),
+          !closed && t('tracker.now', {row: rowWords(t, name)}),
+          ...nudges.flatMap(({lead, text}) => [lead, text]),
+        ];
+  const words = mood === 'counting' ? parts.filter(Boolean).join('. ') : `${t(`tracker.${mood}`)}.`;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(words);
+  }, [words]);
+
+  return (
+    <Text
+      testID="announcement"
+      aria-live="polite"
+      numberOfLines={1}
+      className="absolute h-px w-px text-transparent">
+      {words}
+    </Text>
+  );
+}

@@ -1,0 +1,55 @@
+import {REMINDER_COLOURS} from '@constants/reminderColours';
+import type {Reminder} from '@loopling/contract';
+import {timesOf, turnOn, type Cue, type Standing} from '@loopling/craft';
+import {legTitle} from '@utils/trackerWords';
+import type {TFunction} from 'i18next';
+import type {NudgeProps} from './Nudge';
+
+const CUE_COLOURS: Record<Cue['kind'], string> = {
+  left: REMINDER_COLOURS.green,
+  before: REMINDER_COLOURS.gold,
+  after: REMINDER_COLOURS.gold,
+  closing: REMINDER_COLOURS.gold,
+  colour: REMINDER_COLOURS.violet,
+  shaping: REMINDER_COLOURS.blue,
+};
+
+/** Everything that falls due on the row in hand: the pattern's reminders, then the user's. */
+export function nudgesOf(t: TFunction, standing: Standing, reminders: Reminder[]): NudgeProps[] {
+  const {cues, justDone, leg, name, position, pieceRows, closed, isProse, rows} = standing;
+  const unit = t(`tracker.unit.${name.unit}`);
+  const turnWords = (turn: number, times: number | null) =>
+    times && times > 1 ? t('tracker.cue.turn', {turn, times}) : t('tracker.cue.shaping', {unit});
+  const nudges: NudgeProps[] = [];
+
+  if (justDone && position.stitch === 0) {
+    nudges.push({
+      lead:
+        leg.index === leg.first
+          ? t('tracker.cue.left', {name: legTitle(t, justDone)})
+          : t('tracker.step.done'),
+      text: cues.find(cue => cue.kind === 'left')?.text ?? '',
+      colour: CUE_COLOURS.left,
+    });
+  }
+  for (const cue of cues) {
+    if (cue.kind === 'left') continue;
+    const lead =
+      cue.kind === 'shaping'
+        ? turnWords(cue.turn, cue.times)
+        : t(`tracker.cue.${cue.kind}`, {unit});
+    nudges.push({lead, text: cue.text, colour: CUE_COLOURS[cue.kind]});
+  }
+  for (const reminder of closed || (isProse && rows === 0) ? [] : reminders) {
+    const turn =
+      (reminder.piece === null || reminder.piece === leg.step.piece) &&
+      turnOn(reminder, pieceRows + 1);
+    if (turn)
+      nudges.push({
+        lead: turnWords(turn, timesOf(reminder)),
+        text: reminder.message,
+        colour: reminder.colour,
+      });
+  }
+  return nudges;
+}

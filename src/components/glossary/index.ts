@@ -1,0 +1,2 @@
+export * from './GlossaryText';
+export * from './TermDialog';

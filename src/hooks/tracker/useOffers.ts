@@ -1,0 +1,43 @@
+import {useAttempt} from '@hooks/common';
+import {useRecord, useSetting, useStore} from '@hooks/data';
+import type {Project, ProjectSteps} from '@loopling/contract';
+import {lostProjects} from '@storage/lostProjects';
+import {
+  declinedPlaces,
+  declinePlace,
+  newerSteps,
+  restorePlace,
+  settleUpdate,
+} from '@storage/projects';
+import {useMemo} from 'react';
+import type {OpenProject} from './useOpenProject';
+
+const linesOf = ({steps}: Pick<ProjectSteps, 'steps'>) =>
+  steps.flatMap(step => step.text.split('\n'));
+
+/** What is offered and never forced: a place that lost in a sync, and a pattern's newer steps. */
+export function useOffers({project, steps, guide}: OpenProject) {
+  const store = useStore();
+  const attempt = useAttempt();
+  const [lost] = useSetting(lostProjects(project.id));
+  const [declined] = useSetting(declinedPlaces(project.id));
+  const pattern = useRecord('pattern', project.patternId ?? '');
+  const newLines = useMemo(() => {
+    const newer = pattern && newerSteps(steps, pattern);
+    if (!newer) return null;
+    const known = new Set(linesOf(steps));
+    return linesOf(newer).filter(line => !known.has(line));
+  }, [steps, pattern]);
+
+  return {
+    pattern,
+    lost: lost[0],
+    otherPlaces: [...lost, ...declined],
+    restorePlace: (place: Project) => attempt(() => restorePlace(store, guide, place)),
+    declinePlace: (place: Project) => attempt(() => declinePlace(store, place)),
+    /** Null unless there is an update to offer. */
+    newLines,
+    settleUpdate: (take: boolean) =>
+      attempt(() => pattern && settleUpdate(store, project.id, pattern, take)),
+  };
+}

@@ -1,0 +1,25 @@
+import {openSounds, vibrate, type Signal} from '@services/feedback';
+import type {CounterSwitches} from '@storage/projects';
+import {useCallback, useEffect, useRef} from 'react';
+
+/** The click and the buzz that answer a count. */
+export function useSignals({click, haptics}: CounterSwitches) {
+  const sounds = useRef<ReturnType<typeof openSounds>>(null);
+
+  useEffect(() => {
+    if (!click) return;
+    const opened = (sounds.current = openSounds());
+    return () => {
+      sounds.current = null;
+      opened.close();
+    };
+  }, [click]);
+
+  return useCallback(
+    (signal: Signal) => {
+      if (haptics) vibrate(signal);
+      sounds.current?.play(signal);
+    },
+    [haptics],
+  );
+}

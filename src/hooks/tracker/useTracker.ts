@@ -1,0 +1,102 @@
+import {useAttempt} from '@hooks/common';
+import {useRecord, useStore} from '@hooks/data';
+import {useOpenOriginal} from '@hooks/patterns/useOpenOriginal';
+import {standingAt} from '@loopling/craft';
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import type {VoiceProblem} from '@services/voice';
+import {finishProject, reopenProject, setTargets, turnPiece, type Targets} from '@storage/projects';
+import {useCallback, useMemo, useState} from 'react';
+import type {Term} from '@components/glossary';
+import {useCounting} from './useCounting';
+import {useKeys} from './useKeys';
+import {useOffers} from './useOffers';
+import type {OpenProject} from './useOpenProject';
+import {useSitting} from './useSitting';
+import {useSwitches} from './useSwitches';
+import {useVoice} from './useVoice';
+
+export type TrackerDialog =
+  | {
+      kind:
+        | 'menu'
+        | 'edit'
+        | 'target'
+        | 'reset'
+        | 'finish'
+        | 'history'
+        | 'wrongCount'
+        | 'otherPlace'
+        | 'update';
+    }
+  | {kind: 'term'; term: Term}
+  | {kind: 'voice'; problem: VoiceProblem};
+
+export type Tracker = ReturnType<typeof useTracker>;
+
+const NONE: never[] = [];
+
+export function useTracker(open: OpenProject) {
+  const {project, guide} = open;
+  const {id: projectId, patternId} = project;
+  const store = useStore();
+  const attempt = useAttempt();
+  const navigation = useNavigation();
+  const {switches, flip} = useSwitches();
+  const {paused, working, stopwatch, togglePause} = useSitting(project, switches);
+  const offers = useOffers(open);
+
+  const [asked, show] = useState<TrackerDialog | null>(null);
+  // Another device may settle an offer while its dialog is open here.
+  const settled =
+    (asked?.kind === 'update' && !offers.newLines) ||
+    (asked?.kind === 'otherPlace' && !offers.lost);
+  const dialog = settled ? null : asked;
+  const ready = working && !dialog;
+
+  const onEnd = useCallback(() => show({kind: 'finish'}), []);
+  const onVoiceProblem = useCallback((problem: VoiceProblem) => show({kind: 'voice', problem}), []);
+  const counting = useCounting({projectId, guide, stopwatch, switches, blocked: !ready, onEnd});
+  const voice = useVoice(ready, counting.enter, onVoiceProblem);
+  useKeys(ready, switches.arrowsCountRows, counting.enter);
+
+  const actions = useMemo(
+    () => ({
+      now: () => Date.parse(store.now()),
+      back: () => navigation.goBack(),
+      visit: (screen: 'Outline' | 'Reminders' | 'CounterSettings' | 'ProjectDetails') =>
+        navigation.dispatch(CommonActions.navigate(screen, {projectId})),
+      seePattern: () => patternId && navigation.navigate('Pattern', {patternId}),
+      turnSide: () => attempt(() => turnPiece(store, projectId, guide)),
+      finish: () => attempt(() => finishProject(store, projectId)),
+      reopen: () => attempt(() => reopenProject(store, projectId)),
+      setTargets: (stepIndex: number, targets: Targets) =>
+        attempt(() => setTargets(store, projectId, stepIndex, targets)),
+    }),
+    [attempt, navigation, store, projectId, patternId, guide],
+  );
+
+  const standing = useMemo(() => standingAt(guide, project), [guide, project]);
+  const mood: 'finished' | 'paused' | 'counting' =
+    project.state === 'finished' ? 'finished' : paused ? 'paused' : 'counting';
+  return {
+    ...actions,
+    ...counting,
+    project,
+    guide,
+    standing,
+    side: switches.sides && mood === 'counting' && standing.side !== 'round' ? standing.side : null,
+    mood,
+    reminders: useRecord('projectReminders', projectId)?.reminders ?? NONE,
+    extras: useRecord('projectCounters', projectId)?.counters ?? NONE,
+    seeOriginal: useOpenOriginal(offers.pattern),
+    unsavedSeconds: stopwatch.timed,
+    working,
+    togglePause,
+    switches,
+    flip,
+    voice,
+    offers,
+    dialog,
+    show,
+  };
+}
