@@ -6,13 +6,19 @@ const MOST_SIZES = 16;
 const SIZE_NAME =
   /^(?:\d?X{0,4}[SL]|M|\d?X|\d\/\dXL|X?[SML]\/X?[SML]|\d{1,2}(?:[-/]\d{1,2})? ?(?:mos?|months?|yrs?|years?)|(?:x-|extra )?(?:small|medium|large)|newborn|baby|toddler|child|teen|adult)(?= |:|$)/i;
 
+/** The most numbers that stand together in a line with no word between them. */
+const longestRun = (line: string) =>
+  Math.max(
+    ...line.split(/[a-z]{3,}| [a-z]/i).map(part => part.match(/[\d-]+?(?!\d)/g)?.length ?? 0),
+  );
+
 /** The numbers of values that the size lists in the instructions have, the largest first. */
 function listLengths(lines: string[]): {sizes: number; lists: number}[] {
   const votes = new Map<number, number>();
   for (const line of lines.filter(
     text => text.length < 5_000 && /\d["”]?,? ?[([{] ?[\d-]|\d-\d+-\d/.test(text),
   )) {
-    for (let sizes = MOST_SIZES; sizes >= 2; sizes--) {
+    for (let sizes = Math.min(MOST_SIZES, longestRun(line)); sizes >= 2; sizes--) {
       // With two values, only a list in mid-sentence cannot be a total.
       const lists = findSizeLists(line, sizes).filter(
         ({start, end}) =>

@@ -7,7 +7,7 @@ import {
 } from '../rows';
 import {remembered} from './words';
 
-const ROWS_KEPT = 10_000;
+const ROWS_KEPT = 3_000;
 const FABRICS_KEPT_FOR_A_ROW = 16;
 
 /** Whether two values made of plain objects and arrays are equal throughout. */
@@ -23,18 +23,30 @@ export function alike(a: unknown, b: unknown): boolean {
   return true;
 }
 
+interface Known {
+  fabric: Fabric;
+  reading: RowReading;
+}
+
 const readerFor = remembered(4, (settings): RowReader => {
   const reader = createRowReader(JSON.parse(settings) as ReaderSettings);
-  const readingsOf = remembered(ROWS_KEPT, (): {fabric: Fabric; reading: RowReading}[] => []);
+  const readingsOf = remembered(ROWS_KEPT, () => new Map<string, Known[]>());
   return {
     read(text, fabric, options = {}) {
-      const known = readingsOf(`${fabric.count} ${options.printed} ${options.unit} ${text}`);
+      const readings = readingsOf(text);
+      const circumstances = `${fabric.count} ${options.printed} ${options.unit}`;
+      const known = readings.get(circumstances) ?? [];
       const found =
         known.find(entry => entry.fabric === fabric) ??
         known.find(entry => alike(entry.fabric, fabric));
-      if (found) return found.reading;
+      if (found) {
+        // Next time it is most likely this very fabric again.
+        if (found.fabric !== fabric)
+          known.splice(FABRICS_KEPT_FOR_A_ROW - 1, 1, {...found, fabric});
+        return found.reading;
+      }
       const reading = reader.read(text, fabric, options);
-      if (known.push({fabric, reading}) > FABRICS_KEPT_FOR_A_ROW) known.shift();
+      readings.set(circumstances, [{fabric, reading}, ...known].slice(0, FABRICS_KEPT_FOR_A_ROW));
       return reading;
     },
   };

@@ -19,7 +19,7 @@ import {
   RESHAPING,
   worksStitches,
 } from './wording';
-import {blank} from './words';
+import {anyOf, blank, re} from './words';
 
 export interface Setup {
   lineIndex: number;
@@ -32,6 +32,9 @@ export interface FollowedStep {
   work: (Run | Setup)[];
 }
 
+/** Other prose is not worth the row grammar's time. */
+const MAY_SET_UP = re`${BEGINNING}|${ENDING}|^.{0,30}$|^\W*(?:with|using|in)\b
+  |\b${anyOf('change switch (?:re)?join pick holders? hold (?:waste|scrap)_yarn markers? pm (?:bind|cast)_off')}\b`;
 const CIRCULAR = /\b(?:ring|magic|mr|in the r(?:ou)?nd|around)\b/;
 
 const isUnlabelledRow = ({words}: Line) =>
@@ -98,8 +101,8 @@ export class Follower {
       this.prepare(turn);
       if (turn.rows === null && line.repeats.length === 0) {
         const reading = this.passBy(line);
-        if (reading.kind !== 'prose') work.push({lineIndex, reading});
-        if (reading.kind === 'setup' && BEGINNING.test(line.words))
+        if (reading) work.push({lineIndex, reading});
+        if (reading?.kind === 'setup' && BEGINNING.test(line.words))
           shown.stitches ??= reading.makes || null;
       } else {
         const own = {
@@ -138,6 +141,7 @@ export class Follower {
 
   private inFirstSize(text: string, onBranch: (countIsLost: boolean) => void): string {
     const {sizes} = this.instructions;
+    if (sizes.length < 2) return text;
     const branch = readBranch(text, sizes);
     if (branch) {
       onBranch(branch.sizes[0] !== this.branch[0]);
@@ -154,8 +158,7 @@ export class Follower {
   /** Notices a new piece, a change between rows and rounds, and rows that the text leaves out. */
   private prepare({line, number}: Turn) {
     const restarts = number !== null && number <= 1 && this.number !== null && this.number >= 1;
-    const starts = BEGINNING.test(line.words) && (number === null || number <= 1);
-    if ((this.fresh || restarts) && starts) {
+    if ((this.fresh || restarts) && (number ?? 0) <= 1 && BEGINNING.test(line.words)) {
       const {fabric} = this.edge;
       this.edge = presumed({fabric: fabricOf(0, fabric.colour), others: [fabric]});
       [this.unit, this.side, this.number, this.fresh] = ['row', 'right', null, false];
@@ -171,17 +174,24 @@ export class Follower {
   }
 
   /** Takes in a line that is no row: a cast-on, a change of yarn, a remark. */
-  private passBy({instruction, words, printed}: Line): RowReading {
+  private passBy({instruction, words, printed}: Line): RowReading | null {
     const {edge} = this;
-    const reading = this.reader.read(instruction, edge.fabric, {printed, unit: this.unit});
-    if (reading.kind !== 'prose' && reading.verdict.kind === 'agreed') {
+    const read =
+      MAY_SET_UP.test(words) || isNotation(words, 0.5)
+        ? this.reader.read(instruction, edge.fabric, {printed, unit: this.unit})
+        : null;
+    const reading = read?.kind === 'prose' ? null : read;
+    if (reading?.verdict.kind === 'agreed') {
       const holds = reading.fabric.count === edge.fabric.count;
       this.edge = {fabric: reading.fabric, others: holds ? edge.others : []};
       if (reading.kind === 'row' || (!holds && edge.fabric.count !== 0))
         this.edge = presumed(this.edge);
     } else if (RESHAPING.test(words) || BEGINNING.test(words) || isStitching(words)) {
       this.edge = doubted(edge);
-    } else if (reading.kind !== 'prose') {
+    } else if (
+      reading ||
+      (/\d (?:sts|stitches)\b(?! apart)/.test(words) && !HANDIWORK.test(words))
+    ) {
       this.edge = presumed(edge);
     }
     if (printed !== null) this.edge = counted(this.edge, printed);

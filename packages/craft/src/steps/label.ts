@@ -202,8 +202,11 @@ function readBare(text: string): Label | null {
   return null;
 }
 
+const MAY_HAVE_LABEL = /^ *(?! )(?:[(#]?\d|set|foundation|.{0,80}?\br(?:ow|ound|n?d|\.? ?#? *\d))/;
+
 /** The row label that a line begins with. The text has been through `plain`. */
 export function readLabel(line: string): Label | null {
+  if (!MAY_HAVE_LABEL.test(line)) return null;
   const indent = line.length - line.trimStart().length;
   const text = line.slice(indent, indent + 700).trimEnd();
   const label = readNamed(text) ?? readOrdinal(text) ?? readUnnumbered(text) ?? readBare(text);

@@ -83,8 +83,7 @@ export class Passes {
   }
 
   /** The first fault in so many rows; else agreed if all of them are. */
-  verdict(rows: number): Verdict {
-    const last = this.end(rows);
+  verdict(rows: number, last: Outcome): Verdict {
     const verdicts = [...this.rows.slice(0, rows - 1), last].map(({reading}) => reading?.verdict);
     const followed = this.loop > 0 || this.rows.length >= rows - 1;
     const agreed = followed && verdicts.every(verdict => verdict?.kind === 'agreed');

@@ -47,8 +47,9 @@ function cycleOf(own: Source, repeat: Repeat | null, {history, side}: Standing) 
 
 /** Two passes of an open-ended repeat show whether its count holds. */
 function judgeOpenEnded(passes: Passes, cycleLength: number, before: Edge): Result {
-  const verdict = passes.verdict(2 * cycleLength);
-  const {edge} = passes.end(2 * cycleLength);
+  const end = passes.end(2 * cycleLength);
+  const {edge} = end;
+  const verdict = passes.verdict(2 * cycleLength, end);
   if (passes.at(2 * cycleLength - 1).total === passes.at(cycleLength - 1).total) {
     return {verdict, edge, total: edge.fabric.count};
   }
@@ -78,7 +79,7 @@ export function workRun(
 
   const end = rows > 0 && rows < Infinity ? passes.end(rows) : null;
   let result: Result = {verdict: {kind: 'agreed'}, edge, total: edge.fabric.count};
-  if (end) result = {verdict: passes.verdict(rows), edge: end.edge, total: end.total};
+  if (end) result = {verdict: passes.verdict(rows, end), edge: end.edge, total: end.total};
   else if (rows > 0) result = judgeOpenEnded(passes, rest.length + 1, edge);
 
   // Repeated rows have been judged where they are written: only the line's own total can be wrong.

@@ -1,6 +1,6 @@
 // What a line is about, judged from its words alone. It also holds for lines that the row grammar
 // cannot follow. Everything here takes text that has been through `plain`.
-import {anyOf, CARDINAL, ORDINAL, re} from './words';
+import {anyOf, CARDINAL, ORDINAL, re, remembered} from './words';
 
 export const CROCHET_STITCH = re`(?:[fb]p|[fb]lo?|f|e|inv|r)?(?:sc|hdc|dc|[hdt]?trc?)s?
   (?:\d*tog|[fb]lo?|[fb]p|inc|dec)?|singles?|doubles?|trebles?|crochets?`;
@@ -19,11 +19,19 @@ const LINKING = re`^(?:${CARDINAL}|${ORDINAL}|${anyOf(`[a-e] across all along an
 const tokensOf = (text: string) =>
   text.match(/[a-z]+\d+(?:tog[a-z]*|tbl|[a-z]{1,2}\b)|m1|[a-z]+/g) ?? [];
 
-/** Whether it names a stitch that builds fabric, as against chains, slips and joins. */
-export const worksStitches = (text: string) => tokensOf(text).some(word => WORKING.test(word));
+const roleOf = remembered(5_000, word => {
+  if (WORKING.test(word)) return 'working';
+  if (MINOR.test(word)) return 'minor';
+  return LINKING.test(word) ? 'linking' : null;
+});
 
-export const namesStitches = (text: string) =>
-  tokensOf(text).some(word => WORKING.test(word) || MINOR.test(word));
+const isStitch = (word: string) => roleOf(word) === 'working' || roleOf(word) === 'minor';
+
+/** Whether it names a stitch that builds fabric, as against chains, slips and joins. */
+export const worksStitches = (text: string) =>
+  tokensOf(text).some(word => roleOf(word) === 'working');
+
+export const namesStitches = (text: string) => tokensOf(text).some(isStitch);
 
 /** Starts as making-up does. */
 export const HANDIWORK = re`^\W*(?:(?:then|now|next|finally|first),? )?${anyOf(`add assemble attach
@@ -34,9 +42,7 @@ export const HANDIWORK = re`^\W*(?:(?:then|now|next|finally|first),? )?${anyOf(`
 /** Whether at least a share of it is stitch names and the words that link them. */
 export function isNotation(text: string, share = 0.66): boolean {
   const words = tokensOf(text.slice(0, 400));
-  const stitches = words.filter(word => WORKING.test(word) || MINOR.test(word)).length;
-  if (stitches === 0) return false;
-  return stitches + words.filter(word => LINKING.test(word)).length >= share * words.length;
+  return words.some(isStitch) && words.filter(roleOf).length >= share * words.length;
 }
 
 export const isStitching = (text: string) => worksStitches(text) && isNotation(text);

@@ -1,17 +1,17 @@
 import type {Span} from '../pattern';
 
-/** Lower case with plain dashes, quotes and spaces. Offsets into it hold for the original. */
-export function plain(text: string): string {
-  if (!/[^ -~]/.test(text)) return text.toLowerCase();
-  return text
-    .replace(/[A-Z]+/g, letters => letters.toLowerCase())
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[‘’′]/g, "'")
-    .replace(/[“”″]/g, '"')
-    .replace(/×/g, 'x')
-    .replace(/[！-＠]/g, wide => wide.normalize('NFKC'))
-    .replace(/\s/g, ' ');
+const FANCY = /[\u2010-\u2015\u2212‘’′“”″×！-＠İ]|[^\S ]/g;
+
+function plainForm(character: string): string {
+  if (/\s/.test(character)) return ' ';
+  if ('‘’′'.includes(character)) return "'";
+  if ('“”″'.includes(character)) return '"';
+  if (character >= '！') return character.normalize('NFKC');
+  return {'×': 'x', İ: 'i'}[character] ?? '-';
 }
+
+/** Lower case with plain dashes, quotes and spaces. Offsets into it hold for the original. */
+export const plain = (text: string) => text.replace(FANCY, plainForm).toLowerCase();
 
 /** Hides a part of a text without moving the rest. */
 export const blank = (text: string, {start, end}: Span) =>
