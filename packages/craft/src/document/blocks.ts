@@ -12,17 +12,16 @@ function standsAlone({label, repeats: [repeat]}: Line): boolean {
   if (label?.rows === Infinity) return true;
   if (!repeat) return false;
   const {subject, extent} = repeat;
-  if (label && label.rows > 1) {
-    const period =
-      subject.kind === 'numbered'
-        ? rowsIn(subject.ranges)
-        : subject.kind === 'last'
-          ? (subject.rows ?? 1)
-          : 1;
-    return period > 1 && label.rows > period && label.rows % period === 0;
-  }
+  const period =
+    subject.kind === 'numbered'
+      ? rowsIn(subject.ranges)
+      : subject.kind === 'last'
+        ? subject.rows
+        : 1;
+  if (label && label.rows > 1)
+    return period !== null && period > 1 && label.rows > period && label.rows % period === 0;
   if (extent.kind === 'open' || extent.kind === 'toCount') return true;
-  return subject.kind !== 'fabric' && (!label || extent.kind !== 'unstated');
+  return period !== 1 && (!label || extent.kind !== 'unstated');
 }
 
 /** How many of the rows just before a repeat are the block that it repeats; 0 if they are not. */

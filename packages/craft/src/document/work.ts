@@ -21,7 +21,7 @@ const CRAFT_TALK = re`\b${anyOf(`yarn sts? stitch(?:es)? sew(?:ing|n)? stuff(?:i
   rows? rounds? rnds? needles? hook chains? felt eyes? seams? loops? strands? tail fringe pom-?poms?
   tassels? as_for same_as`)}\b`;
 const UNMISTAKABLE =
-  /(?<![a-z])(?:sc|h?dc|htr|sts?|stitch(?:es)?|knit|purl|crochets?|trebles?|[kp]\d)(?![a-z])/;
+  /(?<![a-z])(?:sc|h?dc|htr|tr|ch|mr|inc|sts?|stitch(?:es)?|knit|purl|crochets?|trebles?|doubles|k)(?![a-z])/;
 const CASTS_ON = /^[^.]{0,60}\b(?:cast on|co) \d/;
 
 /** Whether a line surely tells the maker to work stitches. */
@@ -52,8 +52,8 @@ export function holdsPattern(lines: Line[]): boolean {
     ({label, words}) => worksStitches(words) || (label && isNotation(words)),
   );
   const rows = stitched.filter(({label}) => label);
-  if (rows.some(({words}) => isNotation(words) && /\d|\W\w|knit|purl/.test(words))) return true;
-  if (rows.length >= 2 && rows.some(({words}) => UNMISTAKABLE.test(words))) return true;
+  if (!lines.some(({words}) => UNMISTAKABLE.test(words))) return false;
+  if (rows.length >= 2 || rows.some(({words}) => isNotation(words))) return true;
   const begins = lines.some(({words}) => BEGINNING.test(words));
   return work.length >= 2 && stitched.length >= (begins ? 1 : 4);
 }

@@ -38,7 +38,7 @@ const MAY_SET_UP = re`${BEGINNING}|${ENDING}|^.{0,30}$|^\W*(?:with|using|in)\b
 const CIRCULAR = /\b(?:ring|magic|mr|in the r(?:ou)?nd|around)\b/;
 
 const isUnlabelledRow = ({words}: Line) =>
-  worksStitches(words) &&
+  (worksStitches(words) || /^mr ?\d/.test(words)) &&
   isNotation(words, 0.9) &&
   /,|\b\d+ ?[a-z]{2}|[a-z] \d+$|\b(?:across|around|in|into|to|mr|x ?\d+)\b/.test(words) &&
   !HANDIWORK.test(words) &&

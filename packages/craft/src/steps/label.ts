@@ -117,20 +117,21 @@ function closing(text: string, at: number, marked: boolean): number | null {
 const REFERRING =
   anyOf(`as rep repeat repeating of in into to and from for on at after before between
   through thru like work worked than until with see the your my a by is this that last next ending end`);
-const LEAD = re`^(?:\d{1,3}[.)] +)?\*{0,3} ?((?:[a-z][a-z'/&]*[ ,-]{1,3}){0,4}?)`;
+const LEAD = re`^(?:\d{1,3}[.)] +)?[^a-z\d ]{0,3} ?((?:[a-z][a-z'/&]*[ ,-]{1,3}){0,4}?)`;
 const NAMED = re`${LEAD}(${NAME})(?=\d|${CARDINAL})`;
 const REFERS = re`\b${REFERRING} $|^(?:rep|repeat|work)\b`;
 
 function readNamed(text: string): Label | null {
   const [whole, lead = '', name = ''] = NAMED.exec(text) ?? [];
-  if (!whole || REFERS.test(lead)) return null;
+  if (!whole || (lead !== 'for ' && REFERS.test(lead))) return null;
   const readings = readNumbers(text, whole.length);
   for (const {ranges, end} of readings) {
     const onward = ONWARD.exec(text.slice(end, end + 20))?.[0].length ?? 0;
     // In "Round 2 - 12 sc" and "Row 3, 4 dc", the second number counts stitches.
     const doubtful = !/s/.test(name) && /(?: -|- |, ?) *\d+$/.test(text.slice(0, end));
     const close = closing(text, end + onward, doubtful || lead !== '');
-    if (close === null || (lead && !/[:)-]/.test(text.charAt(close - 1)))) continue;
+    const isAside = text.startsWith('(') && text.charAt(end) !== ')';
+    if (close === null || isAside || (lead && !/[:)-]/.test(text.charAt(close - 1)))) continue;
     const label = labelTo(text, close, unitOf(name), ranges);
     const endless =
       onward || (/(?:and|&) (?:all|every|each)\b/.test(text.slice(0, close)) && !label.alternate);

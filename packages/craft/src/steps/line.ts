@@ -1,6 +1,6 @@
 import {readLabel, type Label} from './label';
 import {readRepeats, type Repeat} from './repeat';
-import {findTotal} from './total';
+import {findTotal, findTotalAhead} from './total';
 import {BEGINNING, HANDIWORK, isNotation, namesStitches, RESHAPING, worksStitches} from './wording';
 import {blank, CARDINAL, plain, re, remembered, sentenceStarts, UNIT, valueOf} from './words';
 
@@ -29,7 +29,9 @@ function takeApart(text: string, label: Label | null, start = label?.end ?? 0): 
       repeats: [],
     };
   }
-  const total = findTotal(plain(body));
+  const behind = findTotal(plain(body));
+  const total =
+    (label && behind.spans.length === 0 && findTotalAhead(plain(text), start)) || behind;
   const instruction = total.spans.reduce(blank, body);
   const words = plain(instruction);
   const end = sentenceStarts(words).find(at => /[a-z]/.test(words.slice(0, at)));

@@ -24,9 +24,9 @@ interface Result {
 }
 
 const UNCHECKED: Verdict = {kind: 'unchecked'};
-/** The row works into something besides the row before it, or stops short on purpose. */
+/** The row works into something besides the row before it, stops short, or goes on after its total. */
 const REACHES_ELSEWHERE =
-  /\b(?:of|from|on) (?:row|round|rnd) \d|\b(?:rows?|rounds?|rnds?) below|\b(?:bottom|rem|remaining|free|unused) loops|\bnot (?:finish|complete)/;
+  /\b(?:of|from|on) (?:row|round|rnd) \d|\b(?:rows?|rounds?|rnds?) below|\b(?:bottom|rem|remaining|free|unused) loops|\bnot (?:finish|complete)|\(\d+\),/;
 
 /** The rows of one pass. There are none where they cannot be found, but their number is known. */
 function cycleOf(own: Source, repeat: Repeat | null, {history, side}: Standing) {

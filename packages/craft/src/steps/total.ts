@@ -70,6 +70,11 @@ const ANNOUNCED =
   everywhere(re`\b(?:you(?:'ll| will| should)?(?: now)? (?:have|end with|be left with)|there (?:are|will be|should be)
   |(?:st|stitch) count:?|total(?: of|:| sts:| stitches:))(?: now)?(?: a total of)? (\d{1,6}${SIZES}(?:${STITCHES}\b|${CROCHET_STITCH}\b|$))
   ${AFTERWORD}${STOP}`);
+const AFTER_WHOLE_ROW = everywhere(
+  re`(?<=\b(?:around|across|to end))(?:[:…]|\.{3}| …| //|(?<=around),?) (\d+(?: ${STITCHES}|(?<=\d\d) ${CROCHET_STITCH})?)(?=\.? *$)`,
+);
+/** "Round 5 (30 sts):" or "Round 5: (30) ...". */
+const AHEAD = /[([](\d{1,6}) (?:sts|stitches)[)\]] ?:? *$|: *\((\d{1,6})\)$/;
 const ENDS_INSTRUCTION = re`^ *(?:$|[.;!*([-]|,? *${anyOf('turn join ch sl fasten f\\.?o stuff change')}\b)`;
 const IS_GROUP =
   /^ *(?:[x*] ?\d|\d+ ?(?:x|times)|twice|(?:all )?in(?:to)?\b|around|across|to (?:end|last)|rep)/;
@@ -129,6 +134,7 @@ export function findTotal(text: string): Total {
       );
     });
   }
+  for (const match of text.matchAll(AFTER_WHOLE_ROW)) consider(match, match[1] ?? '', () => true);
   for (const match of text.matchAll(BRACKETED)) {
     consider(match, `${match[1]} ${match[2] ?? ''}`, ({plainly}, before, after) => {
       if (!/[a-z]/.test(before) || (!plainly && IS_GROUP.test(after) && /[a-z]/.test(match[0])))
@@ -148,4 +154,15 @@ export function findTotal(text: string): Total {
   const counted = found.filter(({stitches}) => stitches !== null);
   const chosen = counted.filter(({plainly}) => plainly).at(-1) ?? counted.at(-1);
   return {stitches: chosen?.stitches ?? null, spans: found.map(({start, end}) => ({start, end}))};
+}
+
+/** A total that stands in or straight after the label, which ends at `labelEnd`. */
+export function findTotalAhead(text: string, labelEnd: number): Total | null {
+  const end =
+    labelEnd +
+    (/^ *[([]\d+(?: sts| stitches)?[)\]]/.exec(text.slice(labelEnd, labelEnd + 30))?.[0].length ??
+      0);
+  const [, withUnit, alone] = AHEAD.exec(text.slice(0, end)) ?? [];
+  const number = withUnit ?? alone;
+  return number ? {stitches: Number(number), spans: [{start: labelEnd, end}]} : null;
 }
