@@ -94,7 +94,9 @@ function isUnsure({fabric, printed}: Job, {bench, makes, fault, partial}: Attemp
   )
     return true;
   if (fault || printed == null || !makes) return false;
-  const otherUnit = bench.made.some(slot => slot.space) && Math.abs(printed - makes) > makes / 4;
+  const otherUnit =
+    bench.made.some(slot => slot.space || (slot.joined && slot.stitch !== bench.made[0]!.stitch)) &&
+    Math.abs(printed - makes) > makes / 4;
   return otherUnit || (bench.open && printed % makes === 0) || addsToPiece(bench.job);
 }
 

@@ -60,7 +60,9 @@ function termOf(
     return usual;
   if (!knit && told.some(({key}) => LOOP_BY_LOOP.test(key)))
     return usual?.shaping ? usual : fromLoops(told, form);
-  const body = parseRow(told, {knit, size: 0}).filter(({kind}) => kind !== 'remark');
+  const body = parseRow(told, {knit, size: 0}).filter(
+    node => node.kind !== 'remark' && (knit || node.kind !== 'unread' || !node.idle),
+  );
   const all = flatten(body);
   const readable =
     all.some(({kind}) => kind === 'work') &&

@@ -126,7 +126,7 @@ export type Node =
   | {kind: 'ring'; span: Span}
   /** `stitch` closes the round in place of the last chains. */
   | {kind: 'join'; span: Span; stitch?: StitchId}
-  | {kind: 'attach'; target: Target}
+  | {kind: 'attach'; target: Target; span: Span}
   | {kind: 'colour'; colour: string}
   | {kind: 'passOver'; count: number; span: Span}
   /** Shaping whose places the maker chooses: "dec 5 sts evenly". */

@@ -44,7 +44,7 @@ const joinPlace = or(place, after('to|at', selector));
 const attach = map(
   when(
     seq(
-      word('join'),
+      phrases('join', 'draw|pull up a loop of'),
       maybe(announcedColour),
       maybe(words('a? new? yarn|colour')),
       maybe(withSlipStitch),
@@ -54,9 +54,9 @@ const attach = map(
     ([, name, yarn, , target]) =>
       name ?? yarn ?? (target?.which === 'next' && target.noun.kind === 'corner'),
   ),
-  ([, name, , , target]): Node[] => [
+  ([, name, , , target], span): Node[] => [
     ...colourNodes(name),
-    target ? {kind: 'attach', target} : {kind: 'remark'},
+    target ? {kind: 'attach', target, span} : {kind: 'remark'},
   ],
 );
 

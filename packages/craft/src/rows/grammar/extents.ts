@@ -14,7 +14,7 @@ import {
 } from './atoms';
 import {left, map, maybe, means, not, or, type Rule, seq, when} from './rule';
 import {colour} from './colours';
-import {counted, simpleNoun} from './nouns';
+import {counted, simpleNoun, space} from './nouns';
 import {partOfGroup, turningChain} from './places';
 
 const landmark = or<Extent>(
@@ -33,6 +33,7 @@ const landmark = or<Extent>(
     or(
       map(partOfGroup, target => target.noun),
       after('next|first?', simpleNoun),
+      after('centre', space),
       means(seq(words('next? centre NUMBER?'), maybe(simpleNoun)), {kind: 'marked'}),
     ),
     found => ({to: 'place', short: 0, noun: found}),
@@ -64,7 +65,10 @@ const limit = after(
       ),
       map(before(counted, 'is|are? remaining|left'), lastOf),
       landmark,
-      map(after('last', maybe(counted)), found => lastOf(found ?? [])),
+      map(
+        left(after('last', maybe(counted)), maybe(onlyBefore(after('and', simpleNoun), word('.')))),
+        found => lastOf(found ?? []),
+      ),
     ),
     ofRow,
   ),

@@ -53,7 +53,8 @@ function startingAt(target: Target, node: Work | Group): Node[] {
 class Folder {
   nodes: Node[] = [];
   private open: {stars: number; at: number}[] = [];
-  private starred = new Map<number, Node[]>();
+  /** Starred parts by their marks: "1" for a whole one, "1-2" for "from * to **". */
+  private starred = new Map<string, Node[]>();
   /** Where a repeat without stars would start. */
   private unrepeated = 0;
   private repeats = 0;
@@ -168,7 +169,9 @@ class Folder {
       starred: true,
       endAt: end && end.at - mark!.at,
     };
-    this.starred.set(stars, group.body);
+    this.starred.set(`${stars}`, group.body);
+    for (const one of inner)
+      this.starred.set(`${stars}-${one.stars}`, group.body.slice(0, one.at - mark!.at));
     this.nodes.push(group);
     return group;
   }
@@ -202,7 +205,10 @@ class Folder {
 
   /** A starred part used again further on, or else everything since the last repeat. */
   private repeated(repeat: Repeat, stars: number): Node {
-    const earlier = repeat.stars && repeat.worded && this.starred.get(stars);
+    const earlier =
+      repeat.stars &&
+      repeat.worded &&
+      (this.starred.get(`${stars}-${repeat.toStars}`) ?? this.starred.get(`${stars}`));
     if (earlier) {
       const small = flatten(earlier).length < 200;
       return small
@@ -230,11 +236,12 @@ class Folder {
 
 function count(
   group: Group,
-  {times, sense, extent, ending}: Frequency,
+  {times, sense, extent, ending, omitsLast}: Frequency,
   oneMore?: Group['oneMore'],
 ): Group {
   group.gloss = false;
   group.ending = ending;
+  if (omitsLast) group.endAt = group.body.length - 1;
   group.extent = extent ?? (times === undefined ? TO_END : undefined);
   if (times !== undefined) group.times = times + (sense === 'more' ? 1 : 0);
   if (times !== undefined && !sense) group.oneMore = oneMore;

@@ -22,7 +22,7 @@ export const turningChain = seq(
     word('tch'),
   ),
   chainSize,
-  words('space|loop?'),
+  words('space|loop|tch?'),
 );
 
 const member = or<Noun['member']>(

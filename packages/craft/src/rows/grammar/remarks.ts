@@ -119,7 +119,7 @@ function judge(tokens: Token[]): Node[] {
       },
     ];
   }
-  return harmless && !aboutStitches ? [] : [{kind: 'remark'}];
+  return harmless && !aboutStitches && tokens.length !== 2 ? [] : [{kind: 'remark'}];
 }
 
 /** Whatever no other rule reads. It is passed over only if it cannot bear on the stitches. */

@@ -12,7 +12,8 @@ import {
   word,
   words,
 } from './atoms';
-import {many, map, maybe, means, not, or, type Rule, seq, when} from './rule';
+import {ahead, many, map, maybe, means, not, or, type Rule, seq, when} from './rule';
+import {restOfClause} from './remarks';
 import {extent} from './extents';
 import {type Times, times} from './details';
 
@@ -22,6 +23,7 @@ export interface Frequency extends Partial<Times> {
   /** The last pass ends at the mark with this many stars. */
   endStars?: number;
   ending?: boolean;
+  omitsLast?: boolean;
 }
 
 export interface Repeat extends Frequency {
@@ -36,6 +38,15 @@ export const star = valueOf('*');
 
 const ending = or<Frequency>(
   map(after(',? ending|end|finishing last? repeat? at', star), endStars => ({endStars})),
+  means(
+    seq(
+      words(',? omit|omitting last'),
+      anyOf(words('@ch NUMBER'), stitch),
+      words('in|of|on|at? end? of? last? repeat|row?'),
+    ),
+    {omitsLast: true},
+  ),
+  means(seq(words(',? ending with? last'), stitch, word('in'), restOfClause), {}),
   means(words(',? ending|end|finishing last repeat with?'), {ending: true}),
   means(words(',? ending with?'), {ending: true}),
 );
@@ -76,7 +87,10 @@ const marks = or<[number, number | undefined]>(
 export const repeat: Rule<Repeat> = map(
   when(
     seq(
-      or(means(words('continue? to? repeat'), true), means(word('continue'), false)),
+      or(
+        means(words('continue? to? repeat'), true),
+        means(anyOf(word('continue'), ahead(words('from * to *'))), false),
+      ),
       subject,
       maybe(marks),
       many(after(',?', often)),

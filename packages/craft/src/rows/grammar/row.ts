@@ -46,7 +46,7 @@ import {stitches} from './stitches';
 const chainSubject = words(
   'this|which|it|these|that? first|beginning|skipped? NUMBER? skipped? @ch|tch? NUMBER? will|always|does?',
 );
-const extraChains = after(',? and|plus? a?', or(after('@ch', number), before(number, '@ch')));
+const extraChains = after(',|.? and|plus? a?', or(after('@ch', number), before(number, '@ch')));
 
 /** "counts as dc and ch 2", "does not count as a stitch". */
 export const countsAs = or<ChainRule>(

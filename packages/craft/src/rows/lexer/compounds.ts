@@ -196,7 +196,6 @@ const knitTerm = or<Term>(
     ),
     makes => ({stitch: 'm1', makes}),
   ),
-  formed(onlyBefore(word('seam'), number), () => ({stitch: 'p'})),
 );
 
 /** "Work 2 tog" names no stitch. */
@@ -219,7 +218,7 @@ const compound: Rule<Token> = p.map(meaning, (found, {tokens}, from, to) =>
 
 const opener = anyOf(
   stitch,
-  word('NUMBER MODIFIER ( inv s h d work marker c t tw cr cf cb twist cross seam'),
+  word('NUMBER MODIFIER ( inv s h d work marker c t tw cr cf cb twist cross'),
 );
 
 /** Joins the tokens that name one thing: "sc 2 tog", "2/2 LC", "3 rd", a list of sizes. */

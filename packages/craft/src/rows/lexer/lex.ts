@@ -56,6 +56,8 @@ function stitchInContext(
   ) {
     return knit ? {stitch: 'yo'} : INCREASE;
   }
+  if (knit && key === 'seam' && tokens[i + 1]?.key === 'NUMBER' && isBreak(tokens[i + 2]))
+    return {stitch: 'p'};
   // Old books say "double" for what is now the US single crochet.
   const counted = /^(NUMBER|a)$/.test(tokens[i - 1]?.key ?? '') || tokens[i + 1]?.key === 'in';
   return !knit && (key === 'double' || key === 'doubles') && counted ? {stitch: 'sc'} : undefined;

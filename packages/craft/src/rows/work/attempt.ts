@@ -1,4 +1,5 @@
 import {usesOf} from '../../stitches/table';
+import {LIMITS} from '../limits';
 import type {Fabric, Verdict, WorkedStitch} from '../reading';
 import {Bench, type Job} from './bench';
 import {passUnnamedChains, workTurningChain} from './chains';
@@ -136,7 +137,8 @@ function finish(bench: Bench): Attempt {
   }
   const makes = totalOf(bench.made, tallyFor(bench)) + bench.change;
   if (bench.open && (bench.vague || (knit && bench.turnsAfter))) bench.lost = true;
-  if (makes < 0) bench.lost = true;
+  if (!(makes >= 0 && makes <= LIMITS.stitches && bench.cursor <= LIMITS.stitches))
+    bench.lost = true;
   const fault = bench.lost ? null : faultOf(bench, left);
   return {bench, makes: bench.lost || bench.leftOver > 0 ? null : makes, fault, partial, resting};
 }

@@ -3,7 +3,7 @@ import type {StitchId} from '../../stitches/stitch';
 import {PLAIN_CROCHET, STITCHES} from '../../stitches/table';
 import {slotsOf} from '../fabric';
 import {LIMITS} from '../limits';
-import {ANY_STITCH, type Chain, type ChainRule, type Target} from '../tree';
+import {ANY_STITCH, type Chain, type ChainRule, type Target, type Work} from '../tree';
 import type {Bench} from './bench';
 import {isWorked} from './plan';
 import {enterNext, enterStartingSpace} from './visit';
@@ -79,7 +79,10 @@ export function workTurningChain(
   const target = firstTarget(bench);
   const travelled = bench.placeKind !== 'none' && bench.placeKind !== 'ring';
   const isLoop = !rule && count > 2 && bench.plan.base === 'sc' && !bench.whether('turningChain');
-  const counts = !isLoop && (rule?.counts ?? countsAsStitch(bench, count, madeAlready));
+  const counts =
+    !isLoop &&
+    (own?.counts ??
+      (rule ? bench.whether('chainRule', rule.counts) : countsAsStitch(bench, count, madeAlready)));
   if (travelled && bench.plan.has.has('join'))
     bench.offerAgain(0, counts || target?.which === 'same' ? bench.placeAt : bench.cursor);
   if (!counts)
@@ -158,11 +161,25 @@ export function workChain(bench: Bench, chain: Chain): void {
   } else bench.chain(count, span);
 }
 
+/** "Ch 4, 11 dc in first ch": the first chain made serves as a ring. */
+export function isIntoFirstChain({plan: {works}, below, end}: Bench): boolean {
+  const [{target, count = 1} = {}] = works as Partial<Work>[];
+  const first = target?.which === 'first' || (target?.which === 'fromHook' && target.count === 1);
+  return (
+    first &&
+    works.length === 1 &&
+    count > 1 &&
+    end <= LONGEST_TURNING_CHAIN &&
+    below[0]?.stitch === 'ch'
+  );
+}
+
 /** "Ch 11, sc 10": the chains nearest the hook are passed over without a word. */
 export function passUnnamedChains(bench: Bench): void {
   const first = bench.plan.works[0];
   if (
     !first ||
+    isIntoFirstChain(bench) ||
     first.term.form.stitch === 'skip' ||
     first.target?.which === 'nth' ||
     firstTarget(bench)?.which === 'fromHook'
@@ -188,6 +205,7 @@ export function enterFromHook(bench: Bench, nth: number, span: Span, rule?: Chai
   bench.chainsAreStitches = true;
   bench.chainStart = start + nth - 1;
   if (isRing) bench.enter('ring', nth, 0);
+  else bench.loose ||= bench.plan.works.length === 1;
   const usual = isRing ? usuallyCounts(bench, nth - 1) : nth > 3;
   const stated = rule ?? bench.job.chainRules[nth - 1];
   if (

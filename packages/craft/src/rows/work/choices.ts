@@ -2,6 +2,8 @@
 export const AMBIGUITIES = {
   /** Whether an unexplained turning chain stands in for a stitch. */
   turningChain: [1],
+  /** Whether a row keeps to what the pattern said of such chains elsewhere. */
+  chainRule: [2],
   /** Whether the "first st" after such a chain is the one under it. */
   firstStitch: [1],
   /** "Rep from * 5 times": six passes or five. */

@@ -58,6 +58,9 @@ function tidied(nodes: Node[]): Node[] {
     .map((node, i): Node =>
       over >= 0 && i > over && node.kind === 'unread' && node.idle ? {kind: 'remark'} : node,
     )
+    .map((node, i): Node =>
+      node.kind === 'attach' && i > last && last >= 0 ? {kind: 'join', span: node.span} : node,
+    )
     .filter(node => !lateJoin || node !== first);
 }
 

@@ -9,7 +9,7 @@ import {
   type Work,
 } from '../tree';
 import type {Bench} from './bench';
-import {crossToFarSide, enterFromHook, workChain} from './chains';
+import {crossToFarSide, enterFromHook, isIntoFirstChain, workChain} from './chains';
 import {attach, workJoin} from './joins';
 import {keepLoop, moveMarker, passOver} from './knitting';
 import {workRepeat} from './repeat';
@@ -80,9 +80,14 @@ function workAtPlaces(bench: Bench, node: Work | Group, reserve: Reserve) {
       ? stitchErrand(bench, node, {...settle(bench, node), together: count * times})
       : errand
     ).run();
-  } else if (target.which === 'fromHook') {
+  } else if (target.which === 'fromHook' || isIntoFirstChain(bench)) {
     const first = node.kind === 'work' ? node : bench.plan.works[0];
-    enterFromHook(bench, target.count!, first?.span ?? {start: 0, end: 0}, first?.rule);
+    enterFromHook(
+      bench,
+      isIntoFirstChain(bench) ? bench.end : target.count!,
+      first?.span ?? {start: 0, end: 0},
+      first?.rule,
+    );
     bench.cursor += Math.max(0, errand.width - 1);
     errand.run();
     if (node.extent) visitAll(bench, {which: 'each', noun: ANY_STITCH}, extent, errand, reserve);

@@ -1,5 +1,6 @@
 import {ANY_STITCH, type Extent, type Noun, type Target} from '../tree';
 import type {Bench} from './bench';
+import {isWorked} from './plan';
 import {
   isLandmark,
   landmarks,
@@ -174,14 +175,7 @@ function enterFirst(bench: Bench, target: Target, errand: Errand): number {
         bench.whether('firstStitch', true)
       )
         return places;
-      if (
-        wantsSpace &&
-        bench.start?.kind === 'space' &&
-        nextLandmark(bench, noun).at >= bench.end - bench.spent
-      ) {
-        bench.enter('space', bench.start.at, 0);
-        return 1;
-      }
+
       break;
     case 'last':
       if (bench.sought || isLandmark(noun))
@@ -194,7 +188,17 @@ function enterFirst(bench: Bench, target: Target, errand: Errand): number {
       if (errand.skips && bench.standing && !wantsSpace && !bench.whether('firstStitch', true))
         return places;
   }
-  if (target.lower && bench.whether('lowerRow')) bench.enter('none', bench.cursor, 0);
+  // A round that began in a space ends in it, once no other is left.
+  const closes =
+    wantsSpace &&
+    (which === 'first' || bench.plan.nodes.filter(isWorked).at(-1)?.target === target);
+  if (
+    closes &&
+    bench.start?.kind === 'space' &&
+    nextLandmark(bench, noun).at >= bench.end - bench.spent
+  )
+    bench.enter('space', bench.start.at, 0);
+  else if (target.lower && bench.whether('lowerRow')) bench.enter('none', bench.cursor, 0);
   else if (places > 0) enterNext(bench, noun, errand, !target.lower);
   return places;
 }
