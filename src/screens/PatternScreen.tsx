@@ -1,4 +1,4 @@
-import {Card, HeaderButton, Screen, Section} from '@components/common';
+import {Card, HeaderButton, PillButton, Screen, Section} from '@components/common';
 import {
   CheckTally,
   DeletePatternsDialog,
@@ -8,12 +8,14 @@ import {
   PatternIntro,
   PatternSteps,
   SizeChoice,
+  SizeDialog,
+  TermsChoice,
 } from '@components/pattern';
 import {useRecord} from '@hooks/data';
 import {usePatternDetail} from '@hooks/patterns/usePatternDetail';
 import type {Pattern} from '@loopling/contract';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import FileImage from 'lucide-react-native/icons/file-image';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
@@ -27,7 +29,7 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
   const actions = (
     <>
       {openOriginal && (
-        <HeaderButton icon={FileImage} label={t('patterns.original.open')} onPress={openOriginal} />
+        <HeaderButton icon={BookOpen} label={t('patterns.original.open')} onPress={openOriginal} />
       )}
       <HeaderButton icon={Pencil} label={t('patterns.detail.edit')} onPress={detail.edit} />
       <HeaderButton icon={Trash} label={t('patterns.delete.action')} onPress={detail.askToDelete} />
@@ -36,11 +38,18 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
 
   const header = (
     <View className="gap-4">
-      <PatternIntro pattern={pattern} cover={detail.cover} />
+      <PatternIntro pattern={pattern} cover={detail.cover} onOpenOriginal={openOriginal} />
       <PatternFacts pattern={shown} />
       <Section title={t('patterns.detail.steps')}>
         <Card>
           <CheckTally tally={outline.tally} />
+          {pattern.craft === 'crochet' && (
+            <TermsChoice
+              label={t('patterns.detail.showIn')}
+              value={shown.terms}
+              onChange={detail.setTerms}
+            />
+          )}
           {pattern.sizes.length > 1 && (
             <SizeChoice sizes={pattern.sizes} value={detail.size} onChange={detail.setSize} />
           )}
@@ -50,13 +59,20 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
   );
 
   return (
-    <Screen title={t('patterns.detail.title')} onBack={detail.back} actions={actions}>
+    <Screen
+      title={t('patterns.detail.title')}
+      onBack={detail.back}
+      actions={actions}
+      footer={<PillButton label={t('patterns.detail.start')} onPress={detail.start} />}>
       <PatternSteps
         instructions={shown}
         entries={outline.entries}
         header={header}
         footer={<PatternCredits pattern={pattern} />}
       />
+      {detail.sizeQuestion && (
+        <SizeDialog sizes={pattern.sizes} shown={detail.size} {...detail.sizeQuestion} />
+      )}
       {detail.deleteQuestion && <DeletePatternsDialog {...detail.deleteQuestion} />}
     </Screen>
   );

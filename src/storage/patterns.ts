@@ -6,10 +6,8 @@ import {deleteProject, projectsOfPattern} from './projects';
 import {defineSettingById} from './settings';
 import type {Store} from './store';
 
-const {level, category} = patternSchema.shape;
-
 /** All of a pattern that its owner can change. */
-export const editableSchema = patternTextSchema.extend({level, category});
+export const editableSchema = patternTextSchema.extend({category: patternSchema.shape.category});
 export type Editable = z.infer<typeof editableSchema>;
 
 const editsSchema = z.object({pattern: editableSchema, termsConfirmed: z.boolean()});
@@ -35,6 +33,8 @@ export function saveConverted(store: Store, conversion: Conversion, draft: Draft
     id: conversion.id,
     source: 'converted',
     ownerId: null,
+    // Every pattern has a level, but only the catalogue's are judged and shown.
+    level: 'intermediate',
     minutes: 0,
     collectionIds: [],
     imageUrls: draft.coverKey ? [mediaPath(draft.coverKey)] : [],

@@ -3,7 +3,7 @@ import type {ConversionInput} from '@loopling/contract';
 import {useTheme} from '@styles/ThemeContext';
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {INPUT_ICONS, INPUTS} from './inputs';
 
 export function InputDisc({input, size}: {input: ConversionInput; size: number}) {
@@ -20,6 +20,7 @@ export function InputDisc({input, size}: {input: ConversionInput; size: number})
 
 export function InputTiles({onPick}: {onPick(input: ConversionInput): void}) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap gap-3">
       {INPUTS.map(input => (
@@ -27,7 +28,11 @@ export function InputTiles({onPick}: {onPick(input: ConversionInput): void}) {
           key={input}
           role="button"
           onPress={() => onPick(input)}
-          className={clsx(CARD, 'min-w-32 grow basis-[40%] p-4 active:bg-dye-50')}>
+          className={clsx(
+            CARD,
+            'grow p-4 active:bg-dye-50',
+            fontScale > 1.4 ? 'w-full' : 'basis-[40%]',
+          )}>
           <InputDisc input={input} size={44} />
           <AppText variant="strong" className="mt-2">
             {t(`converter.input.${input}.title`)}

@@ -19,11 +19,12 @@ export function CheckTally({tally}: {tally: Tally}) {
     t('patterns.tally.pieces', {count: Math.max(tally.pieces, 1)}),
     t('patterns.tally.steps', {count: tally.steps}),
     t('patterns.tally.rows', {count: rows}),
+    tally.size && t('patterns.tally.size', {size: tally.size}),
   ];
   return (
     <View className="gap-2">
       <AppText variant="label" colour="muted">
-        {extent.join(' · ')}
+        {extent.filter(Boolean).join(' · ')}
       </AppText>
       <View className="flex-row flex-wrap gap-2">
         {LOOKS.map(look => {

@@ -1,24 +1,23 @@
 import {AppText, RowGroup, Section} from '@components/common';
 import type {PatternText} from '@loopling/craft';
-import {entriesOf, FACTS, fieldText, type TextField} from '@utils/pattern/fields';
+import {FACTS, fieldText, type TextField} from '@utils/pattern/fields';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
-import {Fact} from './Fact';
+import {Fact, paragraphsOf} from './Fact';
 
-const FOLDED = {lines: 4, beyondEntries: 6, beyondLength: 400};
+const PARAGRAPHS = {folded: 4, foldedBeyond: 6};
 
 function FoldingFact({pattern, field}: {pattern: PatternText; field: TextField}) {
   const {t} = useTranslation();
   const [open, setOpen] = useState(false);
-  const text = fieldText(pattern, field);
-  if (text.length <= FOLDED.beyondLength && entriesOf(text).length <= FOLDED.beyondEntries)
+  if (paragraphsOf(pattern, field).length <= PARAGRAPHS.foldedBeyond)
     return <Fact pattern={pattern} field={field} />;
 
   const label = t(open ? 'patterns.showLess' : 'patterns.showAll');
   return (
     <>
-      <Fact pattern={pattern} field={field} numberOfLines={open ? undefined : FOLDED.lines} />
+      <Fact pattern={pattern} field={field} limit={open ? undefined : PARAGRAPHS.folded} />
       <Pressable
         role="button"
         aria-label={`${label}: ${t(`patterns.field.${field}`)}`}

@@ -1,13 +1,20 @@
-import {AppText, Badge, CARD} from '@components/common';
+import {AppText, Badge, CARD, LinkRow} from '@components/common';
 import type {Pattern} from '@loopling/contract';
 import {Image} from 'expo-image';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+interface Props {
+  pattern: Pattern;
+  cover: string | undefined;
+  onOpenOriginal?(): void;
+}
+
 /** The cover, the title and who made it. */
-export function PatternIntro({pattern, cover}: {pattern: Pattern; cover: string | undefined}) {
+export function PatternIntro({pattern, cover, onOpenOriginal}: Props) {
   const {t} = useTranslation();
-  const {title, designer, craft, level, category, imageUrls} = pattern;
+  const {title, designer, craft, level, category, imageUrls, source, original} = pattern;
   const picture = {source: {uri: cover}, cachePolicy: 'memory', alt: ''} as const;
   return (
     <View className={CARD}>
@@ -19,7 +26,7 @@ export function PatternIntro({pattern, cover}: {pattern: Pattern; cover: string 
               <Image
                 {...picture}
                 blurRadius={30}
-                style={[StyleSheet.absoluteFill, {opacity: 0.6}]}
+                style={[StyleSheet.absoluteFill, {opacity: 0.7, transform: [{scale: 1.4}]}]}
               />
               <Image {...picture} contentFit="contain" style={StyleSheet.absoluteFill} />
             </>
@@ -33,10 +40,24 @@ export function PatternIntro({pattern, cover}: {pattern: Pattern; cover: string 
         {designer !== '' && <AppText colour="muted">{t('patterns.by', {designer})}</AppText>}
         <View className="mt-2 flex-row flex-wrap gap-2">
           <Badge label={t(`common.craft.${craft}`)} />
-          <Badge label={t(`common.level.${level}`)} />
+          {source === 'catalog' && <Badge label={t(`common.level.${level}`)} />}
           {category !== 'other' && <Badge label={t(`common.category.${category}`)} />}
         </View>
       </View>
+      {original && onOpenOriginal && (
+        <View className="border-t border-line">
+          <LinkRow
+            icon={BookOpen}
+            label={t('patterns.original.open')}
+            detail={
+              original.pageKeys.length > 0
+                ? t('patterns.original.pages', {count: original.pageKeys.length})
+                : original.url?.split('/')[2]
+            }
+            onPress={onOpenOriginal}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
+import {GlossaryText, TermDialog, type Term} from '@components/glossary';
 import type {Instructions} from '@loopling/craft';
 import type {Entry} from '@utils/pattern/outline';
-import {type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {PieceHeading, StepHeading} from './StepHeadings';
 import {fillOf, LineFrame, StepLine} from './StepLine';
 import {StepList} from './StepList';
@@ -12,8 +13,10 @@ interface Props {
   footer: ReactElement;
 }
 
-/** Checked steps to read. */
+/** Checked steps to read, in which each abbreviation explains itself when tapped. */
 export function PatternSteps({instructions, entries, header, footer}: Props) {
+  const [term, setTerm] = useState<Term>();
+
   function renderItem({item}: {item: Entry}) {
     if (item.kind !== 'line')
       return item.kind === 'piece' ? (
@@ -23,7 +26,12 @@ export function PatternSteps({instructions, entries, header, footer}: Props) {
       );
     return (
       <LineFrame last={item.last} fill={fillOf(item.line)}>
-        <StepLine line={item.line} renderText={text => text} />
+        <StepLine
+          line={item.line}
+          renderText={text => (
+            <GlossaryText text={text} language={instructions} onTermPress={setTerm} />
+          )}
+        />
       </LineFrame>
     );
   }
@@ -36,6 +44,7 @@ export function PatternSteps({instructions, entries, header, footer}: Props) {
         ListHeaderComponent={header}
         ListFooterComponent={footer}
       />
+      {term && <TermDialog term={term} onClose={() => setTerm(undefined)} />}
     </>
   );
 }

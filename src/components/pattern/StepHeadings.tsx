@@ -22,10 +22,10 @@ export function PieceHeading({step: {piece, copies = 1}}: {step: Step}) {
 }
 
 function targetWords(t: TFunction, {targetRows, repeats, openEnded, targetStitches}: Step) {
-  const passes = repeats && repeats > 1 && t('patterns.step.repeats', {count: repeats});
+  const rows = targetRows ? t('patterns.step.rows', {count: targetRows}) : '';
   return [
-    targetRows && t('patterns.step.rows', {count: targetRows}),
-    openEnded ? t('patterns.step.openEnded') : passes,
+    repeats && repeats > 1 ? `${rows} × ${repeats}` : rows,
+    openEnded && t('patterns.step.openEnded'),
     targetStitches && t('patterns.step.stitches', {count: targetStitches}),
   ]
     .filter(Boolean)

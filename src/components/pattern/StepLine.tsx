@@ -28,8 +28,8 @@ export const fillOf = ({verdict}: LineReading) =>
   verdict?.kind === 'disagreed' ? 'bg-premiumSoft' : 'bg-surface';
 
 /** "Rnd 3:", which is set in bold so that the eye finds its place. */
-const labelOf = ({text, from}: LineReading) =>
-  (from !== null && /^\D{0,12}\d[^:.]{0,24}[:.]/.exec(text)?.[0]) || '';
+const labelOf = ({text, verdict}: LineReading) =>
+  (verdict && /^[^:.*]{1,32}:/.exec(text)?.[0]) || '';
 
 interface Props {
   line: LineReading;

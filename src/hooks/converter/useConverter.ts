@@ -1,9 +1,9 @@
 import {useAttempt, useLeaveGuard} from '@hooks/common';
-import {useMediaUri, useOnline, useServices, useSetting} from '@hooks/data';
+import {useMediaUri, useOnline, useServices, useSetting, useStore} from '@hooks/data';
 import type {ConversionInput} from '@loopling/contract';
 import {useConversions} from '@providers/ConversionsProvider';
 import {CommonActions, StackActions, useNavigation} from '@react-navigation/native';
-import {conversionSource} from '@storage/conversions';
+import {conversionSource, findConversion, isOpen} from '@storage/conversions';
 import {sameJson} from '@storage/json';
 import {checkedOutline} from '@utils/pattern/outline';
 import {useMemo, useState} from 'react';
@@ -21,9 +21,13 @@ export function useConverter({input = 'pdf', conversionId}: ConverterParams = {}
   const attempt = useAttempt();
   const conversions = useConversions();
   const {newId} = useServices();
+  const {settings} = useStore();
   const online = useOnline();
   // Made ahead, so that any number of taps on Convert name the same conversion.
-  const [id, setId] = useState(() => conversionId ?? newId());
+  const [id, setId] = useState(() => {
+    const earlier = findConversion(settings, conversionId ?? '');
+    return earlier && isOpen(earlier) ? earlier.id : newId();
+  });
   const {conversion, draft} = useConversion(id);
   const [sent] = useSetting(conversionSource(id));
   const form = useSourceForm(input, sent);

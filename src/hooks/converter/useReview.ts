@@ -1,8 +1,8 @@
 import {useNotify} from '@hooks/common';
-import {useMediaUri, useRecord} from '@hooks/data';
+import {useMediaUri} from '@hooks/data';
 import {useOpenOriginal} from '@hooks/patterns/useOpenOriginal';
 import {usePatternEditor} from '@hooks/patterns/usePatternEditor';
-import {PROFILE_ID, type Draft} from '@loopling/contract';
+import type {Draft} from '@loopling/contract';
 import {useConversions} from '@providers/ConversionsProvider';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Conversion} from '@storage/conversions';
@@ -18,7 +18,6 @@ export function useReview(conversion: Conversion, draft: Draft) {
   const pattern: Editable = {
     ...draft.pattern,
     title: draft.pattern.title || t('patterns.untitled'),
-    level: useRecord('profile', PROFILE_ID)?.level ?? 'beginner',
     category: 'other',
   };
 

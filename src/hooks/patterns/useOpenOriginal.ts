@@ -1,7 +1,7 @@
 import {useAttempt} from '@hooks/common';
 import type {Pattern} from '@loopling/contract';
 import {useNavigation} from '@react-navigation/native';
-import {Linking} from 'react-native';
+import {Keyboard, Linking} from 'react-native';
 
 /** Opens a converted pattern's pages, or its web page. Undefined where it has neither. */
 export function useOpenOriginal(pattern: Pick<Pattern, 'id' | 'original'> | undefined) {
@@ -9,7 +9,11 @@ export function useOpenOriginal(pattern: Pick<Pattern, 'id' | 'original'> | unde
   const attempt = useAttempt();
   if (!pattern?.original) return undefined;
   const {pageKeys, url} = pattern.original;
-  if (pageKeys.length > 0) return () => navigation.navigate('Original', {id: pattern.id});
+  if (pageKeys.length > 0)
+    return () => {
+      Keyboard.dismiss();
+      navigation.navigate('Original', {id: pattern.id});
+    };
   // A restored backup could hold any kind of link.
   if (url && /^https?:\/\//i.test(url)) return () => void attempt(() => Linking.openURL(url));
   return undefined;

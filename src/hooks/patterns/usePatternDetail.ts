@@ -1,6 +1,9 @@
+import {useAttempt} from '@hooks/common';
+import {useRecords, useServices, useStore} from '@hooks/data';
 import type {Pattern} from '@loopling/contract';
-import {inSize} from '@loopling/craft';
+import {inSize, inTerms, type Terms} from '@loopling/craft';
 import {useNavigation} from '@react-navigation/native';
+import {startProject} from '@storage/projects';
 import {checkedOutline} from '@utils/pattern/outline';
 import {coverKeysOf, mediaKeysOf} from '@utils/pattern/pictures';
 import {useMemo, useState} from 'react';
@@ -10,22 +13,42 @@ import {usePictures} from './usePictures';
 
 export function usePatternDetail(pattern: Pattern) {
   const navigation = useNavigation();
+  const store = useStore();
+  const {newId} = useServices();
+  const attempt = useAttempt();
+  const [terms, setTerms] = useState<Terms>();
   const [size, setSize] = useState<number | null>(null);
+  const [askingSize, setAskingSize] = useState(false);
   const deletion = useDeletePatterns(() => navigation.goBack());
   // The pages are asked for too, so that a second device has them before it goes offline.
   const pictures = usePictures(mediaKeysOf(pattern));
 
   const shown = useMemo(() => {
     const sized = size === null ? pattern : inSize(pattern, size);
-    return sized;
-  }, [pattern, size]);
+    return terms ? inTerms(sized, terms) : sized;
+  }, [pattern, size, terms]);
+
+  const openProject = (projectId: string) => navigation.navigate('Tracker', {projectId});
+
+  const startInSize = (chosen?: number) =>
+    attempt(() => {
+      // The first of several quick taps has already left this screen.
+      if (!navigation.isFocused()) return;
+      const worded = terms ? inTerms(pattern, terms) : pattern;
+      openProject(startProject(store, {id: newId(), pattern: worded, size: chosen}).id);
+    });
 
   return {
     shown,
     outline: useMemo(() => checkedOutline(shown), [shown]),
     cover: pictures[coverKeysOf(pattern)[0] ?? ''],
+    projects: useRecords('project').filter(project => project.patternId === pattern.id),
+    openProject,
+    setTerms,
     size,
     setSize,
+    start: () => (pattern.sizes.length > 1 ? setAskingSize(true) : startInSize()),
+    sizeQuestion: askingSize ? {onPick: startInSize, onClose: () => setAskingSize(false)} : null,
     openOriginal: useOpenOriginal(pattern),
     edit: () => navigation.navigate('EditPattern', {patternId: pattern.id}),
     askToDelete: () => deletion.ask([pattern]),

@@ -3,10 +3,10 @@ import {useStore} from '@hooks/data';
 import type {Terms} from '@loopling/craft';
 import {useNavigation} from '@react-navigation/native';
 import {unsavedEdits, type Editable, type Edits} from '@storage/patterns';
-import {applyEdit, withoutEmptySteps} from '@utils/pattern/editing';
-import {checkedOutline} from '@utils/pattern/outline';
+import {applyEdit, readTypedLines, withoutEmptySteps} from '@utils/pattern/editing';
 import {noteOwnTargets, settleTargets, type Edited} from '@utils/pattern/targets';
-import {useCallback, useDeferredValue, useMemo, useReducer, useState} from 'react';
+import {useCallback, useMemo, useReducer, useState} from 'react';
+import {useCheckedPattern} from './useCheckedPattern';
 import {useKeptEdits} from './useKeptEdits';
 
 const settled = (pattern: Edited) => settleTargets(withoutEmptySteps(pattern));
@@ -38,13 +38,6 @@ export function usePatternEditor(id: string, initial: Edits, onSave: (pattern: E
     typing !== null,
   );
 
-  // The keystroke is painted first; the check and the list follow, and give way to the next key.
-  const lagging = useDeferredValue(state);
-  const checked = useMemo(() => {
-    const shown = settleTargets(lagging.pattern);
-    return {pattern: shown, ...checkedOutline(shown)};
-  }, [lagging.pattern]);
-
   const saveIn = (terms: Terms) =>
     attempt(() => {
       // The first of several quick taps has already left this screen.
@@ -59,8 +52,8 @@ export function usePatternEditor(id: string, initial: Edits, onSave: (pattern: E
   return {
     pattern,
     typing,
-    checked,
-    checkedTyping: lagging.typing,
+    ...useCheckedPattern(state),
+    typedLines: useMemo(() => readTypedLines(state), [state]),
     edit,
     canUndo: state.past.length > 0 || (typing !== null && pattern !== typing.before),
     termsOpen,

@@ -64,7 +64,6 @@ export const patterns = {
     copies: 'Make {{count}}',
     rows_one: '{{count}} row',
     rows_other: '{{count}} rows',
-    repeats: '{{count}} times',
     openEnded: 'repeat as needed',
     stitches_one: '{{count}} stitch',
     stitches_other: '{{count}} stitches',
@@ -76,6 +75,7 @@ export const patterns = {
     steps_other: '{{count}} steps',
     rows_one: '{{count}} written row',
     rows_other: '{{count}} written rows',
+    size: 'checked in size {{size}}',
     agreed: 'Add up',
     disagreed: 'Disagree',
     unchecked: 'Not checked',
@@ -109,7 +109,6 @@ export const patterns = {
     recognised: 'This was read from pictures, so compare its numbers with the original.',
     next: '{{count}} to check',
     craft: 'Craft',
-    level: 'Skill level',
     category: 'Category',
     terms: {
       label: 'Written in',
@@ -164,6 +163,8 @@ export const patterns = {
   original: {
     title: 'Original',
     open: 'See the original',
+    pages_one: '{{count}} page, with its photos and charts',
+    pages_other: '{{count}} pages, with their photos and charts',
     page: 'Page {{page}} of {{pages}}',
     previous: 'Previous page',
     next: 'Next page',

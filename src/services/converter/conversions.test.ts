@@ -13,7 +13,7 @@ import {createConversions} from './conversions';
 const text =
   '# Bead\nRnd 1: 6 sc in a magic ring (6)\nRnd 2: inc in each st (12)\nRnd 3: dec 6 times (6)';
 const draft = draftOf(text, {coverKey: 'cover', pageKeys: ['page-1']});
-const edited = {...draft.pattern, level: 'beginner', category: 'other'};
+const edited = {...draft.pattern, category: 'other'};
 const source = {input: 'text', text};
 const offline = () => Promise.reject(new ApiError('offline', 'No answer.'));
 

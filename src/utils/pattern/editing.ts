@@ -1,4 +1,5 @@
 import {patternTextSchema, stepSchema} from '@loopling/contract';
+import {readSteps} from '@loopling/craft';
 import {entriesOf, fieldText, fieldValue, type TextField} from './fields';
 import type {LinePlace} from './outline';
 import {changeSteps, type StepChange} from './stepChanges';
@@ -34,7 +35,7 @@ export type Edit =
   | {kind: 'replace'; place: Place; text: string}
   | {kind: 'finish' | 'undo'}
   | {kind: 'cancel'}
-  | {kind: 'choose'; choice: Partial<Pick<Edited, 'craft' | 'terms' | 'level' | 'category'>>}
+  | {kind: 'choose'; choice: Partial<Pick<Edited, 'craft' | 'terms' | 'category'>>}
   | StepChange;
 
 const UNDO_STEPS = 50;
@@ -151,4 +152,12 @@ export function isBeingTyped(typing: Typing | null, {stepIndex, lineIndex}: Line
   return (
     lineIndex >= place.lineIndex && lineIndex < place.lineIndex + entriesOf(typing.text).length
   );
+}
+
+/** How the lines in the text box read. Later steps are not looked at. */
+export function readTypedLines({pattern, typing}: Editing) {
+  if (!typing || typing.place.kind === 'field') return [];
+  const {stepIndex} = typing.place;
+  const lines = readSteps(pattern)[stepIndex]?.lines ?? [];
+  return lines.filter((_, lineIndex) => isBeingTyped(typing, {stepIndex, lineIndex}));
 }

@@ -16,14 +16,17 @@ export interface Tally {
   agreed: number;
   disagreed: number;
   unchecked: number;
+  /** The size that the verdicts are for, where there are several. */
+  size?: string;
 }
 
 /** A pattern's checked steps as one flat list, so that even a very long step is virtualised. */
 export function checkedOutline(instructions: Instructions) {
-  const {steps} = instructions;
+  const {steps, sizes} = instructions;
   const readings = readSteps(instructions);
   const entries: Entry[] = [];
   const tally: Tally = {pieces: 0, steps: steps.length, agreed: 0, disagreed: 0, unchecked: 0};
+  if (sizes.length > 1) tally.size = sizes[0];
   let pieceCounted = false;
 
   steps.forEach((step, stepIndex) => {

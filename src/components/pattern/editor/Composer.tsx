@@ -72,12 +72,12 @@ export function Composer({typing: {place, text, problem}, lines, onEdit}: Props)
   const maxHeight = Math.max(useWindowDimensions().height / 2 - 250, 72);
   const subject = place.kind === 'field' ? place.field : place.kind;
   const list = LISTS.find(each => each === subject);
-  const height = list || subject === 'notes' ? 168 : subject === 'line' ? 96 : 72;
+  const height = list || text.length > 80 ? 168 : 72;
   const rows = lines.filter(line => line.verdict);
   const telling = rows.find(row => row.verdict?.kind === 'disagreed') ?? rows.at(-1);
 
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       <Field
         key={JSON.stringify(place)}
         label={labelOf(t, place)}
@@ -93,7 +93,7 @@ export function Composer({typing: {place, text, problem}, lines, onEdit}: Props)
         style={{minHeight: Math.min(height, maxHeight), maxHeight}}
       />
       {telling?.verdict && (
-        <View className="flex-row items-center gap-2">
+        <View className="min-h-10 flex-row items-center gap-2">
           <VerdictMark verdict={telling.verdict.kind} />
           <AppText
             role="status"

@@ -1,5 +1,5 @@
 import {Card, Choices, PillButton, RowGroup} from '@components/common';
-import {CATEGORIES, LEVELS} from '@loopling/contract';
+import {CATEGORIES} from '@loopling/contract';
 import {CRAFTS} from '@loopling/craft';
 import type {Editable} from '@storage/patterns';
 import type {Edit} from '@utils/pattern/editing';
@@ -49,12 +49,6 @@ export function DetailsEditor({pattern, onEdit}: {pattern: Editable; onEdit(edit
           options={CRAFTS.map(value => ({value, label: t(`common.craft.${value}`)}))}
           value={pattern.craft}
           onChange={craft => onEdit({kind: 'choose', choice: {craft}})}
-        />
-        <Choices
-          label={t('patterns.edit.level')}
-          options={LEVELS.map(value => ({value, label: t(`common.level.${value}`)}))}
-          value={pattern.level}
-          onChange={level => onEdit({kind: 'choose', choice: {level}})}
         />
         <Choices
           label={t('patterns.edit.category')}

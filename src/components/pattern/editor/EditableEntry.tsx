@@ -49,7 +49,7 @@ function EditableLine({entry, lit, recognised, onEdit}: Props<LineEntry>) {
   return (
     <LineFrame last={entry.last} fill={lit ? 'bg-dye-100' : fillOf(line)}>
       <Pressable
-        role="button"
+        role={line.text ? 'button' : 'none'}
         onPress={() => onEdit({kind: 'open', place})}
         className="active:opacity-60">
         <StepLine

@@ -38,7 +38,7 @@ export const EditorSummary = memo(function EditorSummary(props: Props) {
           <AppText variant="caption" colour="muted">
             {t(`common.craft.${craft}`)}
           </AppText>
-          <AppText variant="title" numberOfLines={3}>
+          <AppText variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
         </View>

@@ -2,10 +2,9 @@ import {HeaderButton, MenuDialog, PillButton, Screen} from '@components/common';
 import type {PatternEditing} from '@hooks/patterns/usePatternEditor';
 import {TERMS} from '@loopling/craft';
 import type {FlashListRef} from '@shopify/flash-list';
-import {isBeingTyped} from '@utils/pattern/editing';
 import {nextDisagreement, type Entry, type LinePlace} from '@utils/pattern/outline';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import FileImage from 'lucide-react-native/icons/file-image';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -51,7 +50,7 @@ export function PatternEditor({title, editor, picture, recognised = false, onOpe
       />
       {onOpenOriginal && (
         <HeaderButton
-          icon={FileImage}
+          icon={BookOpen}
           label={t('patterns.original.open')}
           onPress={onOpenOriginal}
         />
@@ -60,13 +59,7 @@ export function PatternEditor({title, editor, picture, recognised = false, onOpe
   );
 
   const footer = typing ? (
-    <Composer
-      typing={typing}
-      lines={checked.entries.flatMap(entry =>
-        entry.kind === 'line' && isBeingTyped(checkedTyping, entry) ? entry.line : [],
-      )}
-      onEdit={edit}
-    />
+    <Composer typing={typing} lines={editor.typedLines} onEdit={edit} />
   ) : (
     <View className="flex-row flex-wrap gap-2">
       {view === 'steps' && checked.tally.disagreed > 0 && (

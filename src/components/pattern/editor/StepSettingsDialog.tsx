@@ -7,7 +7,7 @@ import {stepFormOf, stepFormSchema} from '@utils/pattern/stepForm';
 import {TARGETS, type Edited} from '@utils/pattern/targets';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 interface Props {
   pattern: Edited;
@@ -18,6 +18,7 @@ interface Props {
 
 export function StepSettingsDialog({pattern, stepIndex, onEdit, onClose}: Props) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const step = pattern.steps[stepIndex];
   const fromText = retarget(pattern)[stepIndex];
   const {control, handleSubmit} = useForm({
@@ -64,13 +65,13 @@ export function StepSettingsDialog({pattern, stepIndex, onEdit, onClose}: Props)
             name={name}
             label={t(`patterns.edit.settings.${name}`)}
             placeholder={String(fromText?.[name] ?? '')}
-            className="grow basis-20"
+            className={fontScale > 1.2 ? 'w-full' : 'flex-1'}
           />
         ))}
-        <AppText variant="caption" colour="muted" className="w-full">
-          {t('patterns.edit.settings.counters')}
-        </AppText>
       </View>
+      <AppText variant="caption" colour="muted" className="-mt-3">
+        {t('patterns.edit.settings.counters')}
+      </AppText>
     </ConfirmDialog>
   );
 }
