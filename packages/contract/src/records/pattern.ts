@@ -1,21 +1,22 @@
-import {CRAFTS, TERMS, type Instructions, type PatternText, type Step} from '@loopling/craft';
+import {
+  CRAFTS,
+  PATTERN_LIMITS,
+  TERMS,
+  type Instructions,
+  type PatternText,
+  type Step,
+} from '@loopling/craft';
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../fields';
 import {stampedSchema} from './stamped';
+
+export {PATTERN_LIMITS};
 
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
 
 export const CATEGORIES = ['amigurumi', 'home', 'wearable', 'gift', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
-
-export const PATTERN_LIMITS = {
-  name: 200,
-  line: 5_000,
-  text: 200_000,
-  entries: 1_000,
-  count: 99_999,
-} as const;
 
 const name = z.string().max(PATTERN_LIMITS.name);
 const line = z.string().max(PATTERN_LIMITS.line);
