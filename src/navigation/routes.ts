@@ -5,6 +5,7 @@ import {SignInScreen} from '@screens/SignInScreen';
 import {WelcomeScreen} from '@screens/WelcomeScreen';
 import {accountScreens} from './areas/account';
 import {patternScreens} from './areas/patterns';
+import {projectScreens} from './areas/projects';
 import {trackerScreens} from './areas/tracker';
 import {Tabs} from './tabs';
 
@@ -21,6 +22,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...accountScreens,
         ...patternScreens,
+        ...projectScreens,
         ...trackerScreens,
       },
     },

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {CreateScreen} from '@screens/CreateScreen';
 import {HomeScreen} from '@screens/HomeScreen';
+import {MyProjectsScreen} from '@screens/MyProjectsScreen';
 import {TabBar} from './TabBar';
 
 export const Tabs = createBottomTabNavigator({
@@ -8,6 +9,7 @@ export const Tabs = createBottomTabNavigator({
   tabBar: props => <TabBar {...props} />,
   screens: {
     Home: {screen: HomeScreen, linking: 'home'},
+    Projects: {screen: MyProjectsScreen, linking: 'projects'},
     Create: {screen: CreateScreen, linking: 'create'},
   },
 });

@@ -1,6 +1,6 @@
 import {DataWarnings} from '@components/account';
 import {Page, Screen} from '@components/common';
-import {Greeting} from '@components/home';
+import {Greeting, InProgress} from '@components/home';
 import {useHome} from '@hooks/home/useHome';
 import {ProfileButton} from '@navigation/ProfileButton';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +13,7 @@ export function HomeScreen() {
       <Page>
         <DataWarnings {...home.warnings} />
         <Greeting {...home.greeting} />
+        <InProgress {...home.inProgress} />
       </Page>
     </Screen>
   );

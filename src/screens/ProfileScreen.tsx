@@ -6,6 +6,7 @@ import {TERMS} from '@loopling/craft';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Save from 'lucide-react-native/icons/save';
+import Tally5 from 'lucide-react-native/icons/tally-5';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
@@ -34,6 +35,14 @@ export function ProfileScreen() {
               onChange={terms => profile.changePreferences({terms})}
             />
           </Card>
+          <RowGroup>
+            <LinkRow
+              icon={Tally5}
+              label={t('account.profile.counter')}
+              detail={t('account.profile.counterDetail')}
+              onPress={profile.openCounterSettings}
+            />
+          </RowGroup>
         </Section>
         <LookSection {...profile.look} />
         <Section title={t('account.profile.data')}>

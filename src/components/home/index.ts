@@ -1,1 +1,2 @@
 export * from './Greeting';
+export * from './InProgress';

@@ -45,6 +45,7 @@ export function useProfile() {
         setLeaving(null);
       },
     },
+    openCounterSettings: () => navigation.navigate('CounterSettings'),
     back: navigation.goBack,
   };
 }

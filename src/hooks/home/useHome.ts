@@ -1,23 +1,43 @@
 import {useDataWarnings} from '@hooks/account/useDataWarnings';
 import {useRecords, useServices, useSetting} from '@hooks/data';
+import {useProjectStarts} from '@hooks/projects/useProjectStarts';
+import {useNavigation} from '@react-navigation/native';
 import {seasonalSetting} from '@storage/appearance';
+import {inOrder, LAST_WORKED_FIRST} from '@utils/projectOrder';
 import {partOfDay, seasonOf} from '@utils/seasons';
+import {useMemo} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+const PROJECTS_SHOWN = 3;
 const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
 
 export function useHome() {
+  const navigation = useNavigation();
   const now = new Date(useServices().clock.now());
   const [seasonal] = useSetting(seasonalSetting);
   const reducedMotion = useReducedMotion();
   const projects = useRecords('project');
+  const inProgress = useMemo(
+    () =>
+      inOrder(
+        projects.filter(({state}) => state !== 'finished'),
+        LAST_WORKED_FIRST,
+      ).slice(0, PROJECTS_SHOWN),
+    [projects],
+  );
 
   return {
     warnings: useDataWarnings(),
     greeting: {
       time: partOfDay(now),
       season: seasonal && !reducedMotion ? seasonOf(now, timeZone) : null,
-      underWay: projects.some(project => project.state !== 'finished'),
+      underWay: inProgress.length > 0,
     } as const,
+    inProgress: {
+      projects: inProgress,
+      starts: useProjectStarts(),
+      onOpen: (projectId: string) => navigation.navigate('Tracker', {projectId}),
+      onSeeAll: () => navigation.navigate('Tabs', {screen: 'Projects'}),
+    },
   };
 }

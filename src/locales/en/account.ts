@@ -80,7 +80,7 @@ export const account = {
     save: 'Back up to a file',
     saveDetail: 'Projects, patterns and progress',
     restore: 'Restore from a backup',
-    restoreDetail: 'Adds to what is here; nothing newer is lost',
+    restoreDetail: 'Nothing newer is lost',
     title: 'Restore this backup?',
     nothingNew: 'Nothing to restore',
     made: 'Made on {{date}}.',

@@ -3,6 +3,5 @@ export const home = {
   carryOn: 'Your place is kept. Ready for another row?',
   begin: 'Everything starts with one loop.',
   inProgress: 'In progress',
-  nothingStarted:
-    'Nothing on the go yet. Start a pattern, and Loopling sets up the counters for you.',
+  start: 'Start something',
 } as const;

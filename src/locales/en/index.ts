@@ -5,3 +5,4 @@ export {errors} from './errors';
 export {home} from './home';
 export {patterns} from './patterns';
 export {tracker} from './tracker';
+export {projects} from './projects';

@@ -1,0 +1,2 @@
+export * from './ProjectCard';
+export * from './ProjectDialogs';

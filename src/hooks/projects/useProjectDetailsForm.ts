@@ -1,0 +1,50 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useAttempt, useLeaveGuard} from '@hooks/common';
+import {useRecord, useStore} from '@hooks/data';
+import {useNavigation} from '@react-navigation/native';
+import {NO_DETAILS, saveDetails} from '@storage/projects';
+import {calendarDay} from '@utils/dates';
+import {projectFormSchema} from '@utils/projectForm';
+import {useForm} from 'react-hook-form';
+
+const dayOf = (instant: string | undefined) => (instant ? calendarDay(new Date(instant)) : '');
+
+export function useProjectDetailsForm(projectId: string) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const attempt = useAttempt();
+  const project = useRecord('project', projectId);
+  const {yarn, tool, gauge, notes} = useRecord('projectDetails', projectId) ?? NO_DETAILS;
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(projectFormSchema),
+    defaultValues: {
+      name: project?.name ?? '',
+      startedAt: dayOf(project?.startedAt),
+      finishedAt: dayOf(project?.finishedAt),
+      yarn,
+      tool,
+      gauge,
+      notes,
+    },
+  });
+  const {isDirty, dirtyFields} = formState;
+  const guard = useLeaveGuard(isDirty && project !== undefined);
+
+  const save = handleSubmit(values =>
+    attempt(() => {
+      // A field left alone may have changed on another device since the form opened.
+      const edited = Object.entries(values).filter(([field]) => field in dirtyFields);
+      saveDetails(store, projectId, Object.fromEntries(edited));
+      guard.release();
+      navigation.goBack();
+    }),
+  );
+
+  return {
+    project,
+    control,
+    question: guard.question,
+    save: () => void save(),
+    back: navigation.goBack,
+  };
+}

@@ -1,0 +1,5 @@
+import {ProjectDetailsScreen} from '@screens/ProjectDetailsScreen';
+
+export const projectScreens = {
+  ProjectDetails: {screen: ProjectDetailsScreen, linking: 'projects/:projectId/details'},
+};
