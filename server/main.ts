@@ -1,7 +1,6 @@
 import {createTransport} from 'nodemailer';
 import {readEnvironment} from './environment';
-// The folder's index would load the image library, which only the converter's own processes need.
-import {createConverter} from './extraction/converter';
+import {createConverter} from './extraction';
 import {faultCode} from './faults';
 import {startServer} from './start';
 

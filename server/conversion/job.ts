@@ -1,10 +1,8 @@
 import {createReadStream} from 'node:fs';
-import {aborted} from 'node:util';
 import {draftSchema, type ConversionJob} from '@loopling/contract';
 import type {Context} from '../context';
 import {transaction} from '../database/connection';
-import type {Source} from '../extraction';
-import {ConversionError} from '../extraction/errors';
+import {ConversionError, type Source} from '../extraction';
 import {faultCode} from '../faults';
 import {Refusal} from '../http/refusal';
 import type {Job} from '../jobs/worker';
@@ -53,15 +51,12 @@ function startHeartbeat({db}: Context, job: ConversionRow) {
   return {beat, lost: lost.signal, stop: () => clearInterval(timer)};
 }
 
-type Options = Parameters<Context['converter']['convert']>[1] & {signal: AbortSignal};
-
-const unlessAborted = <Result>(work: Promise<Result>, signal: AbortSignal) =>
-  Promise.race([work, aborted(signal, work).then(() => Promise.reject(signal.reason))]);
+type Options = Parameters<Context['converter']['convert']>[1];
 
 async function convert(context: Context, job: ConversionRow, options: Options) {
-  const reading = context.converter.convert(await sourceOf(context, job), options);
-  const {drawPictures, ...text} = await unlessAborted(reading, options.signal);
-  const drawn = await unlessAborted(drawPictures(), options.signal);
+  const source = await sourceOf(context, job);
+  const {drawPictures, ...text} = await context.converter.convert(source, options);
+  const drawn = await drawPictures();
 
   await withStaging(context, async stage => {
     const pages: StagedMedia[] = [];
