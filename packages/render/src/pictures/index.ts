@@ -1,0 +1,6 @@
+// For Node only: pictures are encoded by sharp.
+export {type PictureProblem, checkPicture} from './check';
+export {contactSheet} from './contactSheet';
+export {type Gauge, type Piece, piecesOf} from './pieces';
+export type {Subject} from './plan';
+export {type Picture, pictureSchema} from './schema';
