@@ -127,11 +127,13 @@ export type Node =
   /** `stitch` closes the round in place of the last chains. */
   | {kind: 'join'; span: Span; stitch?: StitchId}
   | {kind: 'attach'; target: Target; span: Span}
+  /** "Leave the last 2 sts unworked". */
+  | {kind: 'leave'; count: number}
   | {kind: 'colour'; colour: string}
   | {kind: 'passOver'; count: number; span: Span}
   /** Shaping whose places the maker chooses: "dec 5 sts evenly". */
   | {kind: 'adjust'; by: number; to?: number; every?: number}
-  | {kind: 'turn' | 'noTurn' | 'otherSide' | 'leave' | 'fastenOff' | 'needle'}
+  | {kind: 'turn' | 'noTurn' | 'otherSide' | 'fastenOff' | 'needle'}
   | {kind: 'placeMarker' | 'slipMarker' | 'removeMarker'}
   /** Words that were passed over, and might matter after all. */
   | {kind: 'remark'}

@@ -154,7 +154,7 @@ export const KNIT_STITCHES = defineStitches<KnitStitchId>('knit', {
       makes: 2,
       wrongSide: 'pfb',
       level: 'beginner',
-      also: 'k1fb, kf&b, k1f&b, k1 f&b, k fb, k1 fb, kfab, kbf, k f&b',
+      also: 'k1fb, kf/b, kf&b, k1f&b, k1 f&b, k fb, k1 fb, kfab, kbf, k f&b',
     },
   ],
   pfb: [

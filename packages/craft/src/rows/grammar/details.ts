@@ -52,7 +52,7 @@ export const times = or(bareTimes, bracketed(bareTimes));
 
 export const modifier: Rule<Modifier> = map(
   after(
-    'work? in|through|on|under? only? unworked|remaining|free?',
+    'work? all? in|through|on|under? only? unworked|remaining|free?',
     before(word('MODIFIER'), 'only?'),
   ),
   found => found.modifier!,

@@ -173,7 +173,10 @@ export const directions: Rule<Node[]> = or<Node[]>(
   means(opening(word('rotate|pivot')), []),
   means(words('to? turn'), [{kind: 'turn'}]),
   means(opening(word('fastenOff')), [{kind: 'fastenOff'}]),
-  means(anyOf(leave, words('remaining st is|are? left? unworked')), [{kind: 'leave'}]),
+  map(leave, ([first, second]) => [
+    {kind: 'leave', count: first?.key === 'last' ? (second?.value ?? 1) : (first?.value ?? 0)},
+  ]),
+  means(words('remaining st is|are? left? unworked'), [{kind: 'leave', count: 0}]),
   means(
     seq(word('placeMarker'), maybe(opening(word('in|on|for|to|at|here|between|after|around')))),
     [{kind: 'placeMarker'}],

@@ -28,7 +28,10 @@ const landmark = or<Extent>(
     ),
     {to: 'elsewhere', short: 0},
   ),
-  means(phrases('last|previous|first? wrapped|double st', 'ds|gap'), {to: 'gap', short: 0}),
+  means(phrases('last|previous|first? wrapped st', 'last|previous|first? @slip|gap'), {
+    to: 'gap',
+    short: 0,
+  }),
   map(
     or(
       map(partOfGroup, target => target.noun),

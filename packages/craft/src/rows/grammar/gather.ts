@@ -1,12 +1,21 @@
-import type {Node, Work} from '../tree';
+import type {Chain, Node, Work} from '../tree';
 
 const isPlaceless = (node: Node | undefined): node is Work =>
   node?.kind === 'work' && !node.target && !node.extent && !node.times;
+
+/** "Ch 3, sl st in 3rd ch from hook". */
+const closesPicot = (node: Node, chain: Chain): node is Work =>
+  node.kind === 'work' &&
+  node.term.form.stitch === 'sl-st' &&
+  node.target?.which === 'fromHook' &&
+  node.target.count === chain.count;
 
 /** "k1, p1, k1 in next st" and "2 dc, ch 2, 2 dc in corner" are groups without their brackets. */
 export function gatherIntoPlaces(nodes: Node[]): Node[] {
   const gathered: Node[] = [];
   for (const node of nodes) {
+    if (node.kind === 'group' && node.starred && node.endAt === undefined)
+      node.body = gatherIntoPlaces(node.body);
     const [first, middle] = [gathered.at(-2), gathered.at(-1)];
     const linked =
       middle?.kind === 'chain' ||
@@ -28,6 +37,13 @@ export function gatherIntoPlaces(nodes: Node[]): Node[] {
         body: [first, middle, {...node, target: undefined}],
         target: node.target,
         extent: node.extent,
+      });
+    } else if (middle?.kind === 'chain' && first && closesPicot(node, middle)) {
+      gathered.splice(-1, 1, {
+        kind: 'work',
+        term: {form: {stitch: 'picot'}},
+        count: 1,
+        span: {start: middle.span.start, end: node.span.end},
       });
     } else gathered.push(node);
   }

@@ -73,7 +73,7 @@ const subject = many(
 );
 const marks = or<[number, number | undefined]>(
   seq(
-    after('from|between?', star),
+    or(after('from|between', star), unless(star, seq(maybe(number), stitch))),
     maybe(
       or(
         after('to|and|through', star),

@@ -159,7 +159,7 @@ const item = or<Item[]>(
   placeFirst,
   means(
     onlyBefore(
-      words('end|ending|finish|finishing|beginning row? with|by?'),
+      phrases('end|ending|finish|finishing|beginning row? with|by?', 'with'),
       anyOf(stitch, word('NUMBER|a|(|work')),
     ),
     [],

@@ -131,6 +131,17 @@ const crochetTerm = or<Term>(
     ),
     ([term, uses]) => ({...term, form: {...term.form, uses}}),
   ),
+  map(
+    onlyBefore(
+      seq(
+        shaping,
+        when(number, count => count === 1),
+        varied,
+      ),
+      word('over|across|at'),
+    ),
+    ([term, , form]) => ({...term, form: {...term.form, ...form}}),
+  ),
   shaping,
   formed(varied, form => form),
 );

@@ -75,6 +75,8 @@ function knitPhrases(terms: Terms): Phrase[] {
     ...spelt('k1b, kb', {form: {stitch: 'k'}}),
     ...spelt('p1b, pb', {form: {stitch: 'p'}}),
     ...spelt('sl1k, sl1p, s1k, s1p', {form: {stitch: 'slip'}}),
+    ...spelt('ds, mds, double stitch, double st', {form: {stitch: 'slip', yarn: 'front'}}),
+    ...spelt('dbl dec, double decrease, double dec', {form: {stitch: 'sk2p'}}),
     ...spelt('double yo, double yarn over, y2rn, dyo', {form: {stitch: 'yo', makes: 2}}),
     ...spelt('lt, left twist', twist('left')),
     ...spelt('rt, right twist', twist('right')),

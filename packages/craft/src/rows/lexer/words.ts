@@ -9,7 +9,7 @@ export const FILLER = 'FILLER';
 /** The grammar's word, then the other ways in which people write it. */
 const SYNONYMS: Record<string, string> = {
   [FILLER]:
-    'the, your, now, please, simply, very, finally, also, you will, youll, we will, you are going to, we are going to, you need to, loosely, tightly, regular, normal, whole, entire, directly',
+    'the, your, now, please, simply, very, finally, also, you will, youll, we will, you are going to, we are going to, you need to, loosely, tightly, regular, normal, whole, entire, directly, worked',
   st: 'sts, stitch, stitches, stich, stiches, stitchs',
   space: 'sp, spc, arch, hole',
   spaces: 'sps, arches',
@@ -22,7 +22,8 @@ const SYNONYMS: Record<string, string> = {
   first: '1st',
   remaining: 'rem, remain, remains, remainder, rest',
   bor: 'bor marker, bor m, eor',
-  repeat: 'reperat, repet, repeate, repat, rep, rpt, repeating, repeated, reps, repeats, rept',
+  repeat:
+    'reperat, repet, repeate, repat, rep, rpt, repeating, repeated, reps, repeats, rept, do this',
   times: 'time',
   more: 'further, additional, another, extra',
   tog: 'together',
@@ -38,7 +39,7 @@ const SYNONYMS: Record<string, string> = {
   marker: 'markers, stitch marker, st marker, stitch markers, mrk',
   placeMarker:
     'pm, place marker, place a marker, place m, place stitch marker, place a stitch marker, place st marker, place new marker, add marker',
-  work: 'working, make, do, crochet, worked, making',
+  work: 'working, make, do, crochet, making',
   continue: 'cont, continuing, keep',
   pattern: 'patt, pat',
   established: 'est, estab',
@@ -121,7 +122,7 @@ const CRAFT_SYNONYMS: Record<Craft, Record<string, string>> = {
     ring: 'circle',
     fastenOff: 'bind off, cast off',
     marker: 'sm',
-    inv: 'invisible, invis',
+    inv: 'invisible, invis, inv.',
     shell: 'shells, fan, fans, shell st, shell stitch, sh',
     vst: 'v st, v sts, v stitch, v stitches',
   },
@@ -130,7 +131,7 @@ const CRAFT_SYNONYMS: Record<Craft, Record<string, string>> = {
     slipMarker:
       'sm, slm, slip marker, sl marker, slip m, sl m, slip the marker, slip stitch marker, slip st marker',
     removeMarker: 'rm, remove marker, remove m, remove the marker',
-    psso: 'pass slipped st over, pass slipped stitch over, pass the slipped stitch over, pass sl st over, pass slip st over, pass slip stitch over, pso',
+    psso: 'pass slipped st over, pass slipped stitch over, pass the slipped stitch over, pass sl st over, pass slip st over, pass slip stitch over, pso, p.s.s.o',
     p2sso: 'pass 2 slipped sts over, pass slipped sts over, pass slipped stitches over, psso2',
     established:
       'knit the knits and purl the purls, k the knits and p the purls, knit the knit sts and purl the purl sts, knit the knit stitches and purl the purl stitches, k the k sts and p the p sts',

@@ -23,7 +23,7 @@ const firstTarget = ({plan}: Bench): Target | undefined =>
 /** Ch 3 usually counts and ch 2 does not, unless the row's own increases show otherwise. */
 function usuallyCounts(bench: Bench, length: number): boolean {
   const [first, ...others] = bench.plan.works;
-  const count = first?.count ?? 1;
+  const count = first?.count ?? first?.times ?? 1;
   if (bench.placeKind === 'ring' && others.length === 0)
     return length > 2 ? count % 2 === 1 : count % 4 === 3;
   const which = first?.target?.which;
@@ -33,8 +33,8 @@ function usuallyCounts(bench: Bench, length: number): boolean {
   );
   if (
     count > 1 &&
-    ((which === 'each' && first?.target?.noun.kind === 'stitch') ||
-      ((which === 'first' || which === 'same') && most === count))
+    first?.target?.noun.kind === 'stitch' &&
+    (which === 'each' || ((which === 'first' || which === 'same') && most === count))
   )
     return false;
   const repeat = bench.plan.nodes.find(node => node.kind === 'group');
@@ -151,7 +151,11 @@ export function workChain(bench: Bench, chain: Chain): void {
   } else if (duty === 'ring' || duty === 'foundation' || (duty === 'leading' && nothingBelow)) {
     bench.chain(count, span, 'foundation');
     if (bench.placeKind !== 'ring' || duty === 'foundation')
-      layChain(bench, count, duty !== 'foundation' || startsPiece(bench, count));
+      layChain(
+        bench,
+        count,
+        duty !== 'foundation' || (plan.nodes.includes(chain) && startsPiece(bench, count)),
+      );
     if (duty === 'leading') passUnnamedChains(bench);
   } else if (duty === 'leading') workTurningChain(bench, chain);
   else if (duty === 'trailing' && (count <= LONGEST_TURNING_CHAIN || rule)) {

@@ -161,6 +161,11 @@ export function planOf(tree: Node[]): Plan {
   const nodes = withJoin(tidied(tree), duties);
   assignDuties(nodes, duties);
   const all = flatten(nodes);
+  all.forEach((node, i) => {
+    const next = all[i + 1];
+    if (node.kind === 'chain' && next && isWorked(next) && next.target?.which === 'fromHook')
+      duties.set(node, 'foundation');
+  });
   const works = all.filter((node): node is Work => node.kind === 'work' && !duties.has(node));
   const has = new Set(all.map(({kind}) => kind));
   const turn = nodes.findIndex(({kind}) => kind === 'turn');

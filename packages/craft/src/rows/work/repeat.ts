@@ -1,6 +1,6 @@
-import type {Group, Node} from '../tree';
+import {type Group, type Node, TO_END} from '../tree';
 import type {Bench} from './bench';
-import {isShaping} from './plan';
+import {isShaping, isWorked} from './plan';
 import {limitOf} from './seek';
 import type {Reserve} from './visit';
 
@@ -71,7 +71,18 @@ function workUnseen(bench: Bench, {body}: Group, reserve: Reserve, work: Worker)
 
 export function workRepeat(bench: Bench, group: Group, reserve: Reserve, work: Worker): void {
   if (group.times !== undefined || !group.extent) return workTimes(bench, group, reserve, work);
-  const limit = bench.open || bench.vague ? null : limitOf(bench, group.extent, reserve);
+  // With nothing after it, "until 6 sts remain" gives the total, not a place to stop.
+  const {nodes, has} = bench.plan;
+  const isTotal =
+    group.extent.to === 'last' &&
+    nodes.filter(isWorked).at(-1) === group &&
+    !has.has('turn') &&
+    !has.has('leave') &&
+    !has.has('remark');
+  const limit =
+    bench.open || bench.vague
+      ? null
+      : limitOf(bench, isTotal && bench.job.knit ? TO_END : group.extent, reserve);
   if (limit === null) workUnseen(bench, group, reserve, work);
   else workToLimit(bench, group, Math.min(limit, bench.end - bench.spent), reserve, work);
 }

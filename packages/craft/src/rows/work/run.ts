@@ -23,6 +23,7 @@ const NOTHING: Reserve = () => 0;
 function need(bench: Bench, nodes: Node[]): number {
   let total = 0;
   for (const node of nodes) {
+    if (node.kind === 'leave') total += node.count;
     if (
       (node.kind !== 'work' && node.kind !== 'group') ||
       bench.plan.duties.has(node) ||
@@ -73,7 +74,11 @@ function errandOf(bench: Bench, node: Work | Group): [Target, Errand] {
 function workAtPlaces(bench: Bench, node: Work | Group, reserve: Reserve) {
   const [target, errand] = errandOf(bench, node);
   const {extent = TO_END, also} = node;
-  if (bench.staying || (bench.placeKind === 'ring' && !node.target)) {
+  if (
+    bench.staying ||
+    (bench.placeKind === 'ring' &&
+      (!node.target || (bench.end === 0 && target.which === 'next' && !target.count)))
+  ) {
     const {count = 1, times = 1} = node as Work;
     const single = node.kind === 'work' && !node.term.body && !node.target;
     (single

@@ -1,6 +1,6 @@
 import type {StitchForm} from '../../stitches/stitch';
 import {makesOf, PLAIN_CROCHET, usesOf} from '../../stitches/table';
-import {ANY_STITCH, type Group, type Target, type Work} from '../tree';
+import {ANY_STITCH, type Group, type Node, type Target, type Work} from '../tree';
 import type {Bench} from './bench';
 import {baseStitch} from './chains';
 import {isShaping, isWorked} from './plan';
@@ -52,14 +52,17 @@ const mayMeanInOne = ({plan}: Bench) =>
   !plan.works.some(work => isShaping(work) || (work.target && (work.count ?? 1) > 1));
 
 /** Nobody writes "(sc, 2 sc) 6 times" for eighteen plain stitches. */
-const isOtherwisePlain = ({plan: {works, order}}: Bench) =>
-  order.some(
-    node => node.kind === 'group' && node.body.length === works.length && node.body.every(isWorked),
-  ) &&
-  works.every(
-    ({term: {form}, colour}) =>
-      form.stitch === works[0]!.term.form.stitch && !form.loop && !form.post && !colour,
+function isOtherwisePlain({plan}: Bench, work: Work): boolean {
+  const alike = (node: Node) =>
+    node.kind === 'work' &&
+    node.term.form.stitch === work.term.form.stitch &&
+    !node.term.form.loop &&
+    !node.term.form.post &&
+    !node.colour;
+  return plan.order.some(
+    node => node.kind === 'group' && node.body.includes(work) && node.body.every(alike),
   );
+}
 
 function settleBare(bench: Bench, work: Work, form: StitchForm): Settled {
   const {count, times, extent} = work;
@@ -77,7 +80,7 @@ function settleBare(bench: Bench, work: Work, form: StitchForm): Settled {
     plain &&
     count === 2 &&
     (times ?? mayMeanInOne(bench)) &&
-    bench.whether('inOnePlace', isOtherwisePlain(bench))
+    bench.whether('inOnePlace', isOtherwisePlain(bench, work))
   )
     return {form, together: 2, target: next(times ?? 1)};
   if (work.term.shaping && work.countAfter && count <= 4 && bench.whether('shapingNumber')) {
