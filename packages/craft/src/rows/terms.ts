@@ -74,16 +74,24 @@ function inCaseOf(model: string, words: string): string {
   return / [A-Z]/.test(model) ? words.split(' ').map(capitalised).join(' ') : capitalised(words);
 }
 
+/** "Chains" and "increasing" need no spelling out: they share their stem with the name. */
+const isInFull = (written: string, name: string) =>
+  /^[a-z ]{4,}$/i.test(written) &&
+  !/ sts?$/i.test(written) &&
+  ` ${name}`.includes(` ${written.slice(0, 5).toLowerCase()}`);
+
 /** A line with its abbreviations written out: "k2, yo" becomes "Knit 2, yarn over". */
 export function spellOut(text: string, wording: Wording): string {
   const isWord = (at: number) => /[\da-z]/i.test(text[at] ?? '');
-  const changes = findTerms(text, wording).map(({span, name}, i, all): [Span, string] => {
-    const opens =
-      /(^|[.:]\s+)$/.test(text.slice(Math.max(0, span.start - 3), span.start)) &&
-      (span.start === 0 || text[span.start] !== text[span.start]!.toLowerCase());
-    const lead = isWord(span.start - 1) && all[i - 1]?.span.end !== span.start ? ' ' : '';
-    return [span, lead + (opens ? capitalised(name) : name) + (isWord(span.end) ? ' ' : '')];
-  });
+  const changes = findTerms(text, wording)
+    .filter(({span, name, form}) => !form || !isInFull(text.slice(span.start, span.end), name))
+    .map(({span, name}, i, all): [Span, string] => {
+      const opens =
+        /(^|[.:]\s+)$/.test(text.slice(Math.max(0, span.start - 3), span.start)) &&
+        (span.start === 0 || text[span.start] !== text[span.start]!.toLowerCase());
+      const lead = isWord(span.start - 1) && all[i - 1]?.span.end !== span.start ? ' ' : '';
+      return [span, lead + (opens ? capitalised(name) : name) + (isWord(span.end) ? ' ' : '')];
+    });
   return replaced(text, changes);
 }
 

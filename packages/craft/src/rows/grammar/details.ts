@@ -65,13 +65,10 @@ export type Detail = Partial<
 };
 
 const FABRICS = 'pattern|rib|ribbing|garter|seed|moss|stockinette|stocking|established';
-const fabricName = anyOf(
-  seq(
-    words('established|reverse|rev|double?'),
-    maybe(phrases('NUMBER x NUMBER', '@k NUMBER ,|/? @p NUMBER')),
-    words(`${FABRICS} st? pattern?`),
-  ),
-  words('reverse|rev? st|g st'),
+const fabricName = seq(
+  words('established|reverse|rev|double?'),
+  maybe(phrases('NUMBER x NUMBER', '@k NUMBER ,|/? @p NUMBER')),
+  words(`${FABRICS} st? pattern?`),
 );
 const asSet = phrases('as established|group|before', 'st? as they appear|face|present you?');
 export const inPattern = anyOf(

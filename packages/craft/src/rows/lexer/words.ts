@@ -106,6 +106,8 @@ const LONG_FORMS: Record<string, string> = {
   tbl: 'through the back loop',
   wyif: 'with the yarn in front',
   wyib: 'with the yarn behind',
+  'st st': 'stocking stitch',
+  'g st': 'garter stitch',
   kwise: 'knitwise',
   pwise: 'purlwise',
   lh: 'left-hand',
@@ -135,6 +137,8 @@ const CRAFT_SYNONYMS: Record<Craft, Record<string, string>> = {
     p2sso: 'pass 2 slipped sts over, pass slipped sts over, pass slipped stitches over, psso2',
     established:
       'knit the knits and purl the purls, k the knits and p the purls, knit the knit sts and purl the purl sts, knit the knit stitches and purl the purl stitches, k the k sts and p the p sts',
+    stockinette: 'st st, stst',
+    garter: 'g st',
     yarnBack:
       'yb, ybk, yarn back, yarn to back, yarn to front, bring yarn forward, bring yarn to front, ytf, ytb',
   },
