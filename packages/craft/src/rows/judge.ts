@@ -70,7 +70,7 @@ function untouched(job: Job, {bench}: Attempt): RowReading {
   };
   return {
     kind: 'setup',
-    verdict: UNCHECKED,
+    verdict: plan.has.has('colour') && next.count === fabric.count ? AGREED : UNCHECKED,
     uses: 0,
     makes: next.count,
     fabric: next,

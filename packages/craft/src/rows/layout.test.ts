@@ -119,6 +119,7 @@ describe('crochet layout', () => {
       'sc around',
     ]);
     expect(readings.map(({kind}) => kind)).toEqual(['row', 'prose', 'setup', 'row']);
+    expect(readings[2].verdict.kind).toBe('agreed');
     expect(readings[3].fabric).toMatchObject({count: 8, colour: 'B'});
   });
 });
