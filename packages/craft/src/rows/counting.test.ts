@@ -33,6 +33,8 @@ describe('crochet', () => {
     [35, 30, '*5 sc, inv dec; rep from * 5 times'],
     [25, 30, '(4X, V) × 5'],
     [30, 25, '5(4X, A)'],
+    [12, 12, '(dc3tog in next st, dc in next 2 sts) 4 times'],
+    [12, 12, '*Sc in next 3 sts, ch 3, sl st in 3rd ch from hook; rep from * across'],
     [26, 23, 'sc 9, ch 5, skip 8, sc 9'],
     [9, 12, 'sc 4, (hdc, 2 dc, hdc) in next st, sc 4'],
     [9, 11, '4 sc, 3 sc in the same st, 4 sc'],

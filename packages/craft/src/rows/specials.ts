@@ -6,10 +6,13 @@ import {type Meaning, stitchMeaning, type Token} from './lexer/token';
 import {commonVocabulary, type Vocabulary, withPhrases} from './lexer/vocabulary';
 import type {Phrase} from './lexer/words';
 import {LIMITS} from './limits';
-import {flatten, type Node, type Term} from './tree';
+import {flatten, gathersInOnePlace, type Node, type Term} from './tree';
 
 /** Names that designers give their own meanings to. Others, such as "sc" and "st", keep ours. */
 const REDEFINABLE = /^(@(inc|dec|cable|puff|bobble|popcorn|cluster|mb|cdd|picot)|shell|vst|in)$/;
+
+/** Names of whole fabrics, where a number counts stitches and not repeats. */
+const FABRIC = /\b(rib|garter|seed|moss|stocki)/i;
 
 const LOOP_BY_LOOP = /^(yo|insert|hook|pull|draw)$/;
 
@@ -37,7 +40,7 @@ function fromInstructions(body: Node[], form: StitchForm, knit: boolean): Term {
   const all = flatten(body);
   const [only] = body;
   if (all.length === 1 && only?.kind === 'work' && (only.count ?? 1) === 1 && !only.times)
-    return only.term;
+    return gathersInOnePlace(only) ? {form: {...form, uses: 1}} : only.term;
   const moves = all.filter(
     node =>
       node.kind === 'work' && (node.term.form.stitch === 'skip' || node.target?.which === 'next'),
@@ -110,8 +113,7 @@ export function vocabularyOf(
         : more.length
           ? undefined
           : {key: known.key};
-      if (found && !(term?.opaque && /rib|st st|garter|seed|moss|stocki/i.test(name)))
-        phrases.push([name, {...found, definition: meaning}]);
+      if (found && !FABRIC.test(name)) phrases.push([name, {...found, definition: meaning}]);
     }
   }
   return phrases.length ? withPhrases(common, phrases) : common;

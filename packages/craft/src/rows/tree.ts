@@ -143,6 +143,18 @@ export type Node =
 export const ANY_STITCH: Noun = {kind: 'stitch'};
 export const TO_END: Extent = {to: 'end'};
 
+/** "dc3tog in next st" is a cluster on one foot, where "over next 3 sts" is a decrease. */
+export function gathersInOnePlace({term: {form, shaping, paired}, target}: Work): boolean {
+  const tall =
+    ['dc', 'tr', 'dtr'].includes(form.stitch) && (form.uses ?? 1) > 1 && !shaping && !paired;
+  return (
+    tall &&
+    (target?.which === 'next' || target?.which === 'same') &&
+    (target.count ?? 1) === 1 &&
+    !target.over
+  );
+}
+
 /** Every node of a tree, groups before their contents. */
 export function flatten(nodes: readonly Node[], into: Node[] = []): Node[] {
   for (const node of nodes) {

@@ -45,7 +45,7 @@ const attach = map(
   when(
     seq(
       phrases('join', 'draw|pull up a loop of'),
-      maybe(announcedColour),
+      maybe(or(announcedColour, after('in', onlyBefore(colour, anyOf(clauseEnd, word('and')))))),
       maybe(words('a? new? yarn|colour')),
       maybe(withSlipStitch),
       maybe(joinPlace),
@@ -126,7 +126,7 @@ const changeColour = map(
     opening(after('change back? yarn|colour? to', announcedColour)),
     after('continue|beginning? with|use', announcedColour),
     onlyBefore(after('continue? in', colour), anyOf(clauseEnd, stitch)),
-    after('@pick-up', onlyBefore(colour, clauseEnd)),
+    right(phrases('@pick-up', 'pick up'), onlyBefore(colour, clauseEnd)),
     before(colour, ':'),
     bracketed(colour),
   ),

@@ -41,7 +41,7 @@ const contents = map(many(or<Token | Token[]>(token(isInside), brackets)), found
 
 const nextInstruction = seq(
   words('and then? work|continue? a? NUMBER?'),
-  anyOf(stitch, word('turn|join|fastenOff|repeat|change')),
+  anyOf(stitch, word('turn|join|fastenOff|repeat|change|pick')),
 );
 const chatter = right(not(anyOf(clauseEnd, nextInstruction)), token(isInside));
 

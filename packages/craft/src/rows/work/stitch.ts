@@ -1,6 +1,13 @@
 import type {StitchForm} from '../../stitches/stitch';
 import {makesOf, PLAIN_CROCHET, usesOf} from '../../stitches/table';
-import {ANY_STITCH, type Group, type Node, type Target, type Work} from '../tree';
+import {
+  ANY_STITCH,
+  gathersInOnePlace,
+  type Group,
+  type Node,
+  type Target,
+  type Work,
+} from '../tree';
 import type {Bench} from './bench';
 import {baseStitch} from './chains';
 import {isShaping, isWorked} from './plan';
@@ -16,7 +23,9 @@ export interface Settled {
   target: Target;
 }
 
-function formOf(bench: Bench, {term, target, fromElsewhere}: Work): StitchForm {
+function formOf(bench: Bench, work: Work): StitchForm {
+  const {term, target, fromElsewhere} = work;
+  if (gathersInOnePlace(work) && bench.whether('inOnePlace', true)) return {stitch: 'cluster'};
   const {form, shaping} = term;
   if (fromElsewhere) return {...form, uses: 0};
   if ((shaping ?? term.implied) && !bench.job.knit) return {...form, stitch: baseStitch(bench)};
