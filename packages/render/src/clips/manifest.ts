@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const CLIP_FORMAT = {width: 704, height: 528, fps: 24} as const;
+export const CLIP_FORMAT = {width: 640, height: 480, fps: 20} as const;
 export const CLIP_ANGLES = ['front', 'side', 'close'] as const;
 export type ClipAngle = (typeof CLIP_ANGLES)[number];
 

@@ -3,7 +3,7 @@ import {clamp, ease, mix, seeded, times} from '../maths';
 /** The table's size: across the yarn, along it for one ply, and the plies before it repeats. */
 export const ACROSS = 64;
 export const PER_PLY = 64;
-export const PLIES = 8;
+export const PLIES = 4;
 
 /** How many plies a line straight across the visible half of the yarn meets. */
 const SLANT = 1.5;
@@ -34,10 +34,10 @@ function texel(twist: number, across: number) {
   const lie = twist + 2.3 * SLANT * around;
   const fibres =
     noise(5 * lie, 7 * around + 9, 5 * PLIES) + 0.7 * noise(11 * lie, 11 * around + 70, 11 * PLIES);
-  const edge = 0.99 - 0.15 * offCrest * offCrest + 0.08 * noise(7 * twist, 99 + across, 7 * PLIES);
+  const edge = 1 - 0.13 * offCrest * offCrest + 0.05 * noise(7 * twist, 99 + across, 7 * PLIES);
   return [
     0.42 * offCrest * (1 - groove * groove),
-    1.04 - 0.24 * groove + 0.17 * fibres,
+    1.04 - 0.26 * groove + 0.27 * fibres,
     clamp((edge - Math.abs(across)) / 0.1 + 0.4),
     0,
   ];

@@ -22,9 +22,19 @@ export class Spot {
     const toX = beads[next]! - x;
     const toY = beads[next + 1]! - y;
     const toZ = beads[next + 2]! - depth;
-    // Measured between the mitres at the tube's ends, so that plies run unbroken round a bend.
-    const past = fromX * beads[at + 4]! + fromY * beads[at + 5]! + fromZ * beads[at + 6]!;
-    const short = toX * beads[next + 4]! + toY * beads[next + 5]! + toZ * beads[next + 6]!;
+    let past: number;
+    let short: number;
+    if (beads[at + 11]) {
+      // A tool is exactly the ball that it sweeps out.
+      const growth = beads[next + 3]! - beads[at + 3]!;
+      const overlap = fromX * toX + fromY * toY + fromZ * toZ;
+      past = fromX * fromX + fromY * fromY + fromZ * fromZ + overlap + beads[at + 3]! * growth;
+      short = toX * toX + toY * toY + toZ * toZ + overlap - beads[next + 3]! * growth;
+    } else {
+      // Yarn is measured between the mitres at its ends, so plies run unbroken round a bend.
+      past = fromX * beads[at + 4]! + fromY * beads[at + 5]! + fromZ * beads[at + 6]!;
+      short = toX * beads[next + 4]! + toY * beads[next + 5]! + toZ * beads[next + 6]!;
+    }
     const share = past <= 0 ? 0 : short <= 0 ? 1 : past / (past + short);
     const rest = 1 - share;
     const shrink = 1 / (beads[at + 3]! * rest + beads[next + 3]! * share);

@@ -6,17 +6,17 @@ export const THROAT = 9;
 export const SHAFT = 14;
 
 // prettier-ignore
-const BODY: Shape = [
-  [[1.1, 0, 1.1], [2, 0, 1.7], [3, 0, 2]],
-  [[3, 1.1, 1.1], [6.2, 2.2, 0.5]],
-  [[3, -0.4, 1.65], [5.5, -1.3, 0.9], [8, -1.2, 1], [14, 0, 2.2], [110, 0, 2.2]],
-];
+const SHANK: Shape[number] = [[3, -0.4, 1.65], [5.5, -1.3, 0.9], [8, -1.2, 1], [14, 0, 2.2], [110, 0, 2.2]];
 
-/** Only drawn: it rounds out the lip. */
-const LIP: Shape = [-1, -0.67, -0.33, 0.33, 0.67, 1].map(aside => [
-  [2.8, 1.05 - 0.6 * aside ** 2, 1.1, 0.85 * aside],
-  [6.2 - 1.1 * aside ** 2, 2.2 - 0.55 * aside ** 2, 0.5, aside],
-]);
+// prettier-ignore
+const FELT: Shape = [[[1.1, 0, 1.1], [3, 0, 2]], [[3, 1.1, 1.1], [6.2, 2.2, 0.5]], SHANK];
+
+/** Drawn, the head and the lip are one smooth beak. */
+// prettier-ignore
+const DRAWN: Shape = [
+  [[1.1, 0, 1.2], [1.9, 0, 1.75], [2.8, 0, 2.05], [5, 1.55, 1.15], [6.8, 2.3, 0.45]],
+  [[2.8, 0, 2.05], [5.2, -1.05, 1.15], [8, -1.05, 1.15], [12.5, -0.2, 2], [14.5, 0, 2.2], [110, 0, 2.2]],
+];
 
 /** Only felt: it covers the notch, as a maker's care keeps the hook from snagging. */
 // prettier-ignore
@@ -27,11 +27,11 @@ export class Hook extends Tool {
   catches?: Stretch;
 
   constructor(pose: Pose) {
-    super(BODY, pose);
+    super(FELT, pose);
   }
 
   override chains() {
-    return [...super.chains(), ...placeShape(LIP, this.pose)];
+    return placeShape(DRAWN, this.pose);
   }
 
   override rods() {

@@ -1,5 +1,5 @@
-import {type Vector, add, clamp, ease, mix, rotate} from '../../maths';
-import {type Loop, type Track, along, during, strandsOver, through, tween} from '../stage';
+import {type Vector, add, clamp, mix} from '../../maths';
+import {type Loop, along, angleAround, during, strandsOver, through, tween} from '../stage';
 import {HEIGHT, WIDTH} from './places';
 import {type Crochet, RESTING_ROLL} from './work';
 
@@ -30,13 +30,17 @@ export const fabricOver = (work: Crochet, height = 9, angle = 0) =>
     .flatMap(strand => strandsOver(strand, work.hook.pose, height, angle))
     .filter(crossing => !work.ownLoops.some(({name}) => name === crossing.slice(0, -1)));
 
-/** A yarn over would slip round the tip as the hook swings, unless the finger swings with it. */
-export function swingFinger(work: Crochet, angle: number): Track {
-  const rest = work.finger;
-  const swing = work.held.at(-1)!.root ? 0 : angle;
-  return time => {
-    work.finger = rotate(rest, [0, 1, 0], -swing * ease(time));
-  };
+/** A yarn over must go on under the hook and up behind it, not slip back over the tip. */
+export function expectWound(work: Crochet) {
+  const {yarn, hook, held} = work;
+  const newest = held.at(-1)!;
+  if (newest.root) return;
+  const leg = work.beads.list({from: newest.apex, to: yarn.end.bead});
+  const sides = leg.map(bead => angleAround(hook.pose, work.beads.at(bead)));
+  const turned = sides
+    .slice(1)
+    .reduce((sum, side, index) => sum + ((side - sides[index]! + 540) % 360) - 180, 0);
+  work.expect('whether the yarn over is still wound on', turned > 0, true);
 }
 
 export const light = (work: Crochet, ...loops: Loop[]) =>
@@ -47,7 +51,6 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
   const {hook} = work;
   const target = work.targets[ahead]!;
   const tallness = clamp((work.height - HEIGHT.sc) / (HEIGHT.tr - HEIGHT.sc));
-  const swing = swingFinger(work, 55);
   work.hole = work.place(add(hole, [-WIDTH * ahead, 0, 0]));
   const poised = through(work.hole, -6, YAW + work.turn, pitch, RESTING_ROLL);
 
@@ -55,8 +58,7 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
   work.play(
     0.9,
     hook.moveTo(poised, add(work.fromMaker([0, 1, 6]), work.origin, -1)),
-    ...work.slide(work.held.length > 1 ? 9 : 7),
-    during(0, 0.7, swing),
+    ...work.slide(work.held.length > 1 ? 10 : 7),
     during(0.2, 1, tween(work, 'lean', mix(34, 60, Math.sqrt(tallness)) - (pitch - 12) / 2)),
   );
   const entered = {...poised, tip: along(poised, -6 - DEPTH)};
@@ -66,8 +68,8 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
   const own = over.filter(crossing => crossing.slice(0, -1) === target.name);
   work.expect(
     'the stitch over the hook',
-    own.slice(0, legs.length),
-    legs.map(leg => target.name + leg),
+    [...new Set(own)].sort(),
+    legs.map(leg => target.name + leg).sort(),
   );
   work.expect(
     `the count of strands over the hook (${over.join(' ')})`,
@@ -76,5 +78,6 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
   );
   // Levelling the hook brings its tip into view behind the fabric.
   const level = through(work.hole, DEPTH, poised.yaw - 6, pitch / 4 - 4, RESTING_ROLL);
-  work.play(0.45, hook.moveTo(level), time => swing(1 - time));
+  work.play(0.35, hook.moveTo(level));
+  expectWound(work);
 }

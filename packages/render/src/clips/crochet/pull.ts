@@ -1,10 +1,11 @@
-import {type Vector, subtract} from '../../maths';
+import {type Vector, ease, lerp, subtract} from '../../maths';
 import {
   type Pose,
   type Ring,
   along,
   during,
   glide,
+  GROUND,
   handOver,
   strandsOver,
   threading,
@@ -31,8 +32,9 @@ export function seat(work: Crochet, pose: Pose = work.hook.pose) {
   work.held.push(loop);
   work.play(
     0.55,
-    hook.moveTo({...pose, roll: RESTING_ROLL}),
+    hook.moveTo({...pose, roll: RESTING_ROLL + work.grasp / 2}),
     ...work.slide(SHAFT),
+    tween(work, 'coil', loop.root ? 0 : 1),
     during(
       0.25,
       1,
@@ -40,8 +42,14 @@ export function seat(work: Crochet, pose: Pose = work.hook.pose) {
     ),
   );
   work.caught = hook.catches = undefined;
-  work.play(0.35, glide(loop, 'colour', work.rowColour));
-  const over = work.strands.flatMap(strand => strandsOver(strand, hook.pose, 5));
+  const {colour} = loop;
+  work.play(0.3, time => {
+    // Passing through a paler shade keeps the two colours from meeting in grey.
+    loop.colour = lerp(lerp(colour, work.rowColour, ease(time)), GROUND, time * (1 - time));
+  });
+  const angles = work.held.map(each => work.headAngle(each));
+  const side = (Math.min(...angles) + Math.max(...angles)) / 2;
+  const over = work.strands.flatMap(strand => strandsOver(strand, hook.pose, 4.8, side));
   work.expect(
     'yarn over the hook',
     over,
@@ -56,15 +64,22 @@ export function pullOut(work: Crochet, end: Vector, clearance = 4.5) {
   const {yaw, pitch} = hook.pose;
   const lifted = work.above(end);
   work.caught!.root = () => hole;
-  roll(work, 100);
-  work.play(1, hook.moveTo(through(hole, -clearance, yaw + 6, pitch + 12, 100)), ...work.slide(11));
+  roll(work, 100 + work.grasp);
+  work.play(
+    1,
+    hook.moveTo(through(hole, -clearance, yaw + 6, work.fold ? pitch : pitch + 12, hook.pose.roll)),
+    ...work.slide(11),
+  );
   work.hole = undefined;
-  roll(work, NOTCH_UP);
+  work.grasp /= 3;
+  roll(work, NOTCH_UP + work.grasp);
   work.play(
     0.7,
     hook.moveTo({...lifted, tip: along(lifted, SHAFT - NOTCH - 2)}, swerve(work, [0, 3, 4])),
+    glide(work, 'finger', work.fingerFor(end)),
     tween(work, 'lean', 0),
     tween(work, 'fold', 0),
+    tween(work, 'coil', 0),
   );
 }
 
@@ -80,7 +95,7 @@ export function pullThrough(work: Crochet, rests: Ring[], end: Vector) {
   const inner = work.caught!;
   const leaving = work.held.slice(-rests.length).reverse();
   const staying = work.held.slice(0, -rests.length);
-  roll(work, NOTCH_DOWN);
+  roll(work, NOTCH_DOWN + work.grasp);
   work.play(
     1.1 + 0.15 * others,
     hook.moveTo({...hook.pose, tip: along(hook.pose, leaving[0]!.at + 2.4 * others)}),
@@ -94,7 +109,7 @@ export function pullThrough(work: Crochet, rests: Ring[], end: Vector) {
   }
   work.held = staying;
   inner.root = () => work.centreOf(leaving.at(-1)!);
-  roll(work, NOTCH_UP);
+  roll(work, NOTCH_UP + work.grasp);
 
   const lifted = work.above(end);
   work.play(
@@ -114,6 +129,11 @@ export function next(work: Crochet, used = 1, to: Vector = [-WIDTH * used, 0, 0]
   const lit = work.strands.flatMap(({loops}) => loops.filter(({glow}) => glow));
   work.targets.splice(0, used);
   work.expect('loops left on the hook', work.held.length, 1);
-  work.play(0.55, ...work.moveOn(to), ...lit.map(loop => tween(loop, 'glow', 0)));
+  work.play(
+    0.55,
+    ...work.moveOn(to),
+    glide(work, 'finger', work.fingerFor([0, 0, 0])),
+    ...lit.map(loop => tween(loop, 'glow', 0)),
+  );
   work.play(0.4);
 }

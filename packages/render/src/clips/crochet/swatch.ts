@@ -77,7 +77,6 @@ export function startRow(work: Crochet, {ahead = 10, behind = 1, ...swatch}: Swa
     shifted(behind),
   );
   work.ownLoops = [...strand.loops];
-  work.finger = [-22, Math.min(height + 9, 28), -27];
   const [up, down] = [upFromFoot(height).map(shifted(1)), downFromTop(height).map(shifted(1))];
   return mountHook(work, strand, [WIDTH - 2, height + 6.5, 0], up, down);
 }

@@ -1,4 +1,4 @@
-import {type Vector, add, clamp, degrees, ease, mix, rotate, subtract} from '../../maths';
+import {type Vector, add, clamp, cos, degrees, ease, mix, rotate, sin, subtract} from '../../maths';
 import {
   COLOURS,
   type Loop,
@@ -8,6 +8,7 @@ import {
   type Strand,
   type Track,
   angleAround,
+  axis,
   glide,
   ringOn,
   through,
@@ -28,7 +29,7 @@ export class Crochet extends Stage {
   /** The colour that loops take once they are on the shaft. */
   rowColour: Vector = COLOURS.row;
   /** Where the unseen finger holds the working yarn. */
-  finger: Vector = [-22, 19, -27];
+  finger: Vector;
   /** The hook's yaw between moves. */
   yaw = 24;
   /** Loops on the shaft, oldest first. */
@@ -42,6 +43,10 @@ export class Crochet extends Stage {
   hole?: Vector;
   /** How far the loops on the shaft have opened to let the hook's head by, 0 to 1. */
   opening = 0;
+  /** On which side of the hook lies what it has gone under: 0 for a V, 90 or -90 for a post. */
+  grasp = 0;
+  /** How firmly fresh yarn overs are wound on, 0 to 1. */
+  coil = 0;
   /** How far the newest stitches bow towards the hook, in degrees. */
   lean = 0;
   /** How far the fabric folds back on both sides of the stitch, 0 to 1; forward if negative. */
@@ -54,6 +59,13 @@ export class Crochet extends Stage {
   ) {
     super();
     this.props.add(this.hook);
+    this.finger = this.fingerFor([0, 0, 0]);
+  }
+
+  /** The finger keeps ahead of the hook, and a little behind it. */
+  fingerFor([x, , z]: Vector): Vector {
+    const bearing = this.yaw + 25;
+    return [x - 36 * cos(bearing), Math.min(this.height + 9, 28), z - 36 * sin(bearing)];
   }
 
   /** Ends the laying: leads a strand on to the finger, as the working yarn. */
@@ -76,7 +88,13 @@ export class Crochet extends Stage {
 
   /** The hook between moves, with its first loop at a place in the fabric. */
   above(point: Vector): Pose {
-    return through(this.place(point), SHAFT, this.yaw + this.turn, 8, RESTING_ROLL);
+    return through(
+      this.place(point),
+      SHAFT,
+      this.yaw + this.turn,
+      8,
+      RESTING_ROLL + this.grasp / 2,
+    );
   }
 
   /** Holds a head at a place in the fabric, giving as the fabric leans and folds. */
@@ -85,7 +103,8 @@ export class Crochet extends Stage {
     return (): Ring => {
       if (!this.lean && !this.fold) return still;
       const [x, y] = this.toMaker(still.centre);
-      return this.fold || (y > 2 && x > -8 && x < 48) ? {...still, warp: this.give} : still;
+      const gives = this.fold ? Math.abs(x) < 70 : y > 2 && x > -12 && x < 40;
+      return gives ? {...still, warp: this.give} : still;
     };
   }
 
@@ -94,15 +113,40 @@ export class Crochet extends Stage {
     return warp?.(centre) ?? centre;
   }
 
-  /** A loop on the shaft turns its head away from where it leaves the fabric. */
+  /** A loop on the shaft turns its head away from its root. A yarn over follows its neighbours. */
+  headAngle(loop: Loop): number {
+    const {held} = this;
+    if (!loop.root) {
+      const before = held.slice(0, held.indexOf(loop)).findLast(({root}) => root);
+      const after = held.slice(held.indexOf(loop)).find(({root}) => root) ?? before;
+      return before && after ? (this.headAngle(before) + this.headAngle(after)) / 2 : 0;
+    }
+    const towards = angleAround(this.hook.pose, add(loop.root(), UPRIGHT, -3));
+    // A root above the hook got there by passing behind it, unless the hook is behind the work.
+    return towards + (towards < (this.grasp < 0 ? -70 : 70) ? 180 : -180);
+  }
+
   onShaft(loop: Loop) {
-    const root = (loop.root ?? this.held[0]?.root)?.();
     const {pose} = this.hook;
-    const towards = root ? angleAround(pose, root) : 180;
-    // The root passes the hook on the side that the row leans from.
-    const away = towards + (towards < Math.sign(this.lean) * 70 ? 180 : -180);
-    const angle = loop.root ? away : 0.8 * away;
-    return ringOn(pose, loop.at, angle, mix(3.3, 4.2, this.opening), mix(105, 120, this.opening));
+    const away = this.headAngle(loop);
+    const ring = ringOn(
+      pose,
+      loop.at,
+      away,
+      mix(3.3, 4.2, this.opening),
+      mix(105, 120, this.opening),
+    );
+    if (loop.root || this.held.slice(this.held.indexOf(loop)).some(later => later.root))
+      return ring;
+    // A fresh yarn over is held well round the shaft, or its far leg would slip over the tip.
+    const coil = ringOn(
+      pose,
+      loop.at,
+      mix(away, 95 + 0.5 * away, this.coil),
+      3.3,
+      mix(105, 135, this.coil),
+    );
+    return {...coil, side: add(coil.side, axis(pose), -0.35 * this.coil)};
   }
 
   /** Slides loops along the shaft, keeping them together. */
@@ -130,10 +174,10 @@ export class Crochet extends Stage {
 
   private readonly give = (point: Vector) => {
     const [x, y, z] = this.toMaker(point);
-    const bow = y > 0 && x > -12 ? this.lean * ease(x, 46, 10) * ease(y, 0, 5) : 0;
+    const bow = y > 0 && x > -12 ? this.lean * ease(x, 40, 10) * ease(y, 0, 5) : 0;
     const angle = bow * mix(0.5, 1, clamp(y / this.height));
     const leaning = rotate([x - (y * Math.abs(bow)) / 400, y, z], [1, 0, 0], angle);
-    const back = 12 * ease(Math.abs(x), 1, 11) + 0.3 * Math.abs(x) - 9;
-    return this.fromMaker(add(leaning, [0, 0, -back * this.fold]));
+    const back = 12 * ease(Math.abs(x), 1, 11) + 0.25 * Math.abs(x) - 9;
+    return this.fromMaker(add(leaning, [0, 0, -back * this.fold * ease(Math.abs(x), 66, 40)]));
   };
 }

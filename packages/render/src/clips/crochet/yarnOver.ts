@@ -1,5 +1,6 @@
 import {add, cos, degrees, distance, dot, ease, mix, scale, sin, subtract, unit} from '../../maths';
 import {
+  type Grip,
   type Loop,
   type Ring,
   type Track,
@@ -31,14 +32,14 @@ function nearestFreeBead({beads, yarn, strands, hook}: Crochet) {
     .filter(bead => away(bead) < 25 && !line.includes(bead));
   const isFree = (bead: number) =>
     fabric.every(other => distance(beads.at(other), beads.at(bead)) > CLEAR);
-  let index = line.length - 6;
+  let index = line.length - 14;
   while (index > 4 && isFree(line[index - 1]!) && away(line[index - 1]!) < away(line[index]!))
     index--;
   return line[index]!;
 }
 
 /** The hook's tip circles the yarn once: under it, behind it, over it. The finger gives a little. */
-function circleYarn(work: Crochet, way: number): Track {
+function circleYarn(work: Crochet, guide: Grip, way: number): Track {
   const {hook, hole} = work;
   const start = hook.pose;
   const pivotAt = hole ? distance(hole, start.tip) : SHAFT + 2;
@@ -58,24 +59,27 @@ function circleYarn(work: Crochet, way: number): Track {
       pivotAt,
       yaw,
       pitch + (hole ? 0 : dip),
-      mix(start.roll, CATCHING_ROLL, ease(time)),
+      mix(start.roll, CATCHING_ROLL + work.grasp, ease(time)),
     );
     const aim = add(scale(axis(hook.pose), -cos(spread)), around(hook.pose, side), sin(spread));
     work.finger = work.toMaker(add(pivot, aim, distance(pivot, finger)));
+    // Long yarn lags behind the finger, and would cut the corner instead of rounding the tip.
+    guide.place = () => add(along(hook.pose, -1), around(hook.pose, side), 4 + spread / 8);
+    guide.firmness = 0.6 * (ease(time, 0.35, 0.5) - ease(time, 0.7, 0.85));
   };
 }
 
 /** Leads the new head round the throat, as friction would keep it there. */
-function layOnThroat({hook}: Crochet, loop: Loop, startAngle: number, way: number): Track {
+function layOnThroat({hook, grasp}: Crochet, loop: Loop, startAngle: number, way: number): Track {
   const picked = loop.ring();
-  const endAngle = way > 0 ? CATCHING_ROLL : CATCHING_ROLL - 360;
+  const endAngle = CATCHING_ROLL + grasp + (way > 0 ? 15 : -360);
   return time => {
     const lying = ringOn(
       hook.pose,
       THROAT,
-      mix(startAngle, endAngle, ease(time, 0.15, 1)),
-      3.4,
-      40,
+      mix(startAngle, endAngle, ease(time, 0.15, 0.8)),
+      3.2,
+      mix(40, 75, ease(time, 0.4, 0.8)),
     );
     const side = add(scale(lying.side, way), axis(hook.pose), -0.45);
     const ring = mixRing(picked, {...lying, side}, ease(time, 0, 0.45));
@@ -88,14 +92,16 @@ export function yarnOver(work: Crochet, way = 1) {
   const {hook, yarn, beads} = work;
   const bead = nearestFreeBead(work);
   const side = angleAround(hook.pose, beads.at(bead));
-  const startAngle = way > 0 && side > CATCHING_ROLL + 20 ? side - 360 : side;
+  const startAngle = way > 0 && side > CATCHING_ROLL + work.grasp + 60 ? side - 360 : side;
   const from = yarn.loops.at(-1)!.head.at(-1)!;
   const loop = yarn.pickUp(bead, around(hook.pose, startAngle));
   loop.at = THROAT;
   work.caught = loop;
   work.ownLoops.push(loop);
   hook.catches = {from, to: yarn.end.bead};
-  work.play(1.2, circleYarn(work, way), layOnThroat(work, loop, startAngle, way));
+  const guide = yarn.grip(beads.walk(loop.head.at(-1)!, 9));
+  work.play(1.2, circleYarn(work, guide, way), layOnThroat(work, loop, startAngle, way));
+  yarn.letGo(guide);
 
   const inNotch = (): Ring => {
     const ring = ringOn(hook.pose, loop.at, hook.pose.roll, 2.05, 55);

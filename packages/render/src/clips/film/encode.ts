@@ -9,8 +9,8 @@ const {width, height, fps} = CLIP_FORMAT;
 // keeps the headers alike, and there are no B-frames to reach across a join.
 const SETTINGS = [
   `-v error -y -f rawvideo -pix_fmt yuv420p -s ${width}x${height} -r ${fps} -i -`,
-  '-c:v libx264 -preset veryfast -crf 28 -profile:v high -level 3.1 -bf 0 -g 144 -threads 1',
-  '-x264-params stitchable=1:scenecut=0:weightp=0:rc-lookahead=24',
+  '-c:v libx264 -preset veryfast -crf 31 -profile:v high -level 3.1 -bf 0 -g 160 -threads 1',
+  '-x264-params stitchable=1:scenecut=0:weightp=0:rc-lookahead=30:subme=6:trellis=1:psy=0:aq-strength=0.6:deblock=1,1',
   '-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1',
   '-fflags +bitexact -movflags +faststart',
 ].flatMap(line => line.split(' '));

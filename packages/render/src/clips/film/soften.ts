@@ -1,16 +1,16 @@
 import {type Area, BEAD_SIZE, type Surface} from '../../raster';
-
-/** `share` runs from 0 to 128. */
-function blend(from: number, to: number, share: number) {
-  const rest = 128 - share;
-  const redAndBlue = Math.imul(from & 0xff00ff, rest) + Math.imul(to & 0xff00ff, share);
-  const green = Math.imul(from & 0xff00, rest) + Math.imul(to & 0xff00, share);
-  return ((redAndBlue >>> 7) & 0xff00ff) | ((green >>> 7) & 0xff00);
-}
+import {blend, mean} from './pixel';
 
 /** Lets what lies just outside a tube's outline show through a pixel at its edge. */
-function edgeColour(surface: Surface, beads: Float32Array, lit: Int32Array, x: number, y: number) {
-  const {depth, owner, width} = surface;
+function edgeColour(
+  surface: Surface,
+  beads: Float32Array,
+  lit: Int32Array,
+  x: number,
+  y: number,
+  layers = 3,
+): number {
+  const {owner, width} = surface;
   const pixel = y * width + x;
   const at = owner[pixel]!;
   const next = beads[at + 12] ? at + BEAD_SIZE : at;
@@ -18,17 +18,24 @@ function edgeColour(surface: Surface, beads: Float32Array, lit: Int32Array, x: n
   const alongY = beads[next + 1]! - beads[at + 1]!;
   const fromX = x - beads[at]!;
   const fromY = y - beads[at + 1]!;
-  const along = (fromX * alongX + fromY * alongY) / (alongX * alongX + alongY * alongY + 1e-6);
+  const growth = beads[next + 3]! - beads[at + 3]!;
+  const along =
+    (fromX * alongX + fromY * alongY + beads[at + 3]! * growth) /
+    Math.max(1e-6, alongX * alongX + alongY * alongY - growth * growth);
   const share = along < 0 ? 0 : along > 1 ? 1 : along;
   const outX = fromX - share * alongX;
   const outY = fromY - share * alongY;
   const out = Math.sqrt(outX * outX + outY * outY) + 1e-6;
-  const inset = Math.max(0, beads[at + 3]! + (beads[next + 3]! - beads[at + 3]!) * share - out);
-  const step = (inset + 1.2) / out;
-  const outside = ((y + outY * step + 0.5) | 0) * width + ((x + outX * step + 0.5) | 0);
-  if (inset > 6 || !(depth[outside]! < depth[pixel]!)) return lit[pixel]!;
-  const clear = Math.max(lit[pixel]! >> 24, ((1 - inset / 1.2) * 128) | 0);
-  return blend(lit[pixel]!, lit[outside]!, clear);
+  const inset = Math.max(0, beads[at + 3]! + growth * share - out);
+  const clear = 1 + ((lit[pixel]! >> 24) / 56 - inset) / 1.9;
+  if (clear <= 0) return lit[pixel]!;
+  const step = (inset + 2) / out;
+  const outsideX = (x + outX * step + 0.5) | 0;
+  const outsideY = (y + outY * step + 0.5) | 0;
+  let behind = lit[outsideY * width + outsideX]!;
+  if (behind >> 24 && layers)
+    behind = edgeColour(surface, beads, lit, outsideX, outsideY, layers - 1);
+  return blend(lit[pixel]!, behind, clear < 1 ? (128 * clear) | 0 : 128);
 }
 
 /** Copies lit pixels to the picture, smoothing only the outlines and creases. */
@@ -48,12 +55,12 @@ export function soften(
       const around =
         depth[pixel - 1]! + depth[pixel + 1]! + depth[pixel - width]! + depth[pixel + width]!;
       const hollow = around - 4 * depth[pixel]!;
-      if (colour >> 24 || hollow < -2) {
+      if (colour >> 24 || hollow < -0.7) {
         picture[pixel] = edgeColour(surface, beads, lit, x, y);
       } else if (hollow > 0.2 && hollow < 6) {
-        const across = blend(lit[pixel - 1]!, lit[pixel + 1]!, 64);
-        const upright = blend(lit[pixel - width]!, lit[pixel + width]!, 64);
-        picture[pixel] = blend(colour, blend(across, upright, 64), 88);
+        const across = mean(lit[pixel - 1]!, lit[pixel + 1]!);
+        const upright = mean(lit[pixel - width]!, lit[pixel + width]!);
+        picture[pixel] = blend(colour, mean(across, upright), 88);
       }
     }
   }

@@ -64,6 +64,7 @@ export class View {
       changes.eachUnder(beads, (key & ((1 << INDEX_BITS) - 1)) * BEAD_SIZE, drawPart);
     }
     changes.each(area => light.shine(beads, this.fades, area));
+    changes.each(area => light.fillIn(beads, this.fades, area));
     changes.each(area => {
       soften(surface, beads, light.pixels, this.picture, area);
       this.fillPlanes(area);

@@ -16,6 +16,7 @@ export const SPACING = 1.2;
 /** Shorter links pull less, or they would overshoot. */
 const SHORT_LINK = 0.85;
 const BEATS_AWAKE = 3;
+const FULL_UNREST = 64;
 
 /** Strands as linked lists of beads. A link has the number of the bead that it starts from. */
 export class Beads {
@@ -35,6 +36,8 @@ export class Beads {
   /** Beads that a script refers to are never removed. */
   readonly kept = new Uint8Array(MAX_BEADS);
   readonly beatsAwake = new Uint8Array(MAX_BEADS);
+  /** For how many more beats a bead may wake others. Only pins and tools renew it. */
+  readonly unrest = new Int8Array(MAX_BEADS);
   readonly direction = new Float64Array(3 * MAX_BEADS);
   readonly length = new Float64Array(MAX_BEADS);
   /** The length that a slack link keeps. A taut link has 0, and takes what yarn it needs. */
@@ -85,8 +88,10 @@ export class Beads {
     this.wake(bead);
   }
 
-  wake(bead: Bead) {
-    if (bead !== NO_BEAD) this.beatsAwake[bead] = BEATS_AWAKE;
+  wake(bead: Bead, unrest = FULL_UNREST) {
+    if (bead === NO_BEAD || unrest <= 0) return;
+    if (unrest > this.unrest[bead]!) this.unrest[bead] = unrest;
+    this.beatsAwake[bead] = BEATS_AWAKE;
   }
 
   list({from, to}: Stretch) {

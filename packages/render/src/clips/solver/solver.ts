@@ -17,10 +17,11 @@ const PIN = 0.35;
 const STRONGEST_PULL = 0.22;
 const MOMENTUM = 0.92;
 /** What rubbing takes from a bead's step. Without it, packed fabric never stops trembling. */
-const FRICTION = 0.012;
+const FRICTION = 0.01;
 const VISCOSITY = 0.1;
 /** A bead that goes less far than this in a beat falls asleep. */
 const STILL = 0.02;
+const UNDER_WAY = 0.2;
 
 /**
  * Yarn under even tension. Pinned beads are drawn to their targets, and the rest go
@@ -62,10 +63,11 @@ export class Solver {
   }
 
   private listAwake() {
-    const {beatsAwake, limit, position} = this.beads;
+    const {beatsAwake, unrest, limit, position} = this.beads;
     let count = 0;
     for (let bead = 0; bead < limit; bead++) {
       this.allowance[bead] = 0;
+      if (unrest[bead]) unrest[bead]!--;
       if (!beatsAwake[bead]) continue;
       // Slow beads may gather speed only gradually, which leaves far fewer pairs to look at.
       const expected = 0.16 + 2.5 * this.beadTravel[bead]!;
@@ -168,16 +170,20 @@ export class Solver {
     const {beads, moved} = this;
     const {next, previous} = beads;
     for (const bead of this.awake) {
-      if (apart(beads.position, this.beforeBeat, bead) < STILL) {
+      const gone = apart(beads.position, this.beforeBeat, bead);
+      if (gone < STILL) {
         if (!beads.beatsAwake[bead]) beads.velocity.fill(0, 3 * bead, 3 * bead + 3);
         continue;
       }
       moved[bead] = 1;
-      beads.wake(bead);
-      beads.wake(next[bead]!);
-      beads.wake(previous[bead]!);
-      if (next[bead] !== NO_BEAD) beads.wake(next[next[bead]!]!);
-      if (previous[bead] !== NO_BEAD) beads.wake(previous[previous[bead]!]!);
+      // Yarn that is really on its way, not just trembling, always carries on.
+      if (gone > UNDER_WAY || beads.slackLength[bead]) beads.wake(bead);
+      const unrest = beads.unrest[bead]!;
+      beads.wake(bead, unrest);
+      beads.wake(next[bead]!, unrest - 1);
+      beads.wake(previous[bead]!, unrest - 1);
+      if (next[bead] !== NO_BEAD) beads.wake(next[next[bead]!]!, unrest - 2);
+      if (previous[bead] !== NO_BEAD) beads.wake(previous[previous[bead]!]!, unrest - 2);
     }
     this.yarnContacts.passOn(moved);
   }

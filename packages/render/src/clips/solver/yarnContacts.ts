@@ -4,7 +4,8 @@ import {Neighbours} from './neighbours';
 const TOUCHING = 2;
 /** Strands pressed closer than this are pushed apart twice in a step. */
 const PRESSED = 1.8;
-const FIRMNESS = 0.6;
+const UNREST_LOST = 14;
+const FIRMNESS = 0.42;
 
 const withinLink = (share: number) => (share < 0 ? 0 : share > 1 ? 1 : share);
 
@@ -66,8 +67,9 @@ export class YarnContacts {
     for (let side = 0; side < 2 * this.touchingCount; side++) {
       const at = 2 * touching[side >> 1]! + (side & 1);
       if (!moved[pairs[at]!]) continue;
-      beads.wake(pairs[at ^ 1]!);
-      beads.wake(beads.next[pairs[at ^ 1]!]!);
+      const unrest = beads.unrest[pairs[at]!]! - UNREST_LOST;
+      beads.wake(pairs[at ^ 1]!, unrest);
+      beads.wake(beads.next[pairs[at ^ 1]!]!, unrest);
     }
   }
 

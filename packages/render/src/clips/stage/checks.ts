@@ -60,7 +60,7 @@ export function withLegs({beads, loops, start, end}: Strand, loop: Loop, share: 
   };
 }
 
-/** A loop as an outline: its head, and its legs for as long as they keep closing in. */
+/** The beads round a loop's opening: its head, and its legs for as long as they keep closing in. */
 function eyeOf(beads: Beads, {head}: Loop) {
   let [from, to] = [head[0]!, head.at(-1)!];
   for (let step = 0; step < 10 && distance(beads.at(from), beads.at(to)) > 2.6; step++) {
@@ -70,7 +70,7 @@ function eyeOf(beads: Beads, {head}: Loop) {
     if (step >= 2 && !closing) break;
     [from, to] = [earlier, later];
   }
-  return beads.list({from, to}).map(bead => beads.at(bead));
+  return beads.list({from, to});
 }
 
 /**
@@ -85,7 +85,14 @@ export function threading(strand: Strand, outer: Loop, inner: Loop) {
     {from, to: inner.apex},
     {from: inner.apex, to},
   ];
-  return legs.map(leg => piercings(beads, leg, eye).reduce((sum, {sign}) => sum + sign, 0));
+  const outline = eye.map(bead => beads.at(bead));
+  const isOfEye = (link: number) => eye.includes(link) || eye.includes(beads.next[link]!);
+  return legs.map(leg =>
+    piercings(beads, leg, outline).reduce(
+      (sum, {bead, sign}) => sum + (isOfEye(bead) ? 0 : sign),
+      0,
+    ),
+  );
 }
 
 function distanceToLines(point: Vector, lines: Vector[][]) {
@@ -102,12 +109,14 @@ function distanceToLines(point: Vector, lines: Vector[][]) {
   return least;
 }
 
-/** The furthest that anything near the work in one picture lies from the lines of the other. */
+/** The point near the work, in either picture, that lies furthest from the lines of the other. */
 export function seamBetween(first: Vector[][], last: Vector[][]) {
-  const furthest = (from: Vector[][], to: Vector[][]) =>
+  const strays = (from: Vector[][], to: Vector[][]) =>
     from
       .flat()
       .filter(point => distance(point, [0, 6, 0]) < 20)
-      .reduce((most, point) => Math.max(most, distanceToLines(point, to)), 0);
-  return Math.max(furthest(first, last), furthest(last, first));
+      .map(point => ({point, width: distanceToLines(point, to)}));
+  return [...strays(first, last), ...strays(last, first)].reduce((widest, stray) =>
+    stray.width > widest.width ? stray : widest,
+  );
 }

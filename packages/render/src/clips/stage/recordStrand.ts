@@ -17,7 +17,7 @@ import {FINENESS, FRAME_BEAD} from './footage';
 import {type Strand, YARN_RADIUS} from './strand';
 
 /** Smaller movements than this are not drawn. */
-const TREMOR = 0.035;
+const TREMOR = 0.07;
 /** Half the length over which one colour runs into the next. */
 const BLEND = 1.5;
 

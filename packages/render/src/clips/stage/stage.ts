@@ -12,10 +12,12 @@ import type {Track} from './tracks';
 /** A frame takes as many beats as keep everything to this pace, so no timing can break a move. */
 const MOVE_PER_BEAT = 0.45;
 const FEWEST_BEATS = 2;
-const LONGEST_SETTLING = 60;
+const LONGEST_SETTLING = 100;
 /** The handle of a tool, further than this from its last joint, may swing as fast as it likes. */
 const WORKING_LENGTH = 22;
 const WIDEST_SEAM = 0.5;
+
+const spell = (point: Vector) => point.map(Math.round).join(', ');
 
 /** Yarn and tools, moved by a script, solved, checked and recorded. */
 export class Stage {
@@ -27,6 +29,8 @@ export class Stage {
   origin: Vector = [0, 0, 0];
   /** How far the maker and cameras have gone round the work to the left, in degrees. */
   turn = 0;
+  /** How many times faster than written the moves are played, for those already shown once. */
+  tempo = 1;
   private frames?: Frame[];
   private readonly faults: string[] = [];
   private readonly labels = {caption: '', chapter: '', quick: false};
@@ -49,14 +53,14 @@ export class Stage {
 
   /** Runs tracks together, solving the yarn. */
   play(seconds: number, ...tracks: Track[]) {
-    const count = Math.max(1, Math.round(seconds * CLIP_FORMAT.fps));
+    const count = Math.max(1, Math.round((seconds * CLIP_FORMAT.fps) / this.tempo));
     const poseAt = (frame: number) => tracks.forEach(track => track(frame / count));
     let before = this.landmarks();
     for (let frame = 0; frame < count; frame++) {
       poseAt(frame + 1);
       const after = this.landmarks();
       const movement = Math.max(...after.map((point, at) => distance(point, before[at] ?? point)));
-      const beats = Math.max(FEWEST_BEATS, Math.ceil(movement / MOVE_PER_BEAT));
+      const beats = Math.ceil(Math.max(FEWEST_BEATS * this.tempo, movement / MOVE_PER_BEAT));
       for (let beat = 1; beat <= beats; beat++) {
         poseAt(frame + beat / beats);
         this.beat();
@@ -93,13 +97,21 @@ export class Stage {
     return {frames, faults: this.faults, measures};
   }
 
-  /** Works a stitch off camera to make its neighbours, then films one that must end as it began. */
-  filmRepeat(warmUps: number, stitch: () => void): Footage {
+  /**
+   * Works a stitch off camera to make its neighbours, then films one that must end as it began.
+   * Where the fabric has stitches to spare, a take that does not is shot again on the next.
+   */
+  filmRepeat(warmUps: number, stitch: () => void, retakes = 0): Footage {
     for (let count = 0; count < warmUps; count++) stitch();
     const first = this.outlines();
     const footage = this.film(stitch);
-    const seam = seamBetween(first, this.outlines());
-    if (seam > WIDEST_SEAM) this.fault(`the end is ${seam.toFixed(2)} from the start`);
+    const {point, width: seam} = seamBetween(first, this.outlines());
+    if (seam > WIDEST_SEAM && retakes && !this.faults.length) {
+      return this.filmRepeat(0, stitch, retakes - 1);
+    }
+    if (seam > WIDEST_SEAM) {
+      this.fault(`the end is ${seam.toFixed(2)} from the start near ${spell(point)}`);
+    }
     return {...footage, measures: {...footage.measures, seam}};
   }
 
@@ -122,7 +134,7 @@ export class Stage {
     );
     if (!checked) return;
     const after = this.clearances();
-    const near = (bead: number) => this.seen(this.beads.at(bead)).map(Math.round).join(', ');
+    const near = (bead: number) => spell(this.seen(this.beads.at(bead)));
     if (before.yarn && !after.yarn) {
       this.fault(`yarn may have passed through yarn near ${near(yarnContacts.tightestBead)}`);
     }

@@ -124,6 +124,12 @@ export class Strand {
     return this.grips.at(-1)!;
   }
 
+  letGo(grip: Grip) {
+    this.grips.splice(this.grips.indexOf(grip), 1);
+    this.beads.kept[grip.bead] = this.beads.pin[grip.bead] = 0;
+    this.beads.wake(grip.bead);
+  }
+
   /** Pins all of a stretch where it lies, as fabric that only gives way. At 0 it is let go. */
   fix(stretch: Stretch, firmness = 0.3) {
     this.beads.list(stretch).forEach((bead, index) => {
