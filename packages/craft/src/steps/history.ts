@@ -44,6 +44,8 @@ export interface Run {
   at(index: number): Done;
 }
 
+type Reference = Exclude<Subject, {kind: 'fabric'}>;
+
 /** No more rows than this are looked up for one repeat. */
 const LONGEST_REPEAT = 1_000;
 
@@ -59,6 +61,9 @@ function sourceAt(run: Run, index: number): Source {
 
 /** The rows worked so far, for "as row 3" and "repeat the last 2 rows" to look up. */
 export class History {
+  /** Whether the open step has asked for rows outside itself. */
+  reachedBack = false;
+  private stepIndex = 0;
   private runs: Run[] = [];
   /** Where "these rows" begin. */
   private blockStart = 0;
@@ -67,7 +72,9 @@ export class History {
   private openParts: Run[][] = [];
 
   /** A step begins, under these names of piece and heading. */
-  open(names: string[]) {
+  open(stepIndex: number, names: string[]) {
+    this.stepIndex = stepIndex;
+    this.reachedBack = false;
     this.blockStart = this.runs.length;
     this.openParts = names.map(name => {
       const runs = this.parts.get(plain(name)) ?? [];
@@ -86,7 +93,14 @@ export class History {
   }
 
   /** The rows that a repeat names; null unless all of them are known. */
-  find(subject: Exclude<Subject, {kind: 'fabric'}>): Source[] | null {
+  find(subject: Reference): Source[] | null {
+    const sources = this.lookUp(subject);
+    const isNamed = subject.kind === 'numbered' && subject.part !== null;
+    this.reachedBack ||= isNamed || !sources?.every(({stepIndex}) => stepIndex === this.stepIndex);
+    return sources;
+  }
+
+  private lookUp(subject: Reference): Source[] | null {
     if (subject.kind === 'last') {
       const block =
         subject.rows ?? this.runs.slice(this.blockStart).reduce((sum, run) => sum + run.rows, 0);

@@ -110,6 +110,8 @@ describe('printed totals', () => {
 
   it.each([
     'sc, (3 dc) in next st',
+    '1 sc in 2nd ch from hook. 1 sc in each ch to end. turn.',
+    'dc in first st. 3 dc in corner sp.',
     'ch 1, (2 sc, 1 inc) x 6',
     'dc in next 14 (16) sts',
     'sc in next ch-3 space.',

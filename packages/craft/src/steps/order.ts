@@ -1,6 +1,6 @@
 import type {Label} from './label';
 import {asksForRows, interleaves, type Line} from './line';
-import {isStitching} from './wording';
+import {HANDIWORK, isNotation, isStitching, worksStitches} from './wording';
 
 /** A line's turn to be worked. A line such as "all even rows" has many. */
 export interface Turn {
@@ -63,6 +63,27 @@ function spread(block: Turn[], following: Line | undefined): Turn[] {
   ];
 }
 
+const isUnlabelledRow = ({words}: Line) =>
+  (worksStitches(words) || /^mr ?\d/.test(words)) &&
+  isNotation(words, 0.9) &&
+  /,|\b\d+ ?[a-z]{2}|[a-z] \d+$|\b(?:across|around|in|into|to|mr|x ?\d+)\b/.test(words) &&
+  !HANDIWORK.test(words) &&
+  !/=|^join|\b(?:cast|bind|pick|bo|co)\b/.test(words);
+
+/**
+ * Lines of stitches with no label are rows where the step labels none.
+ * So is the one before "Round 2".
+ */
+function withUnlabelledRows(turns: Turn[]): Turn[] {
+  const first = turns.findIndex(({line}) => asksForRows(line));
+  const implied = turns[first]?.number === 2 ? first - 1 : -1;
+  return turns.map((turn, index) =>
+    (first < 0 || index === implied) && isUnlabelledRow(turn.line)
+      ? {...turn, rows: 1, number: first < 0 ? null : 1}
+      : turn,
+  );
+}
+
 /** The lines of a step in the order that they are worked. */
 export function inWorkingOrder(lines: Line[]): Turn[] {
   const blocks: Turn[][] = [];
@@ -82,5 +103,5 @@ export function inWorkingOrder(lines: Line[]): Turn[] {
       line.printed === null && next !== undefined && !asksForRows(next) && isStitching(next.words);
     block.push({lineIndex, line, number, rows: line.label?.rows ?? null, mayGoOn});
   });
-  return [...blocks, spread(block, undefined)].flat();
+  return withUnlabelledRows([...blocks, spread(block, undefined)].flat());
 }

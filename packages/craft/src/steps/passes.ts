@@ -25,7 +25,13 @@ function workRow(reader: RowReader, edge: Edge, source: Source, stated: number |
     const after = printed === null ? kept : counted(kept, printed);
     return {source, before, total: after.fabric.count, reading: null, edge: presumed(after)};
   }
-  return {source, before, total: printed ?? worked.reading.makes, ...worked};
+  return {
+    source,
+    before,
+    total: printed ?? worked.reading.makes,
+    reading: worked.reading,
+    edge: worked.edge,
+  };
 }
 
 /** Works a cycle of rows over and over, as far as it is asked and only until nothing changes. */

@@ -138,6 +138,18 @@ describe('verdicts', () => {
     ]);
   });
 
+  it('follow an edit into later steps that did not change', () => {
+    const later = [['Rnd 3: (sc, inc) x 6 (18)'], ['Rnd 4: as rnd 2 (36)']];
+    const check = second =>
+      read('crochet', [RING[0], second], ...later)
+        .flatMap(verdicts)
+        .slice(2);
+    expect(check(RING[1])).toEqual(['agreed', 'agreed']);
+    expect(check('Rnd 2: (sc, 3 sc in next st) around (12)')).toEqual(['agreed', 'agreed']);
+    expect(check('Rnd 2: 7 sc in next st, sc to end (12)')).toEqual(['agreed', 'disagreed']);
+    expect(check('Rnd 2: (sc, inc) x 3 (9)')[0]).toBe('disagreed');
+  });
+
   it('give both numbers', () => {
     const [step] = read('crochet', [...RING, 'Stuff firmly.', 'Rnd 3: (sc, inc) x 6 (16)']);
     expect(step.lines[3].verdict).toEqual({

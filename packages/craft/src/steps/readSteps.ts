@@ -1,10 +1,7 @@
 import {PATTERN_LIMITS, type Instructions} from '../pattern';
-import {Follower, type FollowedStep} from './follower';
+import {Follower, runsOf, type FollowedStep} from './follower';
 import type {Run} from './history';
 import type {StepReading, Work, WorkedRow} from './reading';
-
-export const runsOf = ({work}: FollowedStep) =>
-  work.filter((entry): entry is Run => 'rows' in entry);
 
 function rowOf(run: Run, index: number, stepIndex: number): WorkedRow {
   const {source, total, reading} = run.at(index);

@@ -95,5 +95,5 @@ export function workRun(
   }
   const label = turn.rows === null ? null : {number, side: own.side};
   const at = (index: number) => (end && index === rows - 1 ? end : passes.at(index));
-  return {...result, run: {lineIndex, rows, period, repeats, label, at}};
+  return Object.assign(result, {run: {lineIndex, rows, period, repeats, label, at}});
 }

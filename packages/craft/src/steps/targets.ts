@@ -1,6 +1,5 @@
 import {PATTERN_LIMITS, type Instructions, type Step} from '../pattern';
-import {Follower, type FollowedStep} from './follower';
-import {runsOf} from './readSteps';
+import {Follower, runsOf, type FollowedStep} from './follower';
 
 type RowTargets = Pick<Step, 'targetRows' | 'repeats' | 'openEnded'>;
 

@@ -21,7 +21,8 @@ const CHANGE = re`^(?:[+-] ?\d+ ?${STITCHES}?|\d+${SIZES}(?:${STITCHES} )?(?:inc
 const ROWS = re`^(?:for |total (?:of )?)?\d+${SIZES}(?:total )?${UNIT}${AFTERWORD}$`;
 const REMARK = /^(?:incl|including|not counting|counting|excluding|plus|not including)\b/;
 const PART = re`^\d+${SIZES}[a-z][a-z\d' -]{0,40}$`;
-const INSTRUCTS = re`\b${anyOf('times? more x next in_(?:same|first|last) into tog together cm mm inch(?:es)? turn')}\b`;
+const INSTRUCTS = re`\b${anyOf(`times? more x next in(?!_(?:total|all|pat)) into to over along evenly
+  (?<!sts_)(?:across|around) tog together cm mm inch(?:es)? turn unworked`)}\b`;
 const OTHER_UNIT = re`\b${anyOf(`sps? spaces? shells? clusters? groups? repeats? reps loops? lps petals?
   v-sts? corners? points? motifs? puffs? bobbles? scallops? blocks? fans? picots? arches`)}\b`;
 
