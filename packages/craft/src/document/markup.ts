@@ -95,7 +95,7 @@ function withoutInlineMarkup(line: string): string {
 /** A leading star is a bullet unless the line comes back to it. */
 function bulletOf(line: string, starsAreBullets: boolean): string {
   const bullet =
-    /^(?:[-+*–] +|[•◦▪▫●○■□☐✓✔‣·►➤❖♥\uf0b7\uf0a7] *)(?:\[[ xX]\] +)?|^\[[ xX]\] +/.exec(
+    /^(?:[-+*–] +|[•◦▪▫●○■□☐✓✔‣·►➤❖♥\uf0b7\uf0a7] *)(?:\[[ xX]\] +)?|^\[[ xX]\] +(?![=–:-])/.exec(
       line,
     )?.[0] ?? '';
   if (!bullet.startsWith('*') || readLabel(plain(withoutInlineMarkup(line.slice(bullet.length)))))
@@ -137,8 +137,12 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
       .replace(/<br ?\/?> *$/i, '  ')
       .split('\n'),
   );
+  // Two spaces end a line in Markdown, but mean nothing where nearly every line has them.
+  const written = raws.filter(raw => raw.trim());
+  const padded = written.filter(raw => raw.endsWith('  ')).length > 0.8 * written.length;
   const lines: Passage[] = [];
   let apart = true;
+  let lastBullet = '';
   for (const raw of raws) {
     let text = raw
       .trim()
@@ -155,7 +159,11 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
     if (hashes) text = text.slice(hashes).replace(/ #+$/, '').trim();
     // A wrapped line can begin with the star of a repeat or the dash before a total.
     const runsOn =
-      previous !== undefined && !previous.bullet && !previous.level && !previous.text.endsWith(':');
+      !/^ {2}/.test(raw) &&
+      previous !== undefined &&
+      !(previous.bullet && text.startsWith(lastBullet)) &&
+      !previous.level &&
+      !previous.text.endsWith(':');
     const isTotal = runsOn && /^[-–] \d[\d (),]* ?(?:sts?|stitches|sc|h?dc)\b/i.test(text);
     const bullet = isTotal
       ? ''
@@ -163,6 +171,7 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
           text,
           !runsOn || !(isNotation(plain(text)) || /\b(?:from|at|to)$/i.test(previous.text)),
         );
+    lastBullet = bullet.charAt(0);
     text = text.slice(bullet.length).replace(/\\$/, '');
     const strong = /^(\*\*|__)[^*_]+\1:?$/.test(text);
     text = showEscapes(withoutInlineMarkup(text)).replace(/ {2,}/g, ' ').trim();
@@ -173,7 +182,7 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
         bullet: bullet !== '',
         strong,
         apart,
-        broken: /(?: {2}|\\|\t)$/.test(raw),
+        broken: /[\\\t]$/.test(raw) || (!padded && raw.endsWith('  ')),
         tabular: raw.endsWith('\t'),
       });
     apart = text === '';

@@ -1,7 +1,7 @@
 // The layout in which Loopling writes a pattern. Its headings spell out every field and step, so
 // that it reads back exactly, also from a printed page.
 import type {PatternText, Step} from '../pattern';
-import {readLabel} from '../steps/label';
+import {readLine} from '../steps/line';
 import {pieceTitle} from '../steps/targets';
 import {plain} from '../steps/words';
 import {untargetedStep} from './limits';
@@ -36,7 +36,7 @@ const linesOf = (text: string) =>
     .map(line => line.trim())
     .filter(Boolean);
 
-/** A pattern as headings and paragraphs, for a page or a file to lay out. */
+/** A pattern as headings and paragraphs. A page should print a bullet before each paragraph. */
 export function outlineOf(pattern: PatternText): OutlineBlock[] {
   const section = (heading: string, lines: string[]): OutlineBlock[] => [
     {kind: 'heading', text: heading},
@@ -70,7 +70,7 @@ const MARKS = {title: '# ', heading: '## ', paragraph: ''};
 /** A pattern as Markdown. */
 export function writeDocument(pattern: PatternText): string {
   const escaped = (text: string) =>
-    text.replace(/[\\*_`<|&{]|^[^\p{L}\d([]|(?<=\])[([:]|#$/gu, mark =>
+    text.replace(/[\\*_`<|&{]|^[^\p{L}\d(]|(?<=\])[([:]|#$/gu, mark =>
       mark.length > 1 ? mark : `\\${mark}`,
     );
   return `${outlineOf(pattern)
@@ -84,12 +84,18 @@ const fieldNamed = (text: string) =>
 /** In characters. A text whose lines are all shorter has not been wrapped. */
 const NARROWEST_PAGE = 60;
 
+/** A gap is lost at the foot of a page, so only bullets mark the paragraphs beyond doubt. */
 function paragraphsOf(lines: Passage[], width: number): string[] {
   const paragraphs: string[] = [];
-  lines.forEach(({text, apart}, index) => {
-    const before = lines[index - 1]?.text;
-    const isRow = readLabel(plain(text))?.bare === false && text.includes(':');
-    const wrapped = before && !apart && !isRow && fills(before, text, width);
+  lines.forEach(({text, apart, bullet}, index) => {
+    const before = lines[index - 1]?.text ?? '';
+    const {label, repeats} = readLine(text);
+    const opens =
+      (label?.bare === false && text.includes(':')) ||
+      (repeats.length > 0 && before.endsWith('.')) ||
+      /^[^=.]{1,30} = /.test(text);
+    const wrapped =
+      before && (lines[0]?.bullet ? !bullet : !apart && !opens && fills(before, text, width));
     paragraphs.push(wrapped ? `${paragraphs.pop()}${/\S-$/.test(before) ? '' : ' '}${text}` : text);
   });
   return paragraphs;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
-import {readDocument, writeDocument} from '.';
+import {outlineOf, readDocument, writeDocument} from '.';
 import {PATTERN_LIMITS} from '../pattern';
 import {inSize, readSteps, splitStep} from '../steps';
 import {HAT, MOUSE} from './test/samples';
@@ -16,7 +16,7 @@ const RETYPINGS = [
   text => text.replaceAll(' ', '  '),
   text => text.replaceAll(' ', '\u00a0'),
   text => text.replace(/^/gm, '  '),
-  text => text.replaceAll('\n', ' \n'),
+  text => text.replaceAll('\n', '   \n'),
   text => text.replaceAll('\n', '\n\n'),
   text => text.replaceAll('\n', '\r\n'),
   text => `\ufeff${text}`,
@@ -108,3 +108,17 @@ it.each(['(', '*', '1, ', '1-', 'Row 1: ', '(6) ', 'a ', '[a](', '_a', 'Rep row 
     expect(pattern.steps[0].text).toContain('Row 2: purl.');
   },
 );
+
+it('reads back its outline from a page of any width', () => {
+  fc.assert(
+    fc.property(sample, fc.integer({min: 30, max: 90}), (text, width) => {
+      const {pattern} = readDocument(text);
+      const page = outlineOf(pattern).flatMap(block =>
+        block.kind === 'paragraph'
+          ? `• ${block.text}`.match(new RegExp(`\\S.{0,${width}}(?= |$)`, 'g'))
+          : block.text,
+      );
+      expect(readDocument(page.join('\n')).pattern).toEqual(pattern);
+    }),
+  );
+});

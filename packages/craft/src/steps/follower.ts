@@ -206,7 +206,8 @@ export class Follower {
     ) {
       place.edge = presumed(edge);
     }
-    if (printed !== null) place.edge = counted(place.edge, printed);
+    if (printed !== null && printed !== place.edge.fabric.count)
+      place.edge = presumed(counted(place.edge, printed));
     return reading;
   }
 

@@ -47,7 +47,7 @@ function readStatement(words: string): Statement | null {
     return {stitches: null, plainly: /st|r[ownud]/.test(words)};
   const summed = counts.find(item => item.includes('total') && COUNT.test(item));
   const isCount = (item: string) => COUNT.test(item) || (PART.test(item) && !INSTRUCTS.test(item));
-  if (!summed && !counts.every(isCount)) return null;
+  if (!counts.every(item => isCount(item) || (summed && /^\d/.test(item)))) return null;
   const whole = counts.length === 1 ? counts[0] : summed;
   const sized = counts.every(item => /^\d+(?: sts)?$/.test(item)) ? counts[0] : undefined;
   const [, number, unit = ''] = COUNT.exec(whole ?? sized ?? '') ?? [];
@@ -129,6 +129,7 @@ export function findTotal(text: string): Total {
   for (const match of text.matchAll(SENTENCE)) {
     consider(match, match[1] ?? '', ({plainly, stitches}, before) => {
       if (!/[a-z]/.test(before) || !/[a-z]/.test(match[0])) return false;
+      if (/\([^)]*$/.test(before)) return false;
       if (!/\. +$/.test(before)) return plainly && stitches !== null;
       return (
         plainly || /sts/.test(match[0]) || /\b(?:turn|join|end|around|across|rep|in)\b/.test(before)
@@ -141,7 +142,7 @@ export function findTotal(text: string): Total {
       if (!/[a-z]/.test(before) || (!plainly && IS_GROUP.test(after) && /[a-z]/.test(match[0])))
         return false;
       const listsSizes = /\d ?$/.test(before) && /^\d+[,;-]/.test(match[1] ?? '');
-      if (listsSizes || (match[2] && /(?:\d|next|last|first|rem|these|off|on) *$/.test(before)))
+      if (listsSizes || (match[2] && /(?:\d\)?|next|last|first|rem|these|off|on) *$/.test(before)))
         return false;
       return (
         plainly ||

@@ -61,4 +61,4 @@ export const ENDING = re`\b(?:fasten|finish|tie|end) off\b|\bf\.?o\b|\b(?:cut|br
 export const RESHAPING = re`\b(?:(?:inc|dec)(?:reas\w+)?|${anyOf(`cast(?:ing)? bind(?:ing)? bo co
   pick(?:ing)?_up holders? on_hold (?:waste|scrap)_yarn spare rejoin divide unworked same_time
   cont continue as_(?:for|given|before|above) same_as rep repeat chart shap(?:e|ing)_as
-  join(?:ing)?_(?:the_|both_|two_|all_|to_)+ connect`)})(?:\b|\d)`;
+  join(?:ing)?_(?:the_|both_|two_|all_|to_)+ connect`)})(?:\b|\d)|^(?:all |for )?sizes?\b`;
