@@ -95,7 +95,7 @@ function withoutInlineMarkup(line: string): string {
 /** A leading star is a bullet unless the line comes back to it. */
 function bulletOf(line: string, starsAreBullets: boolean): string {
   const bullet =
-    /^(?:[-+*–] +|[•◦▪▫●○■□☐✓✔‣·►➤❖♥\uf0b7\uf0a7] *)(?:\[[ xX]\] +)?|^\[[ xX]\] +(?![=–:-])/.exec(
+    /^(?:[-+*–] +|[•◦▪▫●○■□☐✓✔‣·►➤❖♥\uf0b7\uf0a7] *)(?:\[[ xX]\] +(?![=–:-]))?|^\[[ xX]\] +(?![=–:-])/.exec(
       line,
     )?.[0] ?? '';
   if (!bullet.startsWith('*') || readLabel(plain(withoutInlineMarkup(line.slice(bullet.length)))))

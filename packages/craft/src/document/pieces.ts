@@ -87,12 +87,14 @@ function place(
 /** The steps of a document, each with its piece and heading but as yet no targets. */
 export function stepsOf(sections: Section[], sizes: string[], title: string): Step[] {
   const steps: Step[] = [];
+  const titled = sections.find(({heading}) => heading?.text === title);
   let piece: Piece | null = null;
   /** A heading with nothing under it but the next heading. */
   let above: Passage | null = null;
   for (const section of sections.filter(({topic}) => isInstructions(topic))) {
     const name = section.heading?.text ?? '';
-    const isGeneral = topicOf(name) === 'instructions' || (name === title && steps.length === 0);
+    const isGeneral =
+      topicOf(name) === 'instructions' || (section === titled && steps.length === 0);
     const own = isGeneral ? null : section.heading;
     if (section.entries.length === 0) {
       above = own ?? above;

@@ -33,6 +33,11 @@ export const counted = (edge: Edge, count: number): Edge => ({
   others: [],
 });
 
+export const inColour = ({fabric, others}: Edge, colour: string | null): Edge => ({
+  fabric: {...fabric, colour},
+  others: others.map(other => ({...other, colour})),
+});
+
 const agrees = ({verdict}: RowReading) => verdict.kind === 'agreed';
 const disagrees = ({verdict}: RowReading) => verdict.kind === 'disagreed';
 

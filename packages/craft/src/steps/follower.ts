@@ -2,7 +2,7 @@ import type {Instructions, Step} from '../pattern';
 import {fabricOf, type RowReader, type RowReading} from '../rows';
 import {readBranch} from './branches';
 import {alike, cachedReader} from './cachedReader';
-import {counted, doubted, presumed, type Edge} from './edge';
+import {counted, doubted, inColour, presumed, type Edge} from './edge';
 import {History, type Run} from './history';
 import {readLines, type Line} from './line';
 import {inWorkingOrder, type Turn} from './order';
@@ -195,7 +195,10 @@ export class Follower {
     const reading = read?.kind === 'prose' ? null : read;
     if (reading?.verdict.kind === 'agreed') {
       const holds = reading.fabric.count === edge.fabric.count;
-      const after = {fabric: reading.fabric, others: holds ? edge.others : []};
+      const after = {
+        fabric: reading.fabric,
+        others: holds ? inColour(edge, reading.fabric.colour).others : [],
+      };
       const isSure = reading.kind === 'setup' && (holds || edge.fabric.count === 0);
       place.edge = isSure ? after : presumed(after);
     } else if (RESHAPING.test(words) || BEGINNING.test(words) || isStitching(words)) {
@@ -206,6 +209,8 @@ export class Follower {
     ) {
       place.edge = presumed(edge);
     }
+    const colour = reading?.fabric.colour;
+    if (colour && colour !== place.edge.fabric.colour) place.edge = inColour(place.edge, colour);
     if (printed !== null && printed !== place.edge.fabric.count)
       place.edge = presumed(counted(place.edge, printed));
     return reading;

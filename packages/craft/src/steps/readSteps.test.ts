@@ -116,6 +116,11 @@ describe('worked rows', () => {
     ]);
   });
 
+  it('take their colour from a line of its own', () => {
+    const [step] = read('crochet', [RING[0], 'Change to B.', RING[1]]);
+    expect(step.rowAt(1).stitches()[0].colour).toBe('B');
+  });
+
   it('begin with an unlabelled ring before round 2', () => {
     const [step] = read('crochet', ['6 sc in a magic ring', RING[1]]);
     expect(rowsOf(step).map(({number, total}) => [number, total])).toEqual([

@@ -12,8 +12,7 @@ export type Subject =
   /** A fabric known by name. Of an even one, all that is known is that the count holds. */
   | {kind: 'fabric'; name: FabricName; span: Span; startsWith: 'knit' | 'purl' | null};
 
-export type FabricName =
-  'stocking' | 'reverse' | 'garter' | 'even' | {stitch: string} | {rib: number};
+type FabricName = 'stocking' | 'reverse' | 'garter' | 'even' | {stitch: string} | {rib: number};
 
 export type Extent =
   /** `beyond` says whether the passes follow the written one; null where the words leave it open. */

@@ -2,7 +2,7 @@ import type {Span} from '../pattern';
 import {everywhere, plain, re, spanOf} from './words';
 
 /** One value for each size: "14 (16, 18)". */
-export interface SizeList extends Span {
+interface SizeList extends Span {
   values: Span[];
 }
 

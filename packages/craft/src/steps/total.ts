@@ -3,7 +3,7 @@ import {CROCHET_STITCH, isStitching, namesStitches} from './wording';
 import {anyOf, everywhere, re, spanOf, UNIT} from './words';
 
 /** What a line says about its result, as against what it asks the maker to do. */
-export interface Total {
+interface Total {
   /** Null where it counts only shells, spaces, parts or a change. */
   stitches: number | null;
   spans: Span[];
