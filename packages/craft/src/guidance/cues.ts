@@ -48,13 +48,18 @@ function asideCues(guide: Guide, position: Position, {leg, rows}: Spot): Cue[] {
 }
 
 const shapings = perStep((guide, leg) =>
-  placedLines(guide, leg).flatMap(line =>
+  placedLines(guide, leg).flatMap((line, index, lines) =>
     sentencesOf(line.text).flatMap(text => {
       const runsOn = /at the same time/i.test(text);
       const until = line.rows > 1 && !runsOn ? line.at + line.rows : null;
       // "Row 5: increase. Repeat every 4th row" counts from row 5.
       const start = line.at + Number(line.rows === 1 && /\brep(eat)?\b/i.test(text));
-      return schedulesIn(text).map(schedule => ({
+      // With no count, a sentence ahead of written rows only sums them up.
+      const asked = schedulesIn(text).filter(
+        ({times}) =>
+          times !== null || runsOn || line.isRow || !lines.slice(index).some(({isRow}) => isRow),
+      );
+      return asked.map(schedule => ({
         text,
         runsOn,
         schedule: {...schedule, from: start + schedule.from, until},
@@ -77,10 +82,13 @@ function shapingCues(guide: Guide, position: Position, spot: Spot): Cue[] {
 }
 
 function colourCues(guide: Guide, position: Position, spot: Spot): Cue[] {
-  const colour = guide.rowAt(spot.leg, spot.rows)?.stitches()?.[0]?.colour;
+  const row = guide.rowAt(spot.leg, spot.rows);
+  const colour = row?.stitches()?.[0]?.colour;
   const below = colour ? spotBefore(guide, position, spot) : null;
   const last = below && guide.rowAt(below.leg, below.rows)?.stitches()?.at(-1);
-  return colour && last && last.colour !== colour ? [{kind: 'colour', text: colour}] : [];
+  if (!colour || !last || last.colour === colour) return [];
+  // A yarn that is named for the first time may be the one in hand.
+  return last.colour || /\b(change|switch)/i.test(row.text) ? [{kind: 'colour', text: colour}] : [];
 }
 
 /** A washer no longer fits through an opening of this many stitches. */

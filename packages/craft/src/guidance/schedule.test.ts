@@ -20,6 +20,11 @@ test.each([
   ['Inc every 12th row until there are 60 sts, then every 2nd row twice', [12, 24]],
   ['Inc every 4th row 0 times, then every 6th row once', [6]],
   ['Knit every row.', []],
+  ['Decrease every 7 rounds (about 2 cm) 3 times', [7, 14, 21]],
+  ['Work the increase row 3 times on every 5th row', [5, 10, 15]],
+  ['Increase on every 12th row, starting with the next row', [1, 13, 25]],
+  ['Make the first decrease on round 13, then every 5 rounds 3 times', []],
+  ['Pick up 3 stitches in every 4 rows', []],
   ['Sc in every other stitch of the round', []],
 ])('%s', (sentence, rows) => {
   expect(rowsOf(schedulesIn(sentence))).toEqual(rows);

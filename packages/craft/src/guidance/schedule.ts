@@ -40,12 +40,25 @@ const FOLLOWING = 'foll(?:owing)?\\.?';
 
 /** "on next and 2 following 4th rows", "every 6th row 4 times", "then every other round twice". */
 const PHRASE = new RegExp(
-  `\\b(?<next>(?:next|this) (?:${ROW},? )?(?:and|then|&) (?:then )?(?:on )?(?:the )?)?` +
+  `\\b(?:(?<leading>${NUMBER}) times,? (?:on |in )?)?` +
+    `(?<onNext>(?:next|this) (?:${ROW},? )?(?:and|then|&) (?:then )?(?:on )?(?:the )?)?` +
     `(?:every (?:${FOLLOWING} )?|(?<ahead>${NUMBER}) ${FOLLOWING} |${FOLLOWING} (?<behind>${NUMBER}) )` +
     `(?<every>${NUMBER}) ${ROW}` +
     `(?:,? (?:thereafter,? )?(?<total>(?:for )?a total of )?` +
     `(?:(?<adverb>once|twice)|(?<times>${NUMBER}) (?:more )?times?)(?<inAll> (?:in all|(?:in )?total))?)?\\b`,
   'gi',
+);
+
+/** "Pick up 3 stitches for every 4 rows" schedules nothing. */
+const A_RATIO = /\bpick\w* up\b|\bfor every\b/i;
+const STARTS_NEXT = new RegExp(
+  `\\b(?:start|beg)\\w* (?:with|from|on) (?:the next|next|this) ${ROW}`,
+  'i',
+);
+/** A printed row may be counted from anywhere, and no reminder is better than one on the wrong row. */
+const STARTS_ELSEWHERE = new RegExp(
+  `\\b(?:start\\w*|beg\\w*|first|after)\\b[^.,:]{0,30}\\b${ROW} \\d`,
+  'i',
 );
 
 const numberIn = (word: string) =>
@@ -54,12 +67,16 @@ const numberIn = (word: string) =>
 
 /** The shaping schedules that a sentence gives, counted from the first row that it covers. */
 export function schedulesIn(sentence: string): Schedule[] {
-  const words = sentence.replace(/\s+/g, ' ');
+  if (A_RATIO.test(sentence) || STARTS_ELSEWHERE.test(sentence)) return [];
+  const words = sentence
+    .replace(/\([^()]*\)/g, aside => (/\bevery\b/i.test(aside) ? aside : ''))
+    .replace(/\s+/g, ' ');
   const schedules: Schedule[] = [];
   let readTo = 0;
   for (const match of words.matchAll(PHRASE)) {
     const {
-      next,
+      leading,
+      onNext,
       ahead,
       behind,
       every: interval = '',
@@ -69,11 +86,12 @@ export function schedulesIn(sentence: string): Schedule[] {
       times: counted,
     } = match.groups!;
     const previous = schedules.at(-1);
+    const next = onNext !== undefined || (!previous && STARTS_NEXT.test(sentence));
     const follows = previous && /\bthen\b/i.test(words.slice(readTo, match.index));
     readTo = match.index + match[0].length;
     const every = numberIn(interval);
-    const stated = ahead ?? behind ?? adverb ?? counted;
-    const times = stated ? numberIn(stated) + Number(Boolean(next && !total && !inAll)) : null;
+    const stated = ahead ?? behind ?? adverb ?? counted ?? leading;
+    const times = stated ? numberIn(stated) + Number(Boolean(onNext && !total && !inAll)) : null;
     // Which rows face one side is known only from a row that the sentence starts on.
     const unanchored = /^[rw]s$|side$/i.test(interval) && !next && !follows;
     if (unanchored || (follows && previous.times === null)) break;

@@ -55,6 +55,18 @@ describe('the next stitch', () => {
     expect(standingAfter(guide, 0, times(total, 'stitch')).next.stitch).toBeNull();
   });
 
+  test('is left out of a row that does not make its printed total', () => {
+    const guide = guideTo([
+      'Rnd 1: 9 sc in a magic ring (9)',
+      'Rnd 2: (inc, sc) 4 times, inc (12)',
+    ]);
+    expect(standingAfter(guide, 1)).toMatchObject({
+      next: null,
+      stitchTarget: 12,
+      doubt: {printed: 12, makes: 14},
+    });
+  });
+
   test('is left out of a row that cannot be followed, which is still counted', () => {
     const guide = guideTo([
       'Rnd 1: 6 sc in a magic ring (6)',

@@ -40,12 +40,20 @@ export function standingAt(guide: Guide, stored: StoredPosition & {turnedPieces?
   const {position, leg, rows, closed} = here;
   const row = guide.rowAt(leg, rows);
   const stitches = row?.stitches();
+  // A reading that misses the printed total would lead the maker astray.
+  const addsUp =
+    (row?.total ?? null) === null ||
+    stitches?.reduce((sum, {counts}) => sum + counts, 0) === row?.total;
+  const lines = guide.linesOf(leg);
+  const verdict = row && lines[row.lineIndex]?.verdict;
   const turned = stored.turnedPieces?.includes(leg.first) ?? false;
   const previous = guide.legs[leg.index - 1];
   return {
     ...here,
     row,
-    lines: guide.linesOf(leg),
+    lines,
+    /** The row's stitches come to another total than the one printed. */
+    doubt: verdict?.kind === 'disagreed' && verdict.fault === 'makes' ? verdict : null,
     length: lengthOf(leg.step),
     passes: passesOf(leg.step),
     pieceRows: rowsBefore(guide, position, leg) + rows,
@@ -57,7 +65,7 @@ export function standingAt(guide: Guide, stored: StoredPosition & {turnedPieces?
         : null,
     side: closed || (here.isProse && rows === 0) ? null : sideAt(guide, position, here, turned),
     stitchTarget: closed ? null : guide.stitchTarget(leg, rows),
-    next: stitches ? nextStitch(stitches, position.stitch) : null,
+    next: stitches && addsUp ? nextStitch(stitches, position.stitch) : null,
     cues: closed ? [] : cuesAt(guide, position, here),
     progress: progressOf(guide, position),
   };
