@@ -31,6 +31,8 @@ export function openSounds() {
     play(signal: Signal) {
       const {sound, volume} = SIGNALS[signal];
       const player = players[sound];
+      // It has not loaded, as in a browser that went offline first.
+      if (!player.duration) return;
       player.volume = volume;
       player
         .seekTo(0)

@@ -16,7 +16,12 @@ jest.mock('expo-key-event', () => {
 });
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
-  createAudioPlayer: jest.fn(() => ({seekTo: async () => {}, play: jest.fn(), release() {}})),
+  createAudioPlayer: jest.fn(() => ({
+    duration: 0.06,
+    seekTo: async () => {},
+    play: jest.fn(),
+    release() {},
+  })),
 }));
 jest.mock('expo-speech-recognition', () => {
   const events = new (jest.requireActual('node:events').EventEmitter)();

@@ -17,10 +17,15 @@ const LARGEST = 168;
 const DIGIT_WIDTH = 0.64;
 const WORDS_HEIGHT = 64;
 
-const Glyphs = memo(function Glyphs({size}: {size: number}) {
+const Glyphs = memo(function Glyphs({size, flat}: {size: number; flat: boolean}) {
   const {dye} = useTheme();
   return (
-    <View aria-hidden className="absolute inset-0 flex-row items-center justify-between px-[4%]">
+    <View
+      aria-hidden
+      className={clsx(
+        'absolute inset-0 flex-row items-center justify-between px-[4%]',
+        !flat && 'pb-10',
+      )}>
       <Minus size={size} color={dye[500]} />
       <Plus size={size} color={dye[500]} />
     </View>
@@ -76,7 +81,7 @@ export function RowDial({tracker, flat, side}: Props) {
       style={TOUCH.through}
       // A covered screen measures as nothing in a browser.
       onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setRoom(layout)}>
-      {!resting && <Glyphs size={Math.min(60, room.width / 7, room.height)} />}
+      {!resting && <Glyphs flat={flat} size={Math.min(60, room.width / 7, room.height)} />}
       <View className={clsx('items-center justify-center', flat && 'flex-row gap-3')}>
         <View className="flex-row items-center gap-2">
           {resting && (

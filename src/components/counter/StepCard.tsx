@@ -49,7 +49,7 @@ export function StepCard({tracker, size}: Props) {
       {size === 'slim' ? (
         <View className="flex-1 flex-row items-center">
           <StepTurn by={-1} {...turning} />
-          <View className="-mx-1.5 flex-1 self-stretch pt-0.5">{lines}</View>
+          <View className="-mx-1.5 flex-1 self-stretch">{lines}</View>
           <StepTurn by={1} {...turning} />
         </View>
       ) : (

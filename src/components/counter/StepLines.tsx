@@ -77,10 +77,11 @@ export function StepLines({standing, size, onSeeAll, ...wording}: Props) {
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      contentContainerClassName={clsx(size === 'slim' && 'grow justify-center')}
       persistentScrollbar
       scrollEventThrottle={100}
       onScroll={({nativeEvent}) => (scrolled.current = nativeEvent.contentOffset.y !== 0)}>
-      <View className="px-1.5 pb-2">
+      <View className={clsx('px-1.5', size !== 'slim' && 'pb-3')}>
         {at > 0 && starting && linesFrom(0, at, false)}
         {at > 0 && !starting && size === 'roomy' && lines[at - 1]!.unit && (
           <AppText variant="small" colour="muted" numberOfLines={1} className="px-3 py-1">
@@ -88,8 +89,8 @@ export function StepLines({standing, size, onSeeAll, ...wording}: Props) {
           </AppText>
         )}
         <CurrentLine {...wording} standing={standing} size={size} />
-        {linesFrom(at + 1, end, row !== null)}
-        {end < lines.length && (
+        {!(row && size === 'slim') && linesFrom(at + 1, end, row !== null)}
+        {end < lines.length && size !== 'slim' && (
           <Pressable
             role="button"
             onPress={() => onSeeAll()}

@@ -37,7 +37,7 @@ const StepButton = memo(function StepButton({
       <View
         className={clsx(
           'h-10 w-10 items-center justify-center rounded-full',
-          by > 0 && (strong ? 'bg-dye-300' : 'bg-dye-100'),
+          by > 0 && (strong ? 'bg-dye-300' : 'bg-dye-200'),
           disabled && 'opacity-40',
         )}>
         <Icon size={22} color={dye[by > 0 ? 950 : 700]} />

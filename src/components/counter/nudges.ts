@@ -1,5 +1,5 @@
 import {REMINDER_COLOURS} from '@constants/reminderColours';
-import type {Reminder} from '@loopling/contract';
+import {PROJECT_LIMITS, type Reminder} from '@loopling/contract';
 import {timesOf, turnOn, type Cue, type Standing} from '@loopling/craft';
 import {legTitle} from '@utils/trackerWords';
 import type {TFunction} from 'i18next';
@@ -32,6 +32,14 @@ export function nudgesOf(t: TFunction, standing: Standing, reminders: Reminder[]
       colour: CUE_COLOURS.left,
     });
   }
+  if (standing.doubt) {
+    const {printed, makes} = standing.doubt;
+    nudges.push({
+      lead: t('tracker.cue.doubt', {unit}),
+      text: t('tracker.cue.totals', {printed, makes}),
+      colour: REMINDER_COLOURS.coral,
+    });
+  }
   for (const cue of cues) {
     if (cue.kind === 'left') continue;
     const lead =
@@ -51,5 +59,7 @@ export function nudgesOf(t: TFunction, standing: Standing, reminders: Reminder[]
         colour: reminder.colour,
       });
   }
-  return nudges;
+  // A paragraph goes last, where it cannot push a short reminder out of sight.
+  const isLong = ({text}: NudgeProps) => Number(text.length > PROJECT_LIMITS.message);
+  return nudges.sort((a, b) => isLong(a) - isLong(b));
 }

@@ -1,10 +1,10 @@
 import {AppText} from '@components/common';
-import {findTerms, spellOut, type Span} from '@loopling/craft';
+import {findTerms, spellOut, type FoundTerm, type Span} from '@loopling/craft';
 import {useTheme} from '@styles/ThemeContext';
 import {useMemo, type ComponentProps} from 'react';
 import {Text} from 'react-native';
 
-export type Term = ReturnType<typeof findTerms>[number];
+export type Term = FoundTerm & {written: string};
 export type Language = Parameters<typeof findTerms>[1];
 
 interface Props extends Omit<ComponentProps<typeof AppText>, 'children'> {
@@ -33,7 +33,9 @@ export function GlossaryText({text, language, onTermPress, lit = [], spelledOut,
     <AppText {...props}>
       {cuts.slice(0, -1).map((start, at) => {
         const written = text.slice(start, cuts[at + 1]);
-        const words = spelledOut ? spellOut(written, language) : written;
+        // The space keeps a part from the middle of a line from being given a capital.
+        const lead = start > 0 ? ' ' : '';
+        const words = spelledOut ? spellOut(lead + written, language).slice(lead.length) : written;
         const term = found.find(({span}) => covers(span, start));
         const isLit = lit.some(span => covers(span, start));
         if (!term && !isLit) return words;
@@ -42,7 +44,10 @@ export function GlossaryText({text, language, onTermPress, lit = [], spelledOut,
             key={start}
             testID={isLit ? 'lit-words' : undefined}
             role={term && 'link'}
-            onPress={term && (() => onTermPress(term))}
+            onPress={
+              term &&
+              (() => onTermPress({...term, written: text.slice(term.span.start, term.span.end)}))
+            }
             style={[
               term && {
                 textDecorationLine: 'underline',

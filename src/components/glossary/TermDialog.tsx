@@ -5,12 +5,18 @@ import {View} from 'react-native';
 import type {Term} from './GlossaryText';
 import {StitchMark} from './StitchMark';
 
-export function TermDialog({term: {name, meaning, form}, onClose}: {term: Term; onClose(): void}) {
+export function TermDialog({
+  term: {name, meaning, form, written},
+  onClose,
+}: {
+  term: Term;
+  onClose(): void;
+}) {
   const {t} = useTranslation();
   return (
     <Dialog
       title={capitalised(name)}
-      message={meaning}
+      message={meaning || t('tracker.glossary.written', {written})}
       onClose={onClose}
       actions={[{label: t('common.close'), tone: 'soft', onPress: onClose}]}>
       {form && (

@@ -82,6 +82,8 @@ export const tracker = {
     before: 'First',
     after: 'After this {{unit}}',
     left: '{{name}} is done',
+    doubt: 'Check this {{unit}}',
+    totals: 'the pattern says {{printed}}, but its stitches come to {{makes}}.',
     closing: 'Before it closes',
     colour: 'Change colour',
     shaping: 'This {{unit}}',
@@ -297,5 +299,9 @@ export const tracker = {
     },
     remedy: {language: 'Download', denied: 'Open settings'},
   },
-  glossary: {symbol: 'Chart symbol for {{name}}', inCharts: 'In a chart'},
+  glossary: {
+    symbol: 'Chart symbol for {{name}}',
+    written: 'This pattern writes it as “{{written}}”.',
+    inCharts: 'In a chart',
+  },
 } as const;
