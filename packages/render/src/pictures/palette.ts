@@ -11,11 +11,11 @@ const BACKDROPS: Record<string, string> = {
   sky: '#c5dbee',
   lilac: '#e3dcf1',
   blush: '#f9e0dc',
-  rose: '#e9bcb8',
-  sage: '#aecbbd',
-  denim: '#a3bcd6',
-  heather: '#bfb2d6',
-  clay: '#d9b99f',
+  rose: '#efc9c2',
+  sage: '#bcd6cb',
+  denim: '#b3c9e0',
+  heather: '#ccc1e0',
+  clay: '#e2c8b0',
 };
 
 /** Embroidery thread and notions, which a pattern need not list among its yarns. */
@@ -64,11 +64,14 @@ export function backdropFor(yarns: readonly Vector[], chance: number) {
     .map(linear)
     .map(colour => {
       const clash = yarns.reduce(
-        (sum, yarn) => sum + Math.exp(-((distance(seen(yarn), seen(colour)) / 0.24) ** 2)),
+        (sum, yarn) => sum + Math.exp(-((distance(seen(yarn), seen(colour)) / 0.15) ** 2)),
         0,
       );
       // Pale backdrops win unless the yarn is pale too.
-      return {colour, cost: clash / yarns.length - 0.5 * dot(seen(colour), [0.3, 0.6, 0.1])};
+      return {
+        colour,
+        cost: (0.5 * clash) / yarns.length - 0.55 * dot(seen(colour), [0.3, 0.6, 0.1]),
+      };
     })
     .sort((a, b) => a.cost - b.cost);
   const good = ranked.filter(({cost}, index) => index < 4 || cost < ranked[0]!.cost + 0.06);

@@ -43,15 +43,14 @@ function likelyShape(part: Part, work: readonly Work[]): Shape {
 }
 
 export function planOf({instructions, gauge, picture}: Subject) {
-  const pieces = piecesOf(instructions, gauge);
+  const read = piecesOf(instructions, gauge);
+  // The reader gives no name to a piece under no heading, or under the pattern's own title.
+  const spare = picture.parts?.flatMap(part => part.piece).find(name => !named(read, name));
+  const pieces = read.map(piece => ({...piece, name: piece.name || (spare ?? '')}));
   const asked: Part[] = picture.parts ?? pieces.slice(0, 1).map(({name}) => ({piece: name}));
   const parts = asked.map((part): PlannedPart => {
     const names = listOf(part.piece);
-    // A pattern of one piece need not name it.
-    const own =
-      pieces.length === 1 && !pieces[0]!.name
-        ? pieces
-        : names.flatMap(name => named(pieces, name) ?? []);
+    const own = names.flatMap(name => named(pieces, name) ?? []);
     const work = own.flatMap(piece => piece.work);
     const shape = part.shape ?? likelyShape(part, work);
     const alone =

@@ -10,7 +10,9 @@ export const ROUND_SHAPES = [
   'pressed',
   'sleeve',
   'sock',
+  'poncho',
   'scrunchie',
+  'doughnut',
 ] as const;
 export const SHEET_SHAPES = [
   'flat',
@@ -23,7 +25,7 @@ export const SHEET_SHAPES = [
   'shawl',
   'blanket',
 ] as const;
-const TRIMS = [
+export const TRIMS = [
   'pompom',
   'tassel',
   'fringe',
@@ -38,7 +40,7 @@ const TRIMS = [
   'sprinkles',
   'stick',
 ] as const;
-const PROPS = [
+export const PROPS = [
   'yarn',
   'mug',
   'cup',
