@@ -4,6 +4,9 @@ import {ConversionError} from './errors';
 import {extractText} from './extractText';
 import type {LocalSource, OnProgress, Outcome} from './types';
 
+// The recogniser's thread would otherwise keep this process alive after its server has gone.
+process.on('disconnect', () => process.exit());
+
 const reportProgress: OnProgress = progress => process.send?.(progress);
 
 const task =

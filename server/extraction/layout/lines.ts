@@ -1,5 +1,6 @@
 import {hasWord, isCountAlone} from '../wording';
 import {rowsOf, writeRow} from './cells';
+import {withoutCharts} from './charts';
 import {quantile} from './lists';
 import {inReadingOrder, type Block} from './order';
 import {bodySizeOf, leftOf, lengthOf, rightOf, type Line, type Phrase} from './sheet';
@@ -48,7 +49,7 @@ export function printedLinesOf(pages: Phrase[][]): PrintedLine[] {
       documentSize,
       lengthOf(phrases) > FULL_PAGE ? bodySizeOf(phrases) : 0,
     );
-    return inReadingOrder(phrases)
+    return inReadingOrder(withoutCharts(phrases))
       .filter(isReadable)
       .map(rowsOf)
       .map(rows => ({rows, page, bodySize, spacings: spacingsOf(rows)}));

@@ -83,6 +83,15 @@ describe('reading order', () => {
     ]);
   });
 
+  it('leaves out a chart that is typed as symbols', async () => {
+    const chart = Array.from({length: 60}, (_, i) => [
+      'ox/'[i % 3],
+      40 + 18 * (i % 20),
+      260 + 18 * Math.floor(i / 20),
+    ]);
+    expect(await linesOf(placed([...column(rows(1, 3), 40, 200), ...chart]))).toEqual(rows(1, 3));
+  });
+
   it('lets a row run on over a page break and its footer', async () => {
     const pages = [['Cast on 20 sts.', 'Row 1: k2, purl to the'], ['last 2 sts, k2.']];
     const {text} = await read(makePdf(pages, {footer: 'woollen.example'}));

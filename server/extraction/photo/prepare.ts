@@ -9,7 +9,9 @@ export const READING_EDGE = 2400;
 /** Along the long edge. Each is about a letter wide, so it nearly always holds some bare paper. */
 const PATCHES = 200;
 /** Of the paper's brightness: anything lighter is grain. */
-const WHITE_POINT = 0.9;
+const WHITE_POINT = 0.92;
+/** In levels of brightness. It does not shrink in a shadow, so dividing would enlarge it. */
+const SENSOR_NOISE = 5;
 /** Darkens faint ink. */
 const INK_GAMMA = 1.6;
 
@@ -68,7 +70,10 @@ export async function evenLight(picture: Sharp): Promise<Grey> {
   const {pixels: paper} = await paperOf(page);
   const {pixels} = page;
   for (let i = 0; i < pixels.length; i++) {
-    pixels[i] = TONES[Math.min(255, Math.floor((255 * (pixels[i] ?? 0)) / (paper[i] || 1)))] ?? 0;
+    pixels[i] =
+      TONES[
+        Math.min(255, Math.floor((255 * ((pixels[i] ?? 0) + SENSOR_NOISE)) / (paper[i] || 1)))
+      ] ?? 0;
   }
   return page;
 }

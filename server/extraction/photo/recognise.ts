@@ -3,8 +3,8 @@ import {lastOf, median, splitWhere, sum} from '../layout/lists';
 import type {Sheet} from '../layout/sheet';
 import {isInstruction} from '../wording';
 import type {Grey} from './prepare';
+import {readPage} from './readPage';
 import {repairLabels, repairWords} from './repairs';
-import {readPage} from './tesseract';
 
 /** Out of 100. A line that scores less is a photograph's texture, unless it has stitches or numbers. */
 const LEAST_CONFIDENCE = 45;
@@ -16,8 +16,18 @@ const isPrint = ({confidence, text}: Tesseract.Line) =>
     ? /[\p{L}\d]/u.test(text)
     : /\d\d/.test(text) || isInstruction(repairWords(text.trim()));
 
+/** A letter or two standing alone, as is read at the edge of a photograph. */
+const isSpeck = (words: Tesseract.Word[]) =>
+  words.every(
+    ({text, confidence}) => /^[^\dkpKP]$/.test(text) || (/^\D\D?$/.test(text) && confidence < 80),
+  );
+
+/** A word's length, with each narrow letter counted as half. */
+const breadthOf = (word: string) =>
+  word.length - (word.match(/[fijltI.,:;()[\]]/g)?.length ?? 0) / 2;
+
 const letterWidthOf = ({words}: Tesseract.Line) =>
-  sum(words.map(({bbox}) => bbox.x1 - bbox.x0)) / sum(words.map(({text}) => text.length));
+  sum(words.map(({bbox}) => bbox.x1 - bbox.x0)) / sum(words.map(({text}) => breadthOf(text)));
 
 /** The text of a level, upright page. */
 export async function recognise(page: Grey): Promise<Sheet> {
@@ -36,14 +46,16 @@ export async function recognise(page: Grey): Promise<Sheet> {
       line.words.filter(({text}) => text !== '|'),
       (before, word) => word.bbox.x0 - before.bbox.x1 > 1.1 * size,
     );
-    return runs.map(run => ({
-      text: repairWords(run.map(word => word.text).join(' ')),
-      left: scale * run[0].bbox.x0,
-      right: scale * lastOf(run).bbox.x1,
-      baseline: (scale * (line.baseline.y0 + line.baseline.y1)) / 2,
-      size: scale * size,
-      bold: false,
-    }));
+    return runs
+      .filter(run => !isSpeck(run))
+      .map(run => ({
+        text: repairWords(run.map(word => word.text).join(' ')),
+        left: scale * run[0].bbox.x0,
+        right: scale * lastOf(run).bbox.x1,
+        baseline: (scale * (line.baseline.y0 + line.baseline.y1)) / 2,
+        size: scale * size,
+        bold: false,
+      }));
   });
   return {
     top: 0,

@@ -8,11 +8,13 @@ const REPAIRS: [misread: RegExp, meant: string][] = [
   [/\b(?:(K)k|(k)K|(P)p|(p)P)(?=\d|nit|url)/g, '$1$2$3$4'],
   [/\b(?:(s)[S$]|(S)s)(?=c\b|ts?\b)/g, '$1$2'],
   [/—-|-—/g, '–'],
+  [/(?<=[sSdD])c?¢c?/g, 'c'],
+  [/\biin\b/g, 'in'],
   // I, l, i and 1 look alike.
   [/\b([sS])(?:[I|!]l?|lI)(?=\d|\b)/g, '$1l'],
   [/\b([sS])[1|!i]( ?sts?)\b/g, '$1l$2'],
   [/\b([kKpPmM]|[cC]h[ -]?|[sS]l)[lI](?![\w'’])/g, '$11'],
-  [/\b([kK])i\b/g, '$11'],
+  [/\b([kK]|[sS]l)i\b/g, '$11'],
   [/\b[lI]st(?= ?(?:row|rnd|round))/g, '1st'],
   // Shorthand taken for a commoner word.
   [/\bR(?:ad|md|ud|nid|ncl)(s?)(?= ?\d)/g, 'Rnd$1'],
@@ -21,6 +23,7 @@ const REPAIRS: [misread: RegExp, meant: string][] = [
   [/\b([tT]u|[yY]a)(?:m|mn|rm)\b|\b([tT]u)n\b/g, '$1$2rn'],
   [/(?<=[a-zKP]\d)(?:1og|t0g|toq)\b/g, 'tog'],
   [/\b(\d+(?:st|nd|rd|th))(?=row|rnd|round)/g, '$1 '],
+  [/^[e«»] (?=\p{Lu})/u, '• '],
   // A star taken for a quotation mark, and one bracket for another.
   [/(?<=\b[rR]ep(?:eat)? from )["“”®°](?=[ .,]|$)/g, '*'],
   [/(?<=[:,.] )["“”®°](?=(?:[kKpP]\d|\d* ?(?:sc|h?dc|ch|yo)\b)[^"“”]*$)/g, '*'],

@@ -1,7 +1,6 @@
 import {createRequire} from 'node:module';
 import {dirname, join} from 'node:path';
 import Tesseract from 'tesseract.js';
-import {sum} from '../layout/lists';
 import type {Grey} from './prepare';
 
 const englishData = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
@@ -38,18 +37,8 @@ async function readAs({pixels, width, height}: Grey, layout: Tesseract.PSM) {
 /** Reads a picture as a single column of lines. */
 export const readLines = (picture: Grey) => readAs(picture, Tesseract.PSM.SINGLE_BLOCK);
 
-const sureLettersIn = (lines: Tesseract.Line[]) =>
-  sum(lines.flatMap(({words}) => words.map(word => (word.confidence > 80 ? word.text.length : 0))));
+/** Reads a picture that is cropped close around one word. */
+export const readWord = (picture: Grey) => readAs(picture, Tesseract.PSM.SINGLE_WORD);
 
-const runsDown = ({baseline: {x0, y0, x1, y1}}: Tesseract.Line) =>
-  Math.abs(y1 - y0) > Math.abs(x1 - x0);
-
-/** Reads a page of any layout. */
-export async function readPage(page: Grey) {
-  const lines = await readAs(page, Tesseract.PSM.AUTO);
-  if (!lines.some(runsDown)) return lines;
-  // Labels stacked one under another were taken for a word that runs down the page.
-  const across = await readLines(page);
-  const level = lines.filter(line => !runsDown(line));
-  return sureLettersIn(across) > sureLettersIn(level) ? across : level;
-}
+/** Reads a picture column by column, passing over its illustrations. */
+export const readColumns = (picture: Grey) => readAs(picture, Tesseract.PSM.AUTO);

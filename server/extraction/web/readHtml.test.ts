@@ -53,3 +53,7 @@ it('reads on through hundreds of tags that were never closed', () => {
   const lines = linesOf('<div><font>Knit one row.'.repeat(200));
   expect(lines).toEqual(Array(200).fill('Knit one row.'));
 });
+
+it('refuses tags nested thousands deep', () => {
+  expect(() => readHtml('<div>Knit.'.repeat(8000))).toThrow('page_too_large');
+});

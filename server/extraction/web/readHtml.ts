@@ -1,5 +1,6 @@
 import {compile} from 'html-to-text';
 import {parseHTML} from 'linkedom';
+import {ConversionError} from '../errors';
 import type {ExtractedText} from '../types';
 import {hasWord, startsRow} from '../wording';
 import {aboutPage, firstPhotoOf, titleHeadingOf} from './about';
@@ -70,7 +71,7 @@ function markHeadings(page: Element, title?: Element) {
   }
 }
 
-export function readHtml(html: string): ExtractedText {
+function readPage(html: string): ExtractedText {
   // Wrapped, because linkedom keeps only one root and saved pages are often fragments.
   const page = parseHTML(`<loopling-page>${html}</loopling-page>`).document.documentElement;
   const {title, siteName, author, image, copyright} = aboutPage(page);
@@ -88,4 +89,13 @@ export function readHtml(html: string): ExtractedText {
     .trim();
   const text = copyright && !content.includes(copyright) ? `${content}\n\n${copyright}` : content;
   return {text, hints: {title: title || undefined, author: author || undefined}, leadImage};
+}
+
+export function readHtml(html: string): ExtractedText {
+  try {
+    return readPage(html);
+  } catch (cause) {
+    // Tags nested thousands deep exhaust the stack.
+    throw cause instanceof RangeError ? new ConversionError('page_too_large', {cause}) : cause;
+  }
 }
