@@ -1,4 +1,4 @@
-import {type Vector, distance, dot} from '../maths';
+import {type Vector, distance, dot, squareTo, unit} from '../maths';
 
 const BACKDROPS: Record<string, string> = {
   sand: '#f3e7d8',
@@ -58,13 +58,18 @@ export function namedBackdrop(name: string) {
 
 const seen = ([red, green, blue]: Vector): Vector => [red ** 0.45, green ** 0.45, blue ** 0.45];
 
+const hueOf = (colour: Vector) => squareTo(seen(colour), unit([1, 1, 1]));
+
 /** One of the backdrops that a sample of the yarn stands out from, picked by `chance` (0 to 1). */
 export function backdropFor(yarns: readonly Vector[], chance: number) {
   const ranked = Object.values(BACKDROPS)
     .map(linear)
     .map(colour => {
       const clash = yarns.reduce(
-        (sum, yarn) => sum + Math.exp(-((distance(seen(yarn), seen(colour)) / 0.15) ** 2)),
+        (sum, yarn) =>
+          sum +
+          0.12 * Math.max(0, dot(hueOf(yarn), hueOf(colour))) ** 3 +
+          Math.exp(-((distance(seen(yarn), seen(colour)) / 0.15) ** 2)),
         0,
       );
       // Pale backdrops win unless the yarn is pale too.

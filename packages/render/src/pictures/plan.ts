@@ -36,10 +36,11 @@ function likelyShape(part: Part, work: readonly Work[]): Shape {
   const totals = rows.map(
     row => row.stitches()?.reduce((sum, {makes}) => sum + makes, 0) ?? row.total ?? 0,
   );
-  const spreads = totals.at(-1)! >= 5.5 * totals.length && totals.at(-1)! > (totals.at(-2) ?? 0);
-  return spreads || (totals.at(-1)! >= 9 * totals.length && totals.at(-1)! > 1.8 * totals[0]!)
-    ? 'flat'
-    : 'stuffed';
+  const level = totals.filter((total, at) => at && total <= totals[at - 1]!).length;
+  const growth = Math.max(...totals) / totals.length;
+  // Lace rounds may have fewer stitches than the last and still lie flat.
+  const spreads = growth >= 9 ? level <= 0.34 * totals.length : growth >= 5.5 && !level;
+  return spreads ? 'flat' : 'stuffed';
 }
 
 export function planOf({instructions, gauge, picture}: Subject) {

@@ -44,6 +44,10 @@ function through(joints: readonly Joint[], length: number): Spine {
   };
 }
 
+/** How far a bend has gone at a share of its length. More than a full turn tightens into a spiral. */
+const turnedBy = (angle: number, share: number) =>
+  angle * (Math.abs(angle) > 360 ? 1 - (1 - share) ** 0.5 : share);
+
 /** Straight out from a joint, or bent towards its front, curved to its right, or coiled. */
 export function bentSpine(
   start: Joint,
@@ -56,14 +60,15 @@ export function bentSpine(
   }
   const {angle = 0, from = 0, to = length} = elbow ?? {};
   const curved = (link: number) =>
-    (curve + angle) * clamp(((length * link) / LINKS - from) / (to - from));
+    turnedBy(curve + angle, clamp(((length * link) / LINKS - from) / (to - from)));
   const joints = [coil ? {...start, aim: rotate(start.aim, start.front, 58)} : start];
   for (let link = 0; link < LINKS; link++) {
     const old = joints[link]!;
     const side = cross(old.aim, old.front);
+    const bent = turnedBy(bend, (link + 1) / LINKS) - turnedBy(bend, link / LINKS);
     const turn = (way: Vector) =>
       rotate(
-        rotate(rotate(way, side, bend / LINKS), old.front, curved(link) - curved(link + 1)),
+        rotate(rotate(way, side, bent), old.front, curved(link) - curved(link + 1)),
         start.aim,
         (360 * coil) / LINKS,
       );

@@ -26,10 +26,13 @@ export interface Framing {
 
 const MOST_PROBES = 6000;
 const LENS = 3.2;
+/** In stitches. Enlarged any further, a tiny thing is all yarn and no shape. */
+const SMALLEST_SUBJECT = 6.5;
 
 function probesOf(strands: readonly Strand[]) {
   const total = strands.reduce((sum, {points}) => sum + points.length / 3, 0);
-  const stride = Math.ceil(total / MOST_PROBES);
+  // An even stride could miss the same point of every strand.
+  const stride = Math.ceil(total / MOST_PROBES) | 1;
   const probes: {point: Vector; radius: number; yarn: boolean}[] = [];
   let index = 0;
   for (const {points, radius, material} of strands) {
@@ -74,7 +77,7 @@ export function frame(strands: readonly Strand[], framing: Framing) {
     return {yarn, points: [x, y, 0, x - radius, y - radius, 0, x + radius, y + radius, 0]};
   });
   const {middle, size} = boxOf(seen);
-  let span = Math.max(...size) / fill;
+  let span = Math.max(SMALLEST_SUBJECT, ...size) / fill;
   const slack = (axis: 0 | 1) => (towards[axis] * Math.max(0, size[axis] - 0.86 * span)) / 2;
   let centre = add(middle, [slack(0), slack(1) - 0.01 * span, 0]);
   if (closeUp) {

@@ -29,7 +29,7 @@ export function padded(cloth: Cloth, plumpness: number): Mould[] {
   const lift = inflate(grid, inside);
   const isSquare = inside.reduce((sum, node) => sum + node, 0) > 0.9 * inside.length;
   const highest = Math.max(...lift) || 1;
-  const depth = plumpness * 1.35 * Math.sqrt(highest * grid.stepX * grid.stepY);
+  const depth = plumpness * 1.7 * Math.sqrt(highest * grid.stepX * grid.stepY);
   const flat = spreadOut(cloth);
   const [halfWidth, halfHeight] = [widthOf(cloth) / 2, heightOf(cloth) / 2];
   // Stuffing draws the middle of each side in, and leaves the corners standing out.

@@ -1,9 +1,11 @@
 import type {ClothRow} from '../../fabric/cloth';
 import {clamp, ease, mix} from '../../maths';
 import {rowsDoneAt} from '../pieces';
-import {type Part, listOf} from '../schema';
+import type {PlannedPart} from '../plan';
+import {listOf} from '../schema';
 import {TURN} from '../strands';
 import {valueAt} from './lookUp';
+import {PRESETS} from './presets';
 
 /** A round piece seen from the side. Each list has its start, then the top of every round. */
 export interface Profile {
@@ -65,8 +67,22 @@ function lessSleeves(radii: readonly number[]) {
   );
 }
 
+/** Fabric that gains or loses stitches faster than it can spread or close falls into frills. */
+function withoutFrills(asked: readonly number[], distances: readonly number[]) {
+  const radii = [...asked];
+  for (let at = 2; at < radii.length; at++) {
+    const [below, height] = [radii[at - 1]!, distances[at]! - distances[at - 1]!];
+    const isDisc = !asked[0] && below > 0.7 * distances[at - 1]!;
+    if (radii[at]! > below + 1.7 * height) radii[at] = below + (isDisc ? 1 : 0.6) * height;
+  }
+  for (let at = radii.length - 2; at > 0; at--) {
+    radii[at] = Math.min(radii[at]!, radii[at + 1]! + 2.1 * (distances[at + 1]! - distances[at]!));
+  }
+  return radii;
+}
+
 /** A round's count gives its radius, and the slant from the last its height. Stuffing rounds both. */
-export function profileOf(rows: readonly ClothRow[], part: Part, build: Build): Profile {
+export function profileOf(rows: readonly ClothRow[], part: PlannedPart, build: Build): Profile {
   const {stuffing = 1, gather, shape} = part;
   const {creases, oval, closedStart, closedEnd} = build;
   const distances = [0, ...rows.map(row => row.top)];
@@ -76,7 +92,9 @@ export function profileOf(rows: readonly ClothRow[], part: Part, build: Build): 
   const girths = shape === 'pressed' ? lessSleeves(lessSleeves(full).reverse()).reverse() : full;
   const pitch = distances.at(-1)! / rows.length;
   const passes = (clamp(Math.max(...girths) * 0.63, 1, 9) * Math.max(stuffing, 0.35)) / pitch ** 2;
-  const natural = soften([closedStart ? 0 : girths[0]!, ...girths], passes, creases);
+  const asked = [closedStart ? 0 : girths[0]!, ...girths];
+  const possible = withoutFrills(asked, distances);
+  const natural = soften(possible, passes, creases);
 
   let radii = natural;
   if (gather && gather !== 'end') radii = drawIn(radii, distances, 0, SHUT);
@@ -104,6 +122,9 @@ export function profileOf(rows: readonly ClothRow[], part: Part, build: Build): 
   const crown = growth.findIndex((rate, at) => at >= base && rate < 0.1);
   const brimmed = shape === 'dome' && closedStart && crown > 0;
   const widest = brimmed ? radii[crown]! : Math.max(...radii);
+  const stretch = shape === 'stuffed' ? 1.05 : 1;
+  // Pressed flat, a crown or toe keeps more of its length than it would when filled.
+  const sharpness = PRESETS[shape].tilt ? 1.05 : shape === 'poncho' ? 0.1 : 0.5;
   const rises = growth.map((rate, at) => {
     const height = distances[at + 1]! - distances[at]!;
     if (at < flatUntil || at >= (flatFrom ?? Infinity)) return 0.04 * height;
@@ -113,16 +134,15 @@ export function profileOf(rows: readonly ClothRow[], part: Part, build: Build): 
       return height * Math.max(slant * (1 - 0.3 * ease(steep, 0.2, 0.6)), 0.3);
     const blunting = shape === 'stuffed' ? 0.55 * stuffing * ease(steep, 0.5, 0.7) : 0;
     const fullness = Math.min(1, (radii[at]! + radii[at + 1]!) / (2 * widest));
-    return (
-      height *
-      Math.max(
-        slant * (1 - blunting),
-        stuffing * fullness ** (shape === 'beanie' ? 0.6 : shape === 'poncho' ? 0.1 : 1.2),
-      )
-    );
+    return height * Math.max(slant * (1 - blunting), stuffing * stretch * fullness ** sharpness);
   });
   const heights = [0];
   const edges = creases.flatMap(at => [at - 1, at]);
   for (const rise of soften(rises, stuffing, edges)) heights.push(heights.at(-1)! + rise);
-  return {distances, radii, heights, gathered: natural.map((radius, at) => radius - radii[at]!)};
+  return {
+    distances,
+    radii,
+    heights,
+    gathered: natural.map((radius, at) => radius - radii[at]! + asked[at]! - possible[at]!),
+  };
 }

@@ -137,6 +137,8 @@ export function roundForm(part: PlannedPart, craft: Craft, colour?: string): For
     }
     const wave = (TURN * 1.9 * y) / total + 1.7 * Math.sin(angle + 0.6) + Math.sin(2 * angle);
     swell *= 1 + slouch * (0.075 * Math.sin(wave) + 0.16 * (0.5 - y / total));
+    // A sleeve narrows into its cap, which is tucked under the shoulder.
+    if (shape === 'sleeve') swell *= mix(0.5, 1, ease(along(height), -widest, 2.2 * widest));
     const sag = slouch * y * (0.16 + 0.14 * Math.cos(angle - 0.3));
     // At an open end the upper layer falls back a little, to show the inside.
     const gape = lying

@@ -79,7 +79,7 @@ function mouldsOf(cloth: Cloth, part: PlannedPart) {
   if (shape === 'shawl') return [wingsCrossed(cloth)];
   if (shape === 'rolled') return [rolledUp(cloth)];
   if (shape === 'folded') return [foldedInHalf(cloth, fold / Math.max(1, cloth.rows.length))];
-  return [part.corner ? cornerTurned(cloth, shape === 'blanket' ? 0.4 : 0.5) : spreadOut(cloth)];
+  return [part.corner ? cornerTurned(cloth, shape === 'blanket' ? 0.3 : 0.5) : spreadOut(cloth)];
 }
 
 /** A piece that is worked flat. */

@@ -38,7 +38,7 @@ const arc = (x: number, y: number, width: number, depth: number): Sketch =>
 /** Eyes, mouth and the rest, in proportion to the part that they are on. */
 export function drawFace(face: Face, body: Body, sewnOn: readonly Body[], palette: Palette) {
   const {eyes = 'safety', mouth = 'smile', nose} = face;
-  const place = body.find(face.at ?? {x: 50, y: 48});
+  const place = body.find(face.at ?? {x: 50, y: 52});
   const [width, height] = body.surface.box.size;
   const breadth = Math.min(width, 1.5 * height);
   const size = (face.scale ?? 1) * clamp((breadth / 13.5) ** 0.75, 0.4, 3);
@@ -47,7 +47,7 @@ export function drawFace(face: Face, body: Body, sewnOn: readonly Body[], palett
   const reach = apart / 2 + Math.abs(drop) + 3 * size;
   const at = overAll(hug(body, place, reach), place.normal, sewnOn, reach);
   const thread = palette.of(face.thread ?? THREAD);
-  const fine = clamp(0.13 * size, 0.085, 0.3);
+  const fine = clamp(0.13 * size, 0.07, 0.3);
   const sew = (sketch: Sketch, radius = fine, colour = thread) =>
     embroider(at, sketch, radius, colour);
   const strands: Strand[] = [];

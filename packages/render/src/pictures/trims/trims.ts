@@ -101,9 +101,9 @@ const sprinkles: Draw = ({trim, body, size = 1, colour, random}) => {
         : undefined,
     );
     const stitch = [-0.5, -0.3, 0.3, 0.5].map(along =>
-      add(add(point, up, along * size), normal, Math.abs(along) < 0.5 ? PILE + 0.05 : 0.25),
+      add(add(point, up, along * size), normal, Math.abs(along) < 0.5 ? PILE - 0.04 : 0.3),
     );
-    return [strand(stitch, 0.17, colour('white'))];
+    return [strand(stitch, 0.15, colour('white'))];
   });
 };
 
@@ -141,10 +141,8 @@ const TRIMS: Record<Trim['trim'], {place: Place; draw: Draw}> = {
   },
   bow: {
     place: 'front',
-    draw: ({site: {point, normal}, bulk, size = 0.45 * bulk, colour}) => {
-      const level = unit([normal[0], 0.1 * normal[1], normal[2] + 0.1]);
-      return bow(add(add(point, normal, 0.7), level, 0.6), level, size, colour());
-    },
+    draw: ({site, body, bulk, size = 0.45 * bulk, colour}) =>
+      bow(hug(body, site, 0.7 * size), site.normal, size, colour()),
   },
   loop: {
     place: 'top',

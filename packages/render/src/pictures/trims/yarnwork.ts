@@ -13,6 +13,7 @@ import {
   unit,
 } from '../../maths';
 import type {Body} from '../assembly/body';
+import type {Hug} from '../assembly/hug';
 import {FRONT, YARN_RADIUS, circle, planeOf, spread, squareHint, strand} from '../strands';
 import {knot} from './embroidery';
 
@@ -141,39 +142,23 @@ export function edgePlaces(body: Body, way: Vector | undefined, gap: number) {
   return places;
 }
 
-export function bow(centre: Vector, normal: Vector, width: number, colour: Vector) {
-  const {right, up} = planeOf(normal);
-  const radius = clamp(width / 22, YARN_RADIUS, 0.5);
-  const loop = [
-    [0, 0],
-    [0.22, 0.18],
-    [0.46, 0.2],
-    [0.5, 0],
-    [0.28, -0.07],
-    [0, 0],
-  ] as const;
-  const tail = [
-    [0, 0],
-    [0.12, -0.2],
-    [0.17, -0.42],
-    [0.3, -0.6],
-  ] as const;
-  const ribbons = [-width, width].flatMap(side =>
-    [loop, tail].map(line =>
-      strand(
-        line.map(([x, y]) =>
-          add(
-            add(add(centre, right, x * side), up, y * width),
-            normal,
-            -0.6 * Math.min(0, y) * width,
-          ),
-        ),
-        radius,
-        colour,
-      ),
-    ),
-  );
-  return [...ribbons, knot(centre, normal, 2.2 * radius, colour)];
+export function bow(at: Hug, normal: Vector, width: number, colour: Vector) {
+  const radius = clamp(width / 24, YARN_RADIUS, 0.45);
+  const ribbons = [-width, width].flatMap(side => [
+    times(9, step => {
+      const reach = sin(22.5 * step);
+      return at(
+        0.5 * side * reach,
+        width * reach * (0.07 + 0.19 * sin(45 * step)),
+        0.9 + 0.1 * width * reach,
+      );
+    }),
+    times(5, step => at(side * (0.07 * step + 0.025 * sin(90 * step)), -0.15 * width * step, 0.9)),
+  ]);
+  return [
+    ...ribbons.map(points => strand(points, radius, colour)),
+    knot(at(0, 0, 1), normal, 2.2 * radius, colour),
+  ];
 }
 
 export function hangingLoop(root: Vector, aim: Vector, length: number, colour: Vector) {
