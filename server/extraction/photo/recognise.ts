@@ -16,10 +16,11 @@ const isPrint = ({confidence, text}: Tesseract.Line) =>
     ? /[\p{L}\d]/u.test(text)
     : /\d\d/.test(text) || isInstruction(repairWords(text.trim()));
 
-/** A letter or two standing alone, as is read at the edge of a photograph. */
+/** A letter or two standing alone, as is read at the edge of a photograph. "RS" may be a label. */
 const isSpeck = (words: Tesseract.Word[]) =>
   words.every(
-    ({text, confidence}) => /^[^\dkpKP]$/.test(text) || (/^\D\D?$/.test(text) && confidence < 80),
+    ({text, confidence}) =>
+      /^[^\dkpKP]$/.test(text) || (/^[^\dR]\D?$/.test(text) && confidence < 80),
   );
 
 /** A word's length, with each narrow letter counted as half. */

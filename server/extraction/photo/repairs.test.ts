@@ -7,6 +7,7 @@ it.each([
   ['Rad 4: 2 de in next st, sI st to join, tum', 'Rnd 4: 2 dc in next st, sl st to join, turn'],
   ['Ist row: SI1, kl, vo, k21og, Kk9', '1st row: Sl1, k1, yo, k2tog, K9'],
   ['Row 2: “k2, p2; rep from ” to end', 'Row 2: *k2, p2; rep from * to end'],
+  ['[2 scin next st, incl x 6', '[2 sc in next st, inc] x 6'],
   ['[2 sc, inc) x 6', '[2 sc, inc] x 6'],
 ])('repairs %s', (misread, meant) => {
   expect(repairWords(misread)).toBe(meant);

@@ -20,6 +20,7 @@ const REPAIRS: [misread: RegExp, meant: string][] = [
   [/\bR(?:ad|md|ud|nid|ncl)(s?)(?= ?\d)/g, 'Rnd$1'],
   [/(?<![\p{L}.])([hH]?[dD])e(?=\dtog|[,.;)\]]| (?:in|into|across|around|\d+)\b|$)/gu, '$1c'],
   [/\bvo\b/g, 'yo'],
+  [/(?<!\p{L})([sS]c|[hH]?[dD]c)in\b/gu, '$1 in'],
   [/\b([tT]u|[yY]a)(?:m|mn|rm)\b|\b([tT]u)n\b/g, '$1$2rn'],
   [/(?<=[a-zKP]\d)(?:1og|t0g|toq)\b/g, 'tog'],
   [/\b(\d+(?:st|nd|rd|th))(?=row|rnd|round)/g, '$1 '],
@@ -28,6 +29,7 @@ const REPAIRS: [misread: RegExp, meant: string][] = [
   [/(?<=\b[rR]ep(?:eat)? from )["“”®°](?=[ .,]|$)/g, '*'],
   [/(?<=[:,.] )["“”®°](?=(?:[kKpP]\d|\d* ?(?:sc|h?dc|ch|yo)\b)[^"“”]*$)/g, '*'],
   [/\[([^[\]()]+)\)(?![^[]*\])/g, '[$1]'],
+  [/(\[[^[\]]*\b(?:inc|dec))[lI|](?= ?[x×] ?\d)/g, '$1]'],
 ];
 
 export const repairWords = (text: string) =>
