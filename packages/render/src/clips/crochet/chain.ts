@@ -1,4 +1,4 @@
-import {type Vector, add, cos, distance, sin} from '../../maths';
+import {type Vector, add, cos, distance, lerp, sin, times} from '../../maths';
 import {COLOURS, type Ring} from '../stage';
 import {carried, link} from './places';
 import {pullThrough} from './pull';
@@ -33,14 +33,18 @@ const BACK_THROUGH: Vector[] = [[-1.5, 3, 2], [-1, 0.3, 1.5], [-1, -0.3, -2], [-
 export function layChain(
   work: Crochet,
   places: ChainPlace[],
-  tail: Vector[],
+  [tailEnd, tailBend]: readonly [end: Vector, bend: Vector],
   colour: Vector = COLOURS.row,
 ) {
   const frames = places.map(within);
-  const strand = work.addStrand(work.place(tail[0]!), colour);
+  const strand = work.addStrand(work.place(tailEnd), colour);
   const put = (index: number, points: Vector[]) => points.map(frames[index]!);
-  const knot = (point: Vector) => frames[0]!(add(point, [0, -CHAIN_LENGTH, 0]));
-  strand.fix(strand.lay([...tail.slice(1), knot([-1.5, -5, 1.5])].map(work.place)), 1);
+  const knot = (point: Vector) => frames[0]!(add(point, [0, -CHAIN_LENGTH, -2]));
+  const tail = times(20, step => {
+    const share = (step + 1) / 20;
+    return lerp(lerp(tailEnd, tailBend, share), lerp(tailBend, knot([-1, -5, 1.5]), share), share);
+  });
+  strand.fix(strand.lay(tail.map(work.place)), 1);
   const knotRing = {...link(0), radius: 2.8, sweep: 150, legs: 0};
   strand.layLoop([work.place(knot([0.5, -3.5, 1.5]))], work.resting(carried(knotRing, knot)));
 

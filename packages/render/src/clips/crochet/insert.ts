@@ -1,4 +1,4 @@
-import {type Vector, add, clamp, mix} from '../../maths';
+import {type Vector, add, clamp, mix, subtract} from '../../maths';
 import {type Loop, along, angleAround, during, strandsOver, through, tween} from '../stage';
 import {HEIGHT, WIDTH} from './places';
 import {type Crochet, RESTING_ROLL} from './work';
@@ -18,7 +18,7 @@ export const BACK_LEG = '+';
 export const BOTH_LOOPS: Entry = {hole: [0, -2.6, 0], pitch: 12, legs: [FRONT_LEG, BACK_LEG]};
 export const BACK_LOOP: Entry = {hole: [0, 0.3, -0.3], pitch: 46, legs: [BACK_LEG]};
 export const FRONT_LOOP: Entry = {hole: [0, 0.6, 0], pitch: -38, legs: [FRONT_LEG]};
-export const CHAIN_SPACE: Entry = {...BOTH_LOOPS, hole: [0, -6.5, 0], pitch: 18, others: 1};
+export const CHAIN_SPACE: Entry = {...BOTH_LOOPS, hole: [0, -5.8, 0], pitch: 18, others: 1};
 
 /** How much of the hook goes through the fabric. */
 export const DEPTH = 16;
@@ -43,6 +43,29 @@ export function expectWound(work: Crochet) {
   work.expect('whether the yarn over is still wound on', turned > 0, true);
 }
 
+/** Lights only one leg of a V, and steadies it, as friction would, against being pulled long. */
+export function singleOut(work: Crochet, loop: Loop, leg: string) {
+  const {beads} = work;
+  const {head} = loop;
+  // Where the V faces the maker, its back leg is the upper one.
+  const [, up, forward] = subtract(work.toMaker(beads.at(head.at(-3)!)), work.toMaker(beads.at(head[2]!)));
+  const isLater = (leg === BACK_LEG) === up > forward;
+  const free = isLater
+    ? {from: head.at(-1)!, to: beads.walk(head.at(-1)!, 5.5)}
+    : {from: beads.walk(head[0]!, -5.5), to: head[0]!};
+  const strand = work.strands.find(({loops}) => loops.includes(loop))!;
+  const grips = beads.list(free).map(bead => strand.grip(bead));
+  for (const grip of grips) grip.firmness = 0.2;
+  loop.lit = isLater ? {from: head.at(-3)!, to: free.to} : {from: free.from, to: head[2]!};
+  return grips;
+}
+
+/** Steadies both legs of a V that will bear many loops. */
+export function brace(work: Crochet, loop: Loop) {
+  for (const grip of BOTH_LOOPS.legs.flatMap(leg => singleOut(work, loop, leg))) grip.firmness = 0.3;
+  loop.lit = undefined;
+}
+
 export const light = (work: Crochet, ...loops: Loop[]) =>
   work.play(0.3, ...loops.map(loop => tween(loop, 'glow', 1)));
 
@@ -54,6 +77,7 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
   work.hole = work.place(add(hole, [-WIDTH * ahead, 0, 0]));
   const poised = through(work.hole, -6, YAW + work.turn, pitch, RESTING_ROLL);
 
+  if (legs.length === 1) singleOut(work, target, legs[0]!);
   if (!target.glow) light(work, target);
   work.play(
     0.9,
@@ -77,7 +101,7 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
     legs.length + others,
   );
   // Levelling the hook brings its tip into view behind the fabric.
-  const level = through(work.hole, DEPTH, poised.yaw - 6, pitch / 4 - 4, RESTING_ROLL);
+  const level = through(work.hole, DEPTH, poised.yaw - 6, pitch / 3 - 12, RESTING_ROLL);
   work.play(0.35, hook.moveTo(level));
   expectWound(work);
 }

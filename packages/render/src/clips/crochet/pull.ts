@@ -45,7 +45,7 @@ export function seat(work: Crochet, pose: Pose = work.hook.pose) {
   const {colour} = loop;
   work.play(0.3, time => {
     // Passing through a paler shade keeps the two colours from meeting in grey.
-    loop.colour = lerp(lerp(colour, work.rowColour, ease(time)), GROUND, time * (1 - time));
+    loop.colour = lerp(lerp(colour, work.rowColour, ease(time)), GROUND, 2 * time * (1 - time));
   });
   const angles = work.held.map(each => work.headAngle(each));
   const side = (Math.min(...angles) + Math.max(...angles)) / 2;
@@ -67,7 +67,7 @@ export function pullOut(work: Crochet, end: Vector, clearance = 4.5) {
   roll(work, 100 + work.grasp);
   work.play(
     1,
-    hook.moveTo(through(hole, -clearance, yaw + 6, work.fold ? pitch : pitch + 12, hook.pose.roll)),
+    hook.moveTo(through(hole, -clearance, yaw + 6, work.fold ? pitch : pitch + 16, hook.pose.roll)),
     ...work.slide(11),
   );
   work.hole = undefined;
@@ -86,6 +86,7 @@ export function pullOut(work: Crochet, end: Vector, clearance = 4.5) {
 export function pullUp(work: Crochet, end: Vector, clearance?: number) {
   pullOut(work, end, clearance);
   seat(work, work.above(end));
+  work.grasp = 0;
 }
 
 /** Draws the caught yarn through one loop for each resting place, newest first, then to `end`. */
@@ -95,7 +96,7 @@ export function pullThrough(work: Crochet, rests: Ring[], end: Vector) {
   const inner = work.caught!;
   const leaving = work.held.slice(-rests.length).reverse();
   const staying = work.held.slice(0, -rests.length);
-  roll(work, NOTCH_DOWN + work.grasp);
+  roll(work, NOTCH_DOWN);
   work.play(
     1.1 + 0.15 * others,
     hook.moveTo({...hook.pose, tip: along(hook.pose, leaving[0]!.at + 2.4 * others)}),
@@ -109,7 +110,7 @@ export function pullThrough(work: Crochet, rests: Ring[], end: Vector) {
   }
   work.held = staying;
   inner.root = () => work.centreOf(leaving.at(-1)!);
-  roll(work, NOTCH_UP + work.grasp);
+  roll(work, NOTCH_UP);
 
   const lifted = work.above(end);
   work.play(

@@ -64,8 +64,8 @@ export function startRow(work: Crochet, {ahead = 10, behind = 1, ...swatch}: Swa
         : [x + before * pitch - (depth % 2 ? 0 : WIDTH / 2), y + base, z];
     const {strand, tops} = layRow(work, motif, before + after, COLOURS.earlier, place);
     if (depth === below.length - 1) anchor(work, strand, base);
-    if (depth === 0)
-      work.targets = (isTurned ? tops.reverse() : tops).slice(before * motif.stitches);
+    const passed = before * motif.stitches + (isTurned ? motif.stitches - 1 : 0);
+    if (depth === 0) work.targets = (isTurned ? tops.reverse() : tops).slice(passed);
   });
 
   const shifted = (stitches: number) => (point: Vector) => add(point, [WIDTH * stitches, 0, 0]);

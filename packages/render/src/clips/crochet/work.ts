@@ -123,7 +123,7 @@ export class Crochet extends Stage {
     }
     const towards = angleAround(this.hook.pose, add(loop.root(), UPRIGHT, -3));
     // A root above the hook got there by passing behind it, unless the hook is behind the work.
-    return towards + (towards < (this.grasp < 0 ? -70 : 70) ? 180 : -180);
+    return towards + (towards < (this.yaw < 0 ? -70 : 70) ? 180 : -180);
   }
 
   onShaft(loop: Loop) {
@@ -151,7 +151,7 @@ export class Crochet extends Stage {
 
   /** Slides loops along the shaft, keeping them together. */
   slide(newestAt: number, loops = this.held): Track[] {
-    const spacing = this.held.length > 4 ? 2.9 : LOOP_SPACING;
+    const spacing = this.held.length > 4 ? 3.2 : LOOP_SPACING;
     return loops.map((loop, age) =>
       tween(loop, 'at', newestAt + spacing * (loops.length - 1 - age)),
     );

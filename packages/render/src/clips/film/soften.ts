@@ -8,7 +8,7 @@ function edgeColour(
   lit: Int32Array,
   x: number,
   y: number,
-  layers = 3,
+  layers = 1,
 ): number {
   const {owner, width} = surface;
   const pixel = y * width + x;
@@ -27,13 +27,13 @@ function edgeColour(
   const outY = fromY - share * alongY;
   const out = Math.sqrt(outX * outX + outY * outY) + 1e-6;
   const inset = Math.max(0, beads[at + 3]! + growth * share - out);
-  const clear = 1 + ((lit[pixel]! >> 24) / 56 - inset) / 1.9;
+  const clear = 1 + ((lit[pixel]! >> 24) / 72 - inset) / 1.9;
   if (clear <= 0) return lit[pixel]!;
   const step = (inset + 2) / out;
   const outsideX = (x + outX * step + 0.5) | 0;
   const outsideY = (y + outY * step + 0.5) | 0;
   let behind = lit[outsideY * width + outsideX]!;
-  if (behind >> 24 && layers)
+  if (layers && owner[outsideY * width + outsideX]! >= 0)
     behind = edgeColour(surface, beads, lit, outsideX, outsideY, layers - 1);
   return blend(lit[pixel]!, behind, clear < 1 ? (128 * clear) | 0 : 128);
 }

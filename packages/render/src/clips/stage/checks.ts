@@ -60,17 +60,14 @@ export function withLegs({beads, loops, start, end}: Strand, loop: Loop, share: 
   };
 }
 
-/** The beads round a loop's opening: its head, and its legs for as long as they keep closing in. */
+/** The beads round a loop's opening: its head, and its legs down to where they come closest. */
 function eyeOf(beads: Beads, {head}: Loop) {
-  let [from, to] = [head[0]!, head.at(-1)!];
-  for (let step = 0; step < 10 && distance(beads.at(from), beads.at(to)) > 2.6; step++) {
-    const [earlier, later] = [beads.walk(from, -0.1), beads.walk(to, 0.1)];
-    const closing =
-      distance(beads.at(earlier), beads.at(later)) < distance(beads.at(from), beads.at(to));
-    if (step >= 2 && !closing) break;
-    [from, to] = [earlier, later];
-  }
-  return beads.list({from, to});
+  const [first, last] = [head[0]!, head.at(-1)!];
+  const before = beads.list({from: beads.walk(first, -6), to: beads.walk(first, -3.5)});
+  const after = beads.list({from: beads.walk(last, 3.5), to: beads.walk(last, 6)});
+  const width = ({from, to}: Stretch) => distance(beads.at(from), beads.at(to));
+  const necks = before.flatMap(from => after.map(to => ({from, to})));
+  return beads.list(necks.reduce((best, neck) => (width(neck) < width(best) ? neck : best)));
 }
 
 /**

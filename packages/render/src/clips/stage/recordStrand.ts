@@ -66,9 +66,10 @@ function colours({loops, dyes, beads, colour}: Strand, lengths: number[]) {
   });
   const glows = loops
     .filter(({glow}) => glow)
-    .map(({head, glow}) => ({
+    .map(({head, glow, lit}) => ({
       from: head[0]!,
       to: head.at(-1)!,
+      ...lit,
       colour: COLOURS.target,
       amount: glow,
     }));

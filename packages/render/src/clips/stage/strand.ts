@@ -30,6 +30,8 @@ export interface Loop {
   colour: Vector;
   /** How much its head is lit as the place to work into, 0 to 1. */
   glow: number;
+  /** What glows, if not the head. */
+  lit?: Stretch;
   /** Where it comes out of the fabric. Its colour ends a little beyond there. */
   root?: () => Vector;
 }

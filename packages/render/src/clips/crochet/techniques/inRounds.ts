@@ -1,7 +1,7 @@
 import {type Vector, add} from '../../../maths';
-import {COLOURS, along, handOver, through, tween} from '../../stage';
+import {COLOURS, type Grip, along, around, through, tween} from '../../stage';
 import {STITCH_LEGEND, type Technique} from '../../technique';
-import {FRONT_LEG, fabricOver, light} from '../insert';
+import {FRONT_LEG, fabricOver, light, singleOut} from '../insert';
 import {singleCrochetMotif} from '../motifs';
 import {HEIGHT, WIDTH, foot, top} from '../places';
 import {next, pullUp} from '../pull';
@@ -29,24 +29,27 @@ function underTwoFrontLoops(work: Crochet) {
     const pose = through(work.place(point), at, yaw + work.turn, pitch, RESTING_ROLL);
     work.play(seconds, hook.moveTo(pose), ...work.slide(loopAt), tween(work, 'lean', 45));
   };
-  const loosened = pair.map(loop => {
-    const ring = {...loop.ring(), legs: 1};
-    return handOver(loop, () => ring);
-  });
+  const [first, second] = pair.map(loop => singleOut(work, loop, FRONT_LEG)) as [Grip[], Grip[]];
   work.say('Go up under the front loop only of the next stitch.');
   light(work, ...pair);
   move(0.6, [4, 3, 9], 0, 35, -5, 7);
   move(0.6, [0, 0.6, 0], -6, 50, -36, 7);
-  move(0.7, [0, 0.6, 0], 8, 50, -36, 18);
+  move(0.7, [0, 0.6, 0], 8, 50, -36, 16);
+
   work.say('With no yarn over, swing down and go under the next front loop too.');
-  work.play(0.2, ...loosened);
-  move(0.7, [-1, 1.5, 7], 7, 10, 10, 17);
-  move(0.7, [-WIDTH, 0.4, 0], -6, 50, -28, 17);
-  move(0.8, [-WIDTH, 0.4, 0], 8, 50, -30, 28);
-  move(0.7, [-9, 3.5, 4], 17, 24, -14, 33);
+  // The notch keeps the first loop from sliding off while the tip looks for the second.
+  const keeper = first[1]!;
+  for (const grip of first) grip.firmness = 0;
+  keeper.place = () => add(along(hook.pose, 7.5), around(hook.pose, 75), 3.3);
+  work.play(0.2, tween(keeper, 'firmness', 1));
+  move(0.6, [-1, 1.5, 6], 7.5, 14, 0, 15);
+  move(0.6, [-WIDTH, 0, 0], -6, 44, -25, 14);
+  move(0.4, [-WIDTH, 0.2, 0], 0, 44, -28, 18);
+  for (const grip of [keeper, ...second]) grip.firmness = 0;
+  move(0.9, [-9, 3, 3], 16, 26, -16, 32);
   const over = fabricOver(work, 6, 80).sort();
   work.expect('the loops on the hook', over, pair.map(({name}) => name + FRONT_LEG).sort());
-  work.hole = along(hook.pose, 26);
+  work.hole = along(hook.pose, 22);
 }
 
 export const IN_ROUNDS: Record<string, Technique> = {
@@ -96,7 +99,7 @@ export const IN_ROUNDS: Record<string, Technique> = {
         work.say('Yarn over, from back to front.');
         yarnOver(work);
         work.say('Pull through both front loops: two loops on the hook.');
-        pullUp(work, [-5, 12, 4], 6);
+        pullUp(work, [-4, 12, 4], 7);
         work.chapter('Pull through');
         workOff(work, [foot(6, -5, 1.5), {...top(HEIGHT.sc, -5), legs: 9}], [-7, 16, 0]);
         work.say('Two stitches have become one.');

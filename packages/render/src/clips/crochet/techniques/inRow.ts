@@ -14,15 +14,16 @@ export const NAMES = {
 export const QUICK_SECONDS = {sc: 2.5, hdc: 3, dc: 3.5, tr: 4.5};
 const RETAKES = 3;
 
-/** What the techniques of one height of stitch share. */
+/** What the techniques of one height of stitch share. `depth` shows more of the row below. */
 export function ofHeight(
   kind: Kind,
   title: string,
   summary: string,
   seconds = QUICK_SECONDS[kind],
+  depth = 0,
 ) {
   const height = HEIGHT[kind];
-  const span = 46 + 1.35 * height;
+  const span = 46 + 1.35 * (height + depth);
   return {
     title,
     summary,
@@ -30,7 +31,8 @@ export function ofHeight(
     legend: STITCH_LEGEND,
     quick: {seconds, caption: title},
     fade: [0.56 * span, 0.72 * span],
-    cameras: camerasOn([1, 2 + height / 2, 0], span, {
+    cameras: camerasOn([1, 2 + (height - depth) / 2, 0], span, {
+      front: {elevation: 30 - 2.5 * depth},
       side: {azimuth: -62, elevation: 30},
       close: {span: 0.7 * span, elevation: 48},
     }),

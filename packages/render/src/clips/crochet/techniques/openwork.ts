@@ -8,7 +8,7 @@ import {next} from '../pull';
 import {type Kind, stitch} from '../stitches';
 import {startRow} from '../swatch';
 import {Crochet} from '../work';
-import {NAMES, ofHeight, rowOf} from './inRow';
+import {NAMES, QUICK_SECONDS, ofHeight, rowOf} from './inRow';
 
 /** A chain that lies along the top of the row, over the next stitch. */
 const chainAcross = (work: Crochet) => chain(work, top(work.height), [-2, work.height + 6.5, 0]);
@@ -26,7 +26,7 @@ function meshMotif() {
 }
 
 const inSpace = (kind: Kind, summary: string): Technique => ({
-  ...ofHeight(kind, `${NAMES[kind]} in a chain space`, summary),
+  ...ofHeight(kind, `${NAMES[kind]} in a chain space`, summary, QUICK_SECONDS[kind], 6),
   perform() {
     const below = [meshMotif(), singleCrochetMotif()];
     const work = startRow(new Crochet(HEIGHT[kind]), {ahead: 12, below});
@@ -55,7 +55,7 @@ export const OPENWORK: Record<string, Technique> = {
     ...ofHeight(
       'sc',
       'Skipping a stitch',
-      'A stitch left unworked makes room for a shell, or an eyelet.',
+      'An unworked stitch makes room for a shell, or an eyelet.',
     ),
     quick: {seconds: 1, caption: 'Skip a stitch'},
     perform() {

@@ -41,14 +41,14 @@ function roundThePost(work: Crochet, side: Side) {
     amount: 0,
   };
   glow.from = work.beads.walk(glow.from, -3);
-  glow.to = work.beads.walk(glow.to, -9);
+  glow.to = work.beads.walk(glow.to, -12);
   dyes.push(glow);
   work.play(0.3, tween(glow, 'amount', 1));
 
   work.grasp = 90 * side;
   work.yaw *= side;
-  work.hole = work.place([0, -9.5, 1.5 * side]);
-  const poised = through(work.hole, -11, 14 * side, 20, RESTING_ROLL + work.grasp);
+  work.hole = work.place([0, -11.5, 1.5 * side]);
+  const poised = through(work.hole, -11, 16 * side, 12, RESTING_ROLL + work.grasp);
   // The yarn goes to the hook's side of the fabric first, passing under the tip.
   if (side > 0) work.play(0.5, glide(work, 'finger', [-34, 8, 14]), tween(work, 'coil', 0));
   else work.play(0.5, glide(work, 'finger', [-28, 14, -24]), hook.moveTo(work.above([10, 26, -3])));
@@ -59,7 +59,7 @@ function roundThePost(work: Crochet, side: Side) {
     during(0, 0.7, tween(work, 'fold', side)),
     during(0.2, 1, tween(work, 'lean', 48 * side)),
   );
-  const entered = through(work.hole, 19, -2 * side, 12, poised.roll);
+  const entered = through(work.hole, 19, -2 * side, 8, poised.roll);
   work.play(0.5, hook.moveTo({...poised, tip: along(poised, -13)}), ...work.slide(19));
   work.play(0.7, hook.moveTo(entered), ...work.slide(34));
 
@@ -111,7 +111,7 @@ export const POST_STITCHES: Record<string, Technique> = {
     ),
     cameras: camerasOn([1, 7, 0], 76, {
       side: {azimuth: -66, elevation: 30, span: 76},
-      close: {target: [0, 3, 4], span: 58, azimuth: 20, elevation: 25},
+      close: {target: [0, 3, 4], span: 58, azimuth: -28, elevation: 8},
     }),
     perform: () =>
       postStitch(1, 'Go in from the front, behind the post, and out at the front again.'),
@@ -124,7 +124,7 @@ export const POST_STITCHES: Record<string, Technique> = {
       4,
     ),
     cameras: camerasOn([1, 7, 0], 76, {
-      side: {azimuth: -128, elevation: 26, span: 76},
+      side: {azimuth: -166, elevation: 26, span: 76},
       close: {span: 56, elevation: 58},
     }),
     perform: () =>

@@ -19,10 +19,10 @@ function foundation(stitches: number) {
   const start = 2.5 - WIDTH * (stitches - 1);
   const lying = times(stitches, (index): ChainPlace => [start + WIDTH * index, -2.8, -90]);
   const tail = [
-    [start - 24, -26, 0],
-    [start - 21, -9, 1],
+    [start - 26, -34, 0],
+    [start - 27, -2, 0],
   ] as const;
-  const links = layChain(work, [...lying, [11.5, 3.5, -30]], [...tail], COLOURS.earlier).reverse();
+  const links = layChain(work, [...lying, [11.5, 3.5, -30]], tail, COLOURS.earlier).reverse();
   work.targets = links.slice(1);
   return {work, turning: links[0]!};
 }
@@ -73,7 +73,7 @@ export const STARTING: Record<string, Technique> = {
     perform() {
       const work = new Crochet();
       const places = times(6, (index): ChainPlace => [0, -1.5 - CHAIN_LENGTH * (5 - index), 0]);
-      layChain(work, places, [[0, -80, 0]]);
+      layChain(work, places, [[0, -80, 0], [0, -70, 0]]);
       const script = () => {
         work.chapter('Yarn over');
         work.say('Dip the hook under the yarn, so it lies over it from back to front.');
@@ -147,21 +147,20 @@ export const STARTING: Record<string, Technique> = {
       2,
     ),
     legend: {...CHAIN_LEGEND, target: 'The first chain'},
-    cameras: camerasOn([1, -6, 0], 72, {
+    cameras: camerasOn([2, -7, 0], 66, {
       side: {azimuth: -55, elevation: 28},
       close: {target: [2, 2, 0], span: 44},
     }),
     perform() {
       const work = new Crochet();
       const places = times(7, (index): ChainPlace => {
-        const angle = 100 + 45 * index;
+        const angle = 100 + 42 * index;
         return [11.5 * cos(angle), 11.5 * sin(angle) - 14, angle - 16];
       });
       work.targets = layChain(work, places, [
-        [30, -34, -14],
-        [20, -8, -12],
-        [15, -1, -5],
+        [34, -40, -12], [30, -2, -6],
       ]);
+      work.play(0.8, work.hook.moveTo(work.above([15, -5, 10])));
       return work.film(() => {
         const where = 'Curl the chain round, and go into the first chain you made.';
         slipStitch(
