@@ -1,4 +1,5 @@
 import type {Area} from './camera';
+import {EDGE_WINDING, GROOVE_DEPTH} from './plies';
 import {BEAD_SIZE} from './scene';
 import type {Surface} from './surface';
 
@@ -31,6 +32,9 @@ export function drawTube(surface: Surface, beads: Float32Array, at: number, area
   const spread = 1 / squeeze;
   const lean = rise / Math.sqrt(squeeze * (squeeze + rise * rise));
   const nearest = Math.max(startZ, endZ) + widest;
+  // Plies scallop the outline of yarn, unless it is seen nearly end on.
+  const isScalloped = !beads[at + 11] && next !== at && Math.abs(rise) < 1.5;
+  const rim = isScalloped ? 2 * GROOVE_DEPTH * radius * radius : 0;
 
   for (let y = top; y < bottom; y++) {
     const down = y - startY;
@@ -45,6 +49,12 @@ export function drawTube(surface: Surface, beads: Float32Array, at: number, area
       const inside = rowInside - across * across;
       const chord = inside + along * along * spread;
       if (chord <= 0) continue;
+      if (chord < rim) {
+        const edge = across * alongY > down * alongX ? EDGE_WINDING : -EDGE_WINDING;
+        const winding = beads[at + 7]! + (beads[at + 13]! * along) / length + edge;
+        const offCrest = 2 * (winding - Math.floor(winding)) - 1;
+        if (chord < rim * offCrest * offCrest) continue;
+      }
       const best = along * spread + lean * Math.sqrt(chord);
       const place = best < 0 ? 0 : best > length ? length : best;
       const height = inside + place * (2 * along - squeeze * place);

@@ -1,4 +1,4 @@
-import {clamp, ease, mix, seeded, times} from '../maths';
+import {ease, mix, seeded, times} from '../maths';
 
 /** The table's size: across the yarn, along it for one ply, and the plies before it repeats. */
 export const ACROSS = 64;
@@ -7,6 +7,9 @@ export const PLIES = 4;
 
 /** How many plies a line straight across the visible half of the yarn meets. */
 const SLANT = 1.5;
+/** How many plies ahead of its middle the yarn's outline is, and how far a groove cuts into it. */
+export const EDGE_WINDING = 0.4 * SLANT;
+export const GROOVE_DEPTH = 0.13;
 
 const NOISE_SIZE = 256;
 const noiseValues = times(NOISE_SIZE * NOISE_SIZE, seeded(3));
@@ -34,19 +37,13 @@ function texel(twist: number, across: number) {
   const lie = twist + 2.3 * SLANT * around;
   const fibres =
     noise(5 * lie, 7 * around + 9, 5 * PLIES) + 0.7 * noise(11 * lie, 11 * around + 70, 11 * PLIES);
-  const edge = 1 - 0.13 * offCrest * offCrest + 0.05 * noise(7 * twist, 99 + across, 7 * PLIES);
-  return [
-    0.42 * offCrest * (1 - groove * groove),
-    1.04 - 0.26 * groove + 0.27 * fibres,
-    clamp((edge - Math.abs(across)) / 0.1 + 0.4),
-    0,
-  ];
+  return [0.42 * offCrest * (1 - groove * groove), 1.05 - 0.32 * groove + 0.27 * fibres];
 }
 
-/** For each spot on plied yarn, four floats: its slope, brightness and opacity, and a spare. */
-export const PLY_TABLE = new Float32Array(4 * ACROSS * PER_PLY * PLIES);
+/** For each spot on plied yarn, two floats: its slope and its brightness. */
+export const PLY_TABLE = new Float32Array(2 * ACROSS * PER_PLY * PLIES);
 for (let row = 0; row < PER_PLY * PLIES; row++) {
   for (let column = 0; column < ACROSS; column++) {
-    PLY_TABLE.set(texel(row / PER_PLY, (2 * column + 1) / ACROSS - 1), 4 * (row * ACROSS + column));
+    PLY_TABLE.set(texel(row / PER_PLY, (2 * column + 1) / ACROSS - 1), 2 * (row * ACROSS + column));
   }
 }

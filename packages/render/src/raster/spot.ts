@@ -9,8 +9,6 @@ export class Spot {
   normalZ = 0.5;
   /** About 1: darker between plies, streaked by fibres. */
   grain = 0.5;
-  /** Falls to 0 at the yarn's soft, scalloped edge. */
-  opacity = 0.5;
   /** How far it is from its bead to the next, 0 to 1. */
   share = 0.5;
 
@@ -44,7 +42,7 @@ export class Spot {
     this.normalY = normalY;
     this.normalZ = (fromZ * rest - toZ * share) * shrink;
     this.share = share;
-    if (beads[at + 11]) this.grain = this.opacity = 1;
+    if (beads[at + 11]) this.grain = 1;
     else this.addPlies(beads, at, next);
   }
 
@@ -57,11 +55,10 @@ export class Spot {
       Math.sqrt(tangentX * tangentX + tangentY * tangentY + 1e-4);
     const column = ((across + 1) * (ACROSS / 2)) | 0;
     const row = ((beads[at + 7]! + share * beads[at + 13]!) * PER_PLY) & (PER_PLY * PLIES - 1);
-    const texel = 4 * (row * ACROSS + (column < 0 ? 0 : column < ACROSS ? column : ACROSS - 1));
+    const texel = 2 * (row * ACROSS + (column < 0 ? 0 : column < ACROSS ? column : ACROSS - 1));
     const slope = PLY_TABLE[texel]!;
     this.normalX += (0.8 * tangentY + 0.6 * tangentX) * slope;
     this.normalY += (0.6 * tangentY - 0.8 * tangentX) * slope;
     this.grain = PLY_TABLE[texel + 1]!;
-    this.opacity = PLY_TABLE[texel + 2]!;
   }
 }

@@ -14,7 +14,10 @@ import {yarnOver} from './yarnOver';
 function onAChain() {
   const work = new Crochet();
   const places = [3, 2, 1, 0].map(below => [0, -1.5 - below * CHAIN_LENGTH, 0]);
-  layChain(work, places, [[0, -60, 0], [0, -50, 0]]);
+  layChain(work, places, [
+    [0, -60, 0],
+    [0, -50, 0],
+  ]);
   return work;
 }
 

@@ -48,7 +48,10 @@ export function singleOut(work: Crochet, loop: Loop, leg: string) {
   const {beads} = work;
   const {head} = loop;
   // Where the V faces the maker, its back leg is the upper one.
-  const [, up, forward] = subtract(work.toMaker(beads.at(head.at(-3)!)), work.toMaker(beads.at(head[2]!)));
+  const [, up, forward] = subtract(
+    work.toMaker(beads.at(head.at(-3)!)),
+    work.toMaker(beads.at(head[2]!)),
+  );
   const isLater = (leg === BACK_LEG) === up > forward;
   const free = isLater
     ? {from: head.at(-1)!, to: beads.walk(head.at(-1)!, 5.5)}
@@ -62,7 +65,8 @@ export function singleOut(work: Crochet, loop: Loop, leg: string) {
 
 /** Steadies both legs of a V that will bear many loops. */
 export function brace(work: Crochet, loop: Loop) {
-  for (const grip of BOTH_LOOPS.legs.flatMap(leg => singleOut(work, loop, leg))) grip.firmness = 0.3;
+  for (const grip of BOTH_LOOPS.legs.flatMap(leg => singleOut(work, loop, leg)))
+    grip.firmness = 0.3;
   loop.lit = undefined;
 }
 
@@ -86,7 +90,7 @@ export function insert(work: Crochet, {hole, pitch, legs, others = 0} = BOTH_LOO
     during(0.2, 1, tween(work, 'lean', mix(34, 60, Math.sqrt(tallness)) - (pitch - 12) / 2)),
   );
   const entered = {...poised, tip: along(poised, -6 - DEPTH)};
-  work.play(0.8, hook.moveTo(entered), ...work.slide(DEPTH + mix(8.5, 14, tallness)));
+  work.play(0.8, hook.moveTo(entered), ...work.slide(DEPTH + mix(8, 10, tallness)));
 
   const over = fabricOver(work);
   const own = over.filter(crossing => crossing.slice(0, -1) === target.name);

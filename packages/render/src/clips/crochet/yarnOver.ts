@@ -47,7 +47,11 @@ function circleYarn(work: Crochet, guide: Grip, way: number): Track {
   const finger = work.fromMaker(work.finger);
   const startSide = angleAround(start, finger);
   const startSpread = degrees(Math.acos(dot(unit(subtract(pivot, finger)), axis(start))));
-  const hookShare = work.fold ? 0.1 : hole || work.yaw < 0 ? 0.35 : Math.min(0.75, 22 / startSpread);
+  const hookShare = work.fold
+    ? 0.1
+    : hole || work.yaw < 0
+      ? 0.35
+      : Math.min(0.75, 22 / startSpread);
   return time => {
     const side = startSide + 360 * way * ease(time, 0.2, 0.95);
     const spread = mix(startSpread, 10, ease(time, 0.1, 0.55) - ease(time, 0.7, 1));

@@ -7,7 +7,7 @@ const TAPS = 10;
 /** How far a strand's shadow falls on what lies behind it, in the stage's units. */
 export const SHADOW_REACH = 1.5;
 const [GROUND_RED, GROUND_GREEN, GROUND_BLUE] = GROUND;
-export const GROUND_PIXEL = GROUND_RED | (GROUND_GREEN << 8) | (GROUND_BLUE << 16);
+const GROUND_PIXEL = GROUND_RED | (GROUND_GREEN << 8) | (GROUND_BLUE << 16);
 
 const LEVELS = 256;
 const FULL_LIGHT = 200;
@@ -21,7 +21,7 @@ const TONES = Uint8ClampedArray.from({length: LEVELS * 256}, (_, index) => {
 
 /** The quick lighting of clips: one soft lamp, and a shadow wherever one strand crosses another. */
 export class Light {
-  /** Red, green and blue from the lowest byte up, then how far the pixel is see-through. */
+  /** Red, green and blue from the lowest byte up. */
   readonly pixels: Int32Array;
   private readonly spot = new Spot();
   private readonly taps: Int32Array;
@@ -103,8 +103,7 @@ export class Light {
       beads[at + 11] === Material.polished
         ? gleam(normalX, normalY, normalZ) * open
         : fades[at]! * rest + fades[next]! * share;
-    const colour = blend(red | (green << 8) | (blue << 16), GROUND_PIXEL, (128 * pale) | 0);
-    return colour | (((1 - spot.opacity) * 127) << 24);
+    return blend(red | (green << 8) | (blue << 16), GROUND_PIXEL, (128 * pale) | 0);
   }
 }
 

@@ -6,7 +6,6 @@ export function blend(from: number, to: number, share: number) {
   return ((redAndBlue >>> 7) & 0xff00ff) | ((green >>> 7) & 0xff00);
 }
 
-/** The mean of two pixels, in all four bytes. */
 export function mean(one: number, other: number) {
-  return (one & other) + (((one ^ other) & 0x7efefefe) >> 1);
+  return (one & other) + (((one ^ other) & 0xfefefe) >> 1);
 }

@@ -11,8 +11,14 @@ describe('the slow take', () => {
   it('waits on the last frame of a move until its caption has been read', () => {
     const take = slowTake([...second('x'.repeat(48)), ...second('Pull.', {chapter: 'Two'})]);
     const {cues, chapters, duration} = describeTake(take);
-    expect(cues.map(({start, end}) => [start, end])).toEqual([[0, 3], [3, 4]]);
-    expect(chapters).toEqual([{start: 0, label: 'One'}, {start: 3, label: 'Two'}]);
+    expect(cues.map(({start, end}) => [start, end])).toEqual([
+      [0, 3],
+      [3, 4],
+    ]);
+    expect(chapters).toEqual([
+      {start: 0, label: 'One'},
+      {start: 3, label: 'Two'},
+    ]);
     expect(duration).toBe(4);
     expect(take[3 * fps - 1].step).toBe(fps - 1);
   });

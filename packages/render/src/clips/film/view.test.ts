@@ -14,7 +14,15 @@ function crossing() {
   const stage = new Stage();
   stage.addStrand([-15, 0, 2], COLOURS.working).lay([[15, 0, 2]]);
   stage.addStrand([0, -12, -2], COLOURS.row).lay([[0, 12, -2]]);
-  const needle = new Tool([[[0, 0, 0.5], [9, 0, 2]]], through([6, 10, 6], 0, 0, 0));
+  const needle = new Tool(
+    [
+      [
+        [0, 0, 0.5],
+        [9, 0, 2],
+      ],
+    ],
+    through([6, 10, 6], 0, 0, 0),
+  );
   stage.props.add(needle);
   stage.finishLaying();
   return stage.film(() => stage.play(0.5, needle.moveTo(through([-3, 7, 6], 0, 20, 10)))).frames;
@@ -43,7 +51,9 @@ describe('a view', () => {
 
   it('gives the same picture whether or not it has drawn the frames before', () => {
     const afresh = viewAfter(frames.slice(-1)).planes;
-    const differing = viewAfter(frames).planes.filter((byte, at) => Math.abs(byte - afresh[at]) > 8);
+    const differing = viewAfter(frames).planes.filter(
+      (byte, at) => Math.abs(byte - afresh[at]) > 8,
+    );
     expect(differing).toHaveLength(0);
   });
 });

@@ -30,7 +30,16 @@ describe('the stage', () => {
   it('reports yarn that is crushed between two tools', () => {
     const stage = new Stage();
     strandBetween(stage, [-10, 0, 0], [10, 0, 0]);
-    const bar = height => new Tool([[[0, 0, 4], [40, 0, 4]]], through([0, height, 0], 20, 90, 0));
+    const bar = height =>
+      new Tool(
+        [
+          [
+            [0, 0, 4],
+            [40, 0, 4],
+          ],
+        ],
+        through([0, height, 0], 20, 90, 0),
+      );
     const press = bar(7);
     stage.props.add(press).add(bar(-6));
     stage.finishLaying();

@@ -33,7 +33,7 @@ export function ofHeight(
     fade: [0.56 * span, 0.72 * span],
     cameras: camerasOn([1, 2 + (height - depth) / 2, 0], span, {
       front: {elevation: 30 - 2.5 * depth},
-      side: {azimuth: -62, elevation: 30},
+      side: {azimuth: -77, elevation: 36},
       close: {span: 0.7 * span, elevation: 48},
     }),
   } satisfies Omit<Technique, 'perform'>;

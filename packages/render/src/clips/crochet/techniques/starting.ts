@@ -73,7 +73,10 @@ export const STARTING: Record<string, Technique> = {
     perform() {
       const work = new Crochet();
       const places = times(6, (index): ChainPlace => [0, -1.5 - CHAIN_LENGTH * (5 - index), 0]);
-      layChain(work, places, [[0, -80, 0], [0, -70, 0]]);
+      layChain(work, places, [
+        [0, -80, 0],
+        [0, -70, 0],
+      ]);
       const script = () => {
         work.chapter('Yarn over');
         work.say('Dip the hook under the yarn, so it lies over it from back to front.');
@@ -158,7 +161,8 @@ export const STARTING: Record<string, Technique> = {
         return [11.5 * cos(angle), 11.5 * sin(angle) - 14, angle - 16];
       });
       work.targets = layChain(work, places, [
-        [34, -40, -12], [30, -2, -6],
+        [34, -40, -12],
+        [30, -2, -6],
       ]);
       work.play(0.8, work.hook.moveTo(work.above([15, -5, 10])));
       return work.film(() => {

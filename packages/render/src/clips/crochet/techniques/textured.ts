@@ -9,7 +9,10 @@ import {type Placing, catchAndPullUp, goIn, workOff, wrapFirst} from '../stitche
 import type {Crochet} from '../work';
 import {ofHeight, rowOf} from './inRow';
 
-const AGAIN: Placing = {entry: {...BOTH_LOOPS, hole: [-2, -2.8, 0]}, where: 'Go into the same stitch.'};
+const AGAIN: Placing = {
+  entry: {...BOTH_LOOPS, hole: [-2, -2.8, 0]},
+  where: 'Go into the same stitch.',
+};
 /** Moves that have been shown once go this much faster. */
 const REPEAT_TEMPO = 1.7;
 
@@ -26,7 +29,10 @@ function keepLong(work: Crochet, x: number) {
   const {beads, yarn} = work;
   const {apex} = work.held.at(-1)!;
   const {from, to} = withLegs(yarn, work.held.at(-1)!, 0.9);
-  const grips = [{from, to: apex}, {from: apex, to}].flatMap((leg, later) => {
+  const grips = [
+    {from, to: apex},
+    {from: apex, to},
+  ].flatMap((leg, later) => {
     const [lowest] = beads.list(leg).sort((one, other) => beads.at(one)[1] - beads.at(other)[1]);
     return [lowest!, beads.next[lowest!]!].map(bead => {
       const place = work.place([x - 1.5 * later, -2.5, work.toMaker(beads.at(bead))[2]]);
@@ -39,7 +45,7 @@ function keepLong(work: Crochet, x: number) {
 export const TEXTURED: Record<string, Technique> = {
   puff: {
     ...ofHeight(
-      'hdc',
+      'dc',
       'Puff stitch',
       'Long loops gathered in one stitch make a soft, plump bump.',
       7,
