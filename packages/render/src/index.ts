@@ -1,3 +1,4 @@
 // The phone imports this entry, so nothing that it reaches may use Node.
 export * from './maths';
 export * from './clips/manifest';
+export * from './fabric';
