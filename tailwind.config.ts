@@ -11,6 +11,8 @@ export default {
     extend: {
       colors: {
         ...Object.fromEntries(Object.keys(NEUTRALS.light).map(name => [name, token(name)])),
+        // The browser's base styles give placeholders this grey, which is too faint to read.
+        gray: {400: token('muted')},
         dye: Object.fromEntries(SHADES.map(shade => [shade, token(`dye-${shade}`)])),
       },
     },
