@@ -1,4 +1,5 @@
 import {Card, HeaderButton, PillButton, Screen, Section} from '@components/common';
+import {ProjectCard} from '@components/list';
 import {
   CheckTally,
   DeletePatternsDialog,
@@ -39,6 +40,17 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
   const header = (
     <View className="gap-4">
       <PatternIntro pattern={pattern} cover={detail.cover} onOpenOriginal={openOriginal} />
+      {detail.projects.length > 0 && (
+        <Section title={t('patterns.detail.projects')}>
+          {detail.projects.map(project => (
+            <ProjectCard
+              key={project.id}
+              project={project}
+              onPress={() => detail.openProject(project.id)}
+            />
+          ))}
+        </Section>
+      )}
       <PatternFacts pattern={shown} />
       <Section title={t('patterns.detail.steps')}>
         <Card>

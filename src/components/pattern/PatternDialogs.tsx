@@ -1,4 +1,5 @@
-import {ConfirmDialog, Dialog, MenuDialog} from '@components/common';
+import {Choices, ConfirmDialog, Dialog} from '@components/common';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 interface DeleteProps {
@@ -52,12 +53,23 @@ interface SizeProps {
 
 export function SizeDialog({sizes, shown, onPick, onClose}: SizeProps) {
   const {t} = useTranslation();
+  const [size, setSize] = useState(shown);
   return (
-    <MenuDialog
+    <ConfirmDialog
       title={t('patterns.detail.pickSize')}
       message={t('patterns.detail.pickSizeMessage')}
-      items={sizes.map((label, at) => ({label, selected: at === shown, onPress: () => onPick(at)}))}
-      onClose={onClose}
-    />
+      confirm={{
+        label: t('patterns.detail.startInSize'),
+        disabled: size === null,
+        onPress: () => onPick(size ?? 0),
+      }}
+      onClose={onClose}>
+      <Choices
+        label={t('patterns.field.sizes')}
+        options={sizes.map((label, value) => ({value, label}))}
+        value={size}
+        onChange={setSize}
+      />
+    </ConfirmDialog>
   );
 }

@@ -102,13 +102,11 @@ export function ZoomablePage({uri, label, onTurn}: Props) {
       <View className="absolute bottom-4 right-4 flex-row gap-2">
         <RoundButton
           icon={ZoomOut}
-          tone="surface"
           label={t('patterns.original.zoomOut')}
           onPress={() => zoomBy(1 / ZOOM.button)}
         />
         <RoundButton
           icon={ZoomIn}
-          tone="surface"
           label={t('patterns.original.zoomIn')}
           onPress={() => zoomBy(ZOOM.button)}
         />

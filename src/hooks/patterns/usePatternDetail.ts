@@ -34,6 +34,7 @@ export function usePatternDetail(pattern: Pattern) {
     attempt(() => {
       // The first of several quick taps has already left this screen.
       if (!navigation.isFocused()) return;
+      setAskingSize(false);
       const worded = terms ? inTerms(pattern, terms) : pattern;
       openProject(startProject(store, {id: newId(), pattern: worded, size: chosen}).id);
     });

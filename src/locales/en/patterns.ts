@@ -54,6 +54,7 @@ export const patterns = {
     showSize: 'Show size',
     allSizes: 'All sizes',
     start: 'Start project',
+    startInSize: 'Start',
     pickSize: 'Which size are you making?',
     pickSizeMessage: 'You will see and count this size alone.',
     convertedFrom: 'Converted from {{name}}',
@@ -163,8 +164,8 @@ export const patterns = {
   original: {
     title: 'Original',
     open: 'See the original',
-    pages_one: '{{count}} page, with its photos and charts',
-    pages_other: '{{count}} pages, with their photos and charts',
+    pages_one: '{{count}} page',
+    pages_other: '{{count}} pages',
     page: 'Page {{page}} of {{pages}}',
     previous: 'Previous page',
     next: 'Next page',

@@ -1,5 +1,5 @@
 import {AppText, Field, HeaderButton, PillButton} from '@components/common';
-import type {LineReading} from '@loopling/craft';
+import type {LineReading, Verdict} from '@loopling/craft';
 import type {Edit, Place, Typing} from '@utils/pattern/editing';
 import type {TFunction} from 'i18next';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -20,6 +20,24 @@ function labelOf(t: TFunction, place: Place) {
     ? t('patterns.step.number', {number: step})
     : t('patterns.edit.line', {step, line: place.lineIndex + 1});
 }
+
+/** It keeps its height while empty, so that the box does not jump as a line becomes a row. */
+const Check = memo(function Check({verdict, words}: {verdict?: Verdict['kind']; words?: string}) {
+  return (
+    <View className="min-h-10 flex-row items-center gap-2">
+      {verdict && <VerdictMark verdict={verdict} />}
+      <AppText
+        role="status"
+        aria-live="polite"
+        variant="label"
+        colour={verdict && VERDICT_COLOURS[verdict]}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1">
+        {words}
+      </AppText>
+    </View>
+  );
+});
 
 interface ButtonsProps {
   place: Place;
@@ -92,19 +110,8 @@ export function Composer({typing: {place, text, problem}, lines, onEdit}: Props)
         spellCheck={false}
         style={{minHeight: Math.min(height, maxHeight), maxHeight}}
       />
-      {telling?.verdict && (
-        <View className="min-h-10 flex-row items-center gap-2">
-          <VerdictMark verdict={telling.verdict.kind} />
-          <AppText
-            role="status"
-            aria-live="polite"
-            variant="label"
-            colour={VERDICT_COLOURS[telling.verdict.kind]}
-            maxFontSizeMultiplier={1.3}
-            className="flex-1">
-            {verdictWords(t, telling)}
-          </AppText>
-        </View>
+      {place.kind !== 'field' && (
+        <Check verdict={telling?.verdict?.kind} words={telling && verdictWords(t, telling)} />
       )}
       <Buttons
         place={place}
