@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createRequire} from 'node:module';
+import {publishContent} from '@loopling/backoffice';
 import {SetupError, startDevServer, TEST_LOGIN} from './server';
 
 const apiPort = Number(process.env.PORT ?? 4000);
@@ -33,6 +34,13 @@ const metro = spawn(
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
   process.on(signal, () => metro.kill('SIGINT'));
 process.on('exit', () => metro.kill());
-const [code] = await once(metro, 'exit');
+const exited = once(metro, 'exit');
+
+// A slip in a content file should not keep the app from running on the last good catalogue.
+await publishContent(server.context).catch((error: Error) =>
+  console.error(`The content was not published:\n${error.message}`),
+);
+
+const [code] = await exited;
 await server.close();
 process.exit(code ?? 0);

@@ -2,6 +2,7 @@ import {accountRoutes} from './account/routes';
 import {sweepSignInCodes} from './auth/codes';
 import {authRoutes} from './auth/routes';
 import {sweepSessions} from './auth/sessions';
+import {catalogueRoutes} from './catalogue/routes';
 import {recoverConversions, sweepConversions} from './conversion/chores';
 import {conversionJob} from './conversion/job';
 import {conversionRoutes} from './conversion/routes';
@@ -20,6 +21,7 @@ export const ROUTES: Routes[] = [
   syncRoutes,
   mediaRoutes,
   conversionRoutes,
+  catalogueRoutes,
 ];
 
 export const JOBS: Job[] = [conversionJob];

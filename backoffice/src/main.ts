@@ -18,6 +18,30 @@ program
 program
   .command('render')
   .description('Render clips or covers into content/.')
-  .addCommand(renderClipsCommand);
+  .addCommand(renderClipsCommand)
+  .command('covers')
+  .description('Draw the covers that are missing or stale, and print a line of JSON for each.')
+  .argument('[files...]', 'pattern files; all of them if none is named')
+  .option('--draft', 'draw them small and quickly, outside content/')
+  .option('--sheet <file>', 'also lay them out on a contact sheet, as a JPEG')
+  .action(async (files: string[], options) =>
+    (await import('./verbs/renderCovers')).renderCovers(files, options),
+  );
 
-await program.parseAsync();
+program
+  .command('check')
+  .description('Check pattern files, or with none named, the whole catalogue.')
+  .argument('[files...]')
+  .action(async (files: string[]) => (await import('./verbs/check')).check(files));
+
+program
+  .command('publish')
+  .description('Make the catalogue at DATABASE_URL and MEDIA_DIR equal to content/.')
+  .action(async () => (await import('./verbs/publish')).publish());
+
+program
+  .command('export')
+  .description('Print the catalogue as a first publish would write it today.')
+  .action(async () => (await import('./verbs/export')).exportCatalogue());
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -3,6 +3,7 @@ import type {ErrorCode} from '@loopling/contract';
 const STATUSES: Partial<Record<ErrorCode, number>> = {
   signed_out: 401,
   conversions_used_up: 402,
+  premium_needed: 402,
   account_needed: 403,
   not_found: 404,
   account_full: 409,

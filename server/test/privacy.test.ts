@@ -15,8 +15,11 @@ import {operationsOf} from './operations';
 
 /** A route is open to anyone only by being listed here. */
 const PUBLIC = [
+  'GET /catalog',
   'GET /health',
   'GET /openapi.json',
+  'GET /patterns/{id}',
+  'GET /pictures/{name}',
   'POST /auth/code',
   'POST /auth/guest',
   'POST /auth/signin',

@@ -33,6 +33,7 @@ export const ERROR_CODES = [
   'code_wrong',
   'mail_failed',
   'conversions_used_up',
+  'premium_needed',
   'request_too_large',
   'server_unavailable',
 ] as const;

@@ -30,6 +30,7 @@ export const errors = {
   code_wrong: 'That code is wrong or has expired. Check it, or ask for a new one.',
   mail_failed: 'The code could not be sent. Check the address and try again.',
   conversions_used_up: 'You have used your 3 free conversions.',
+  premium_needed: 'This is part of Loopling Premium.',
   offline: 'This needs a connection. Try again when you are back online.',
   storage_full:
     "That was not saved, because your phone's storage is full. Free some space and try again.",

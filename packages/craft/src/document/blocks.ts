@@ -93,7 +93,7 @@ const closesWork = ({words, printed}: Line) =>
   /^(?:these|this|you should)\b/.test(words);
 
 /** Cuts what stands under one heading into the texts of its steps. */
-export function cutIntoSteps(entries: Entry[], sizes: string[]): string[] {
+export function cutIntoSteps(entries: Pick<Entry, 'text' | 'line'>[], sizes: string[]): string[] {
   const rowsAt: number[] = [];
   const branchesAt = new Set<number>();
   const isBranch = entries.map(({text}) => readBranch(text, sizes) !== null);

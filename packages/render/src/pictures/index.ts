@@ -3,6 +3,6 @@ export {type PictureProblem, checkPicture} from './check';
 export {contactSheet} from './contactSheet';
 export {PICTURE_VERSION, renderCloseUp, renderCover} from './cover';
 export {type Gauge, type Piece, piecesOf} from './pieces';
-export type {Subject} from './plan';
+export {type Subject, planOf} from './plan';
 export {type Picture, pictureSchema} from './schema';
 export {type SwatchOptions, renderSwatch} from './swatch';

@@ -1,0 +1,19 @@
+import {existsSync, readdirSync} from 'node:fs';
+import {join, resolve} from 'node:path';
+
+export const ROOT = resolve(import.meta.dirname, '../../..');
+export const CONTENT = join(ROOT, 'content');
+
+/** For what can be made again, outside git. */
+export const WORK_FOLDER = join(ROOT, '.data');
+
+export function filesIn(folder: string, ending: RegExp) {
+  const names = existsSync(folder) ? readdirSync(folder, {recursive: true, encoding: 'utf8'}) : [];
+  return names
+    .filter(name => ending.test(name))
+    .sort()
+    .map(name => join(folder, name));
+}
+
+export const patternPaths = (content: string) => filesIn(join(content, 'patterns'), /\.md$/);
+export const coverPaths = (content: string) => filesIn(join(content, 'covers'), /\.webp$/);

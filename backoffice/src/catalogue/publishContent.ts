@@ -1,0 +1,35 @@
+import {createHash} from 'node:crypto';
+import {existsSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {findEdition, publishCatalogue} from '@loopling/server/catalogue';
+import {CONTENT, filesIn, ROOT} from './folders';
+
+/** What is published also follows from the code that reads the content, and from the year. */
+const CODE = [
+  'backoffice/src',
+  'packages/craft/src',
+  'packages/contract/src',
+  'packages/render/src',
+];
+
+function digestOf(content: string) {
+  const digest = createHash('sha256').update(String(new Date().getUTCFullYear()));
+  for (const folder of [content, ...CODE.map(path => join(ROOT, path))]) {
+    for (const path of filesIn(folder, /\.\w+$/))
+      digest.update(path.slice(folder.length)).update(readFileSync(path));
+  }
+  return digest.digest('hex');
+}
+
+/** Publishes a content folder, unless just that is published already. Any problem stops it all. */
+export async function publishContent(
+  target: Parameters<typeof publishCatalogue>[0],
+  content = CONTENT,
+) {
+  const digest = digestOf(content);
+  const hasFiles = existsSync(join(target.mediaDir, 'catalogue'));
+  if (hasFiles && (await findEdition(target.db))?.digest === digest)
+    return {added: 0, changed: 0, withdrawn: 0};
+  const {buildCatalogue} = await import('./build');
+  return publishCatalogue(target, await buildCatalogue(content), digest);
+}

@@ -1,0 +1,17 @@
+import {randomUUID} from 'node:crypto';
+import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+
+export const cataloguePath = (mediaDir: string, name: string) => join(mediaDir, 'catalogue', name);
+
+/** Another process sees the whole file or none of it. */
+export async function writeWhole(path: string, bytes: Uint8Array) {
+  const partial = `${path}.${randomUUID()}`;
+  await mkdir(dirname(path), {recursive: true});
+  try {
+    await writeFile(partial, bytes);
+    await rename(partial, path);
+  } finally {
+    await rm(partial, {force: true});
+  }
+}

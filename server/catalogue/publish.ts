@@ -1,0 +1,94 @@
+import {hash} from 'node:crypto';
+import {existsSync} from 'node:fs';
+import {readFile} from 'node:fs/promises';
+import {cardSchemas} from '@loopling/contract';
+import {sql} from 'drizzle-orm';
+import type {Context} from '../context';
+import type {Queryable} from '../database/connection';
+import {cataloguePath, writeWhole} from './files';
+import {dated, releaseDate, type Catalogue, type CatalogueItem} from './items';
+import {changeCatalogue, findEdition, isItem, nextRevision} from './queries';
+import {catalogueEdition, catalogueItems as items} from './tables';
+
+const keyOf = (kind: string, id: string) => `${kind}/${id}`;
+
+/** An item that leaves the feed is announced only if phones may have it. */
+const revisionIfKnown = sql`case when ${items.revision} is not null then ${nextRevision} end`;
+
+async function replaceItems(tx: Queryable, wanted: CatalogueItem[], sources: string) {
+  const updatedAt = new Date();
+  const edition = await findEdition(tx);
+  const launchedAt = edition?.launchedAt ?? updatedAt;
+  await tx
+    .insert(catalogueEdition)
+    .values({launchedAt, digest: sources})
+    .onConflictDoUpdate({target: catalogueEdition.launchedAt, set: {digest: sources}});
+
+  const stored = await tx
+    .select({
+      kind: items.kind,
+      id: items.id,
+      digest: items.digest,
+      state: items.state,
+      publishedAt: items.publishedAt,
+    })
+    .from(items);
+  const leftOver = new Map(stored.map(row => [keyOf(row.kind, row.id), row]));
+  const tally = {added: 0, changed: 0, withdrawn: 0};
+
+  for (const item of wanted) {
+    const {kind, body, expiresAt = null} = item;
+    const before = leftOver.get(keyOf(kind, body.id));
+    leftOver.delete(keyOf(kind, body.id));
+    const outSince = before && before.publishedAt < updatedAt ? before.publishedAt : updatedAt;
+    const publishedAt = item.release || !edition ? releaseDate(item, launchedAt) : outSince;
+    const digest = hash('sha256', JSON.stringify([body, publishedAt, expiresAt]));
+    if (before?.digest === digest && before.state !== 'withdrawn') continue;
+
+    const live = publishedAt <= updatedAt;
+    const card = cardSchemas[kind].parse(dated(body, {publishedAt, updatedAt}));
+    const row = {
+      card,
+      body,
+      digest,
+      publishedAt,
+      updatedAt,
+      expiresAt,
+      state: live ? 'live' : 'scheduled',
+    } as const;
+    await tx
+      .insert(items)
+      .values({...row, kind, id: body.id, revision: live ? nextRevision : null})
+      .onConflictDoUpdate({
+        target: [items.kind, items.id],
+        set: {...row, revision: live ? nextRevision : revisionIfKnown},
+      });
+    tally[before ? 'changed' : 'added']++;
+  }
+
+  for (const {kind, id, state} of leftOver.values()) {
+    if (state === 'withdrawn') continue;
+    await tx
+      .update(items)
+      .set({state: 'withdrawn', revision: revisionIfKnown})
+      .where(isItem(kind, id));
+    tally.withdrawn++;
+  }
+  return tally;
+}
+
+/**
+ * Makes the published catalogue equal to this one, in one transaction. Files go first, so that
+ * nothing names a missing one. `sources` is kept as the edition's digest.
+ */
+export async function publishCatalogue(
+  {db, mediaDir}: Pick<Context, 'db' | 'mediaDir'>,
+  catalogue: Catalogue,
+  sources = '',
+) {
+  for (const [name, source] of Object.entries(catalogue.files)) {
+    const path = cataloguePath(mediaDir, name);
+    if (!existsSync(path)) await writeWhole(path, await readFile(source));
+  }
+  return changeCatalogue(db, tx => replaceItems(tx, catalogue.items, sources));
+}
