@@ -45,7 +45,7 @@ function likelyShape(part: Part, work: readonly Work[]): Shape {
 
 export function planOf({instructions, gauge, picture}: Subject) {
   const read = piecesOf(instructions, gauge);
-  // The reader gives no name to a piece under no heading, or under the pattern's own title.
+  // The reader gives no name to a piece under no heading.
   const spare = picture.parts?.flatMap(part => part.piece).find(name => !named(read, name));
   const pieces = read.map(piece => ({...piece, name: piece.name || (spare ?? '')}));
   const asked: Part[] = picture.parts ?? pieces.slice(0, 1).map(({name}) => ({piece: name}));

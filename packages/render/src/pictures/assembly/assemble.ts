@@ -10,7 +10,7 @@ import {type Strand, UP} from '../strands';
 import {drawFace} from '../trims/face';
 import {drawTrim, usualPlace} from '../trims/trims';
 import type {Body} from './body';
-import {placePart} from './place';
+import {placePart, usualPlaceOf} from './place';
 import {type Host, ONLY_COPY, type Site, sitesOn, withMirrors} from './sites';
 
 /** One finished thing: a toy, one mitten, one flag of a garland. */
@@ -70,7 +70,7 @@ export function assemble(
     sew(root, ALONE);
     for (const part of parts) {
       for (const host of (part.on && hosts.get(named(parts, part.on))) || []) {
-        const usual = part.shape === 'flat' && !part.aim ? 'front' : 'top';
+        const usual = usualPlaceOf(part, host.body);
         for (const site of sitesOn(host, part, usual)) sew(part, site, host.body);
       }
     }

@@ -3,11 +3,11 @@ import {Material} from '../../raster';
 import type {Palette} from '../palette';
 import {rowsOf} from '../pieces';
 import type {PlannedPart} from '../plan';
-import {type Direction, placesOf} from '../schema';
+import {type Direction, type Place, placesOf} from '../schema';
 import {heightOf, widthOf} from '../shapes/cloths';
 import type {Form} from '../shapes/form';
 import {Grid, Skin} from '../shapes/skin';
-import {FRONT, type Strand, UP, squareHint} from '../strands';
+import {FRONT, type Strand, UP, least, squareHint} from '../strands';
 import {backingOf} from './backing';
 import {Body, vectorOf} from './body';
 import {hug} from './hug';
@@ -31,6 +31,16 @@ const isLid = (part: PlannedPart, host: Body) =>
   !part.to &&
   host.form.wrapped &&
   rowsOf(part.work)[0]?.unit === 'round';
+
+/** Where a part goes if the picture does not say. A sleeve hangs just under the shoulder. */
+export function usualPlaceOf(part: PlannedPart, host: Body): Place {
+  if (part.shape !== 'sleeve') return part.shape === 'flat' && !part.aim ? 'front' : 'top';
+  const {samples, box} = host.surface;
+  const side = samples.filter(({point}) => point[0] > box.high[0] - 0.1 * box.size[0]);
+  const shoulder = least(side, ({point}) => -point[1]).point[1];
+  const girth = Math.max(0, ...rowsOf(part.work).map(row => row.total ?? 0));
+  return {x: 100, y: (100 * (shoulder - 2.4 - 0.14 * girth - box.low[1])) / box.size[1]};
+}
 
 function spineOf(part: PlannedPart, form: Form, site: Site, host?: Body): Spine {
   const way = (direction?: Direction) => (direction ? site.turn(vectorOf(direction)) : undefined);

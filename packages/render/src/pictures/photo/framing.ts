@@ -1,15 +1,4 @@
-import {
-  type Vector,
-  add,
-  clamp,
-  cubic,
-  dot,
-  pointAt,
-  scale,
-  seeded,
-  subtract,
-  times,
-} from '../../maths';
+import {type Vector, add, clamp, cubic, dot, pointAt, seeded, subtract, times} from '../../maths';
 import {type Camera, Material, PLY_PITCH, type Scene, cameraAxes} from '../../raster';
 import {type Strand, boxOf, least} from '../strands';
 
@@ -26,6 +15,8 @@ export interface Framing {
 
 const MOST_PROBES = 6000;
 const LENS = 3.2;
+/** No dye is quite black, which is why black yarn still shows its stitches. */
+const BLACKEST: Vector = [0.018, 0.018, 0.018];
 /** In stitches. Enlarged any further, a tiny thing is all yarn and no shape. */
 const SMALLEST_SUBJECT = 6.5;
 
@@ -97,7 +88,8 @@ export function thread(scene: Scene, strands: readonly Strand[], camera: Camera,
   const [middleX, middleY] = [dot(camera.target, right), dot(camera.target, up)];
   const sight = 0.66 * camera.span + 2;
   for (const {points, radius, colour, material} of strands) {
-    const dyed = material === Material.yarn ? scale(colour, 0.96 + 0.07 * random()) : colour;
+    const dyed =
+      material === Material.yarn ? add(BLACKEST, colour, 0.93 + 0.07 * random()) : colour;
     const last = points.length - 3;
     let twist = 8 * random();
     let threading = false;

@@ -116,8 +116,8 @@ export class Shader {
         ? 0.92
         : 1.35 * spot.grain - 0.4 + SPECKLE[Math.imul(x ^ (y * 7919), 0x9e3779b1) >>> 20]!;
       const lit = (0.24 + (direct > 0 ? direct : 0)) * this.openness(x, y) * brightness * grain;
-      // Fibres reflect a little white, without which black yarn would show no stitches.
-      const gloss = material === Material.polished ? this.glint() : 0.006 * lit * lit;
+
+      const gloss = material === Material.polished ? this.glint() : 0;
       pixels[3 * pixel] = tone(bounce(beads[at + 8]!, lit) + gloss);
       pixels[3 * pixel + 1] = tone(bounce(beads[at + 9]!, lit) + gloss);
       pixels[3 * pixel + 2] = tone(bounce(beads[at + 10]!, lit) + gloss);

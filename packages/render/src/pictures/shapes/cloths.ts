@@ -35,7 +35,7 @@ export const upright = (cloth: Cloth) => turned(cloth, widthOf(cloth) > heightOf
 
 /** A flat cloth with its left edge sewn to its right. */
 export function seamed(cloth: Cloth): Cloth {
-  const width = Math.max(1, widthOf(cloth) - 0.5);
+  const width = Math.max(1, 0.985 * widthOf(cloth) - 0.5);
   const height = heightOf(cloth);
   const {left, bottom} = cloth.bounds;
   const count = Math.max(2, Math.round(height));
@@ -51,6 +51,10 @@ export function seamed(cloth: Cloth): Cloth {
     bounds: {left: 0, right: 1, bottom: 0, top: height},
   };
 }
+
+/** A tube's cloth as a straight strip, as long as its first row. */
+export const unrolled = (cloth: Cloth) =>
+  withPaths(cloth, mapped(cloth.paths, [cloth.rows[0]!.width, 0, 0], [0, 1, 0]));
 
 /** The piece worked with another yarn in place of the one that it starts with. */
 export function redyed(cloth: Cloth, colour: string | undefined): Cloth {

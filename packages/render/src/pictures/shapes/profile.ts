@@ -59,7 +59,8 @@ function lessSleeves(radii: readonly number[]) {
   const widest = Math.max(...radii);
   const divided = radii.lastIndexOf(widest) + 1;
   const [neck = 0, body = widest] = [radii[0], radii[divided + 1]];
-  const isYoke = widest > 11 && body < 0.82 * widest && neck < body;
+  const isYoke =
+    widest > 11 && body < 0.82 * widest && neck < body && divided < 0.62 * radii.length;
   return radii.map((radius, at) =>
     isYoke && at < divided
       ? mix(neck, 1.04 * body, clamp((radius - neck) / (widest - neck)) ** 0.6)
@@ -88,7 +89,11 @@ export function profileOf(rows: readonly ClothRow[], part: PlannedPart, build: B
   const distances = [0, ...rows.map(row => row.top)];
   // A hat relaxes off the head, and a poncho's rounds run aslant.
   const relaxed = shape === 'beanie' ? 0.88 : shape === 'poncho' ? 0.8 : 1;
-  const full = rows.map(row => Math.max(0.3, (relaxed * row.width - 2 * oval) / TURN));
+  // Elsewhere ribbing is held open by what is in it or joined to it.
+  const held = shape === 'beanie' ? 0 : 0.84;
+  const full = rows.map(({width, count}) =>
+    Math.max(0.3, (relaxed * clamp(held * count, width, 1.4 * width) - 2 * oval) / TURN),
+  );
   const girths = shape === 'pressed' ? lessSleeves(lessSleeves(full).reverse()).reverse() : full;
   const pitch = distances.at(-1)! / rows.length;
   const passes = (clamp(Math.max(...girths) * 0.63, 1, 9) * Math.max(stuffing, 0.35)) / pitch ** 2;

@@ -5,7 +5,7 @@ import {times} from '../../maths';
 import {rowsOf} from '../pieces';
 import type {PlannedPart} from '../plan';
 import {listOf} from '../schema';
-import {cropped, heightOf, redyed, tiled, turned, upright, widthOf} from './cloths';
+import {cropped, heightOf, redyed, tiled, turned, unrolled, upright, widthOf} from './cloths';
 import {cornerTurned, foldedInHalf, looped, rolledUp, spreadOut, wingsCrossed} from './folds';
 import type {Form} from './form';
 import {padded} from './padded';
@@ -24,6 +24,10 @@ function cornerRows(work: readonly Work[], craft: Craft) {
 
 /** A part's fabric as it lies on a table: one piece, or motifs joined up. */
 export function flatCloth(part: PlannedPart, craft: Craft, colour?: string): Cloth {
+  // A frilled strip curls on a table, but is rolled along its straight edge.
+  if (part.shape === 'rolled' && rowsOf(part.work).length) {
+    return redyed(unrolled(layOut(part.work, {craft, form: 'wrapped'})), colour);
+  }
   const isBlanket = part.shape === 'blanket';
   if (!part.tiles) {
     return redyed(

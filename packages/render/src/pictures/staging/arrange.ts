@@ -103,7 +103,7 @@ function setDown(
 
 /** Hangs the items from swags of cord, one above another. */
 function garland(items: readonly Item[], [width, height]: Vector, cord: Vector) {
-  const swags = items.length > 8 ? 3 : items.length > 3 ? 2 : 1;
+  const swags = Math.min(3, Math.ceil(items.length / 3));
   const pitch = 1.1 * width + 0.6;
   const half = (pitch * (Math.ceil(items.length / swags) + 0.35)) / 2;
   const drop = Math.max(1.3 * height + 1, (1.5 * half) / swags);

@@ -51,7 +51,7 @@ function mug(hollow: Hollow) {
 }
 
 function cup({base, radius, height: sleeve}: Hollow) {
-  const spare = Math.max(0.5 * radius, (3.1 * radius - sleeve) / 2);
+  const spare = Math.max(0.7 * radius, (3.1 * radius - sleeve) / 2);
   const top = sleeve + 0.8 * spare;
   const wall = radius / 12;
   return [

@@ -55,7 +55,7 @@ export function drawFace(face: Face, body: Body, sewnOn: readonly Body[], palett
   for (const side of apart ? [-1, 1] : [0]) {
     const x = (side * apart) / 2;
     if (eyes === 'safety')
-      strands.push(strand([at(x, 0, 0.42 - 0.14 * size)], 0.78 * size, EYE, Material.polished));
+      strands.push(strand([at(x, 0, 0.48 - 0.08 * size)], 0.78 * size, EYE, Material.polished));
     if (eyes === 'knots') strands.push(knot(at(x, 0, 0.45), place.normal, 0.55 * size, thread));
     if (eyes === 'sleepy' || eyes === 'happy') {
       strands.push(sew(arc(x, 0, 0.95 * size, eyes === 'sleepy' ? size : -size)));
