@@ -1,5 +1,5 @@
 import {resolve} from 'node:path';
-import {Command, Option} from 'commander';
+import {Command} from 'commander';
 
 const fromRoot = (path: string) => resolve(import.meta.dirname, '../../..', path);
 
@@ -13,14 +13,16 @@ export const renderClipsCommand = new Command('clips')
   .option('--from <seconds>', 'the first moment on a sheet', Number)
   .option('--to <seconds>', 'the last moment on a sheet', Number)
   .option('--moments <count>', 'how many moments a sheet shows', Number)
-  .addOption(
-    new Option('--angles <angles...>', 'the angles on a sheet').choices(['front', 'side', 'close']),
-  )
-  .action(async (names: string[], sheetOptions) => {
+  .option('--angles <angles...>', 'the angles on a sheet: front, side, close')
+  .action(async (names: string[], sheetOptions, command: Command) => {
     const {renderClips} = await import('@loopling/render/clips');
     const folders = {clipsFolder: fromRoot('content/clips'), workFolder: fromRoot('.data/clips')};
-    for await (const report of renderClips(names, {...sheetOptions, ...folders})) {
-      console.log(JSON.stringify(report, toHundredths));
-      if (report.faults.length) process.exitCode = 1;
+    try {
+      for await (const report of renderClips(names, {...sheetOptions, ...folders})) {
+        console.log(JSON.stringify(report, toHundredths));
+        if (report.faults.length) process.exitCode = 1;
+      }
+    } catch (error) {
+      command.error(error instanceof Error ? error.message : String(error));
     }
   });

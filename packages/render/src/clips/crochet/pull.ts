@@ -75,7 +75,10 @@ export function pullOut(work: Crochet, end: Vector, clearance = 4.5) {
   roll(work, NOTCH_UP + work.grasp);
   work.play(
     0.7,
-    hook.moveTo({...lifted, tip: along(lifted, SHAFT - NOTCH - 2)}, swerve(work, [0, 3, 4])),
+    hook.moveTo(
+      {...lifted, tip: along(lifted, SHAFT - NOTCH - 2)},
+      swerve(work, [0, 3, 4 * Math.sign(work.yaw)]),
+    ),
     glide(work, 'finger', work.fingerFor(end)),
     tween(work, 'lean', 0),
     tween(work, 'fold', 0),

@@ -64,11 +64,9 @@ export function finish(work: Crochet, kind: Kind, [x, y, z]: Vector = [0, 0, 0])
   const before = work.toMaker(work.held[0]!.root!())[0];
   const vee = {...top(height, x, z / 2), legs: Math.max(2, Math.min(9, before - x - 5.6))};
   if (kind === 'dc' || kind === 'tr') {
-    workOff(
-      work,
-      [foot(y + 5.7, x, z), collar(y + 10, x, z)],
-      [x, y + 19, z + 3 * Math.sign(work.yaw)],
-    );
+    // Round a post, nothing else draws the yarn over closed.
+    const wound = {...collar(y + 10, x, z), ...(z ? {sweep: 140} : {})};
+    workOff(work, [foot(y + 5.7, x, z), wound], [x, y + 19, z + 3 * Math.sign(work.yaw)]);
   }
   if (kind === 'tr') workOff(work, [post(y + 15, x), collar(y + 19.3, x)], [x, y + 28, 3]);
   const below = {

@@ -103,7 +103,7 @@ export class Crochet extends Stage {
     return (): Ring => {
       if (!this.lean && !this.fold) return still;
       const [x, y] = this.toMaker(still.centre);
-      const gives = this.fold ? Math.abs(x) < 70 : y > 2 && x > -12 && x < 40;
+      const gives = this.fold ? x > -70 : y > 2 && x > -12 && x < 40;
       return gives ? {...still, warp: this.give} : still;
     };
   }
@@ -177,7 +177,7 @@ export class Crochet extends Stage {
     const bow = y > 0 && x > -12 ? this.lean * ease(x, 40, 10) * ease(y, 0, 5) : 0;
     const angle = bow * mix(0.5, 1, clamp(y / this.height));
     const leaning = rotate([x - (y * Math.abs(bow)) / 400, y, z], [1, 0, 0], angle);
-    const back = 12 * ease(Math.abs(x), 1, 11) + 0.25 * Math.abs(x) - 9;
-    return this.fromMaker(add(leaning, [0, 0, -back * this.fold * ease(Math.abs(x), 66, 40)]));
+    const back = 11 * ease(Math.abs(x), 2.5, 8) + 0.25 * Math.abs(x) - 9;
+    return this.fromMaker(add(leaning, [0, 0, -back * this.fold * ease(x, -66, -40)]));
   };
 }

@@ -1,11 +1,12 @@
 import {join} from 'node:path';
+import {z} from 'zod';
 import {CLIP_FORMAT, clipSchema} from '../manifest';
 import {TECHNIQUES} from '../techniques';
-import {type SheetOptions, writeSheet} from './sheet';
+import {type SheetOptions, sheetOptionsSchema, writeSheet} from './sheet';
 import {solved} from './solved';
 import {describeClip, writeClip} from './writeClip';
 
-export interface ClipOptions extends SheetOptions {
+interface ClipOptions extends SheetOptions {
   /** Where each clip has its folder. */
   clipsFolder: string;
   /** For solved frames and contact sheets. */
@@ -16,6 +17,8 @@ export interface ClipOptions extends SheetOptions {
 
 /** Solves, checks and films the named techniques, or all. One with a fault gets no clip. */
 export async function* renderClips(names: string[], options: ClipOptions) {
+  const {error} = sheetOptionsSchema.safeParse(options);
+  if (error) throw new Error(z.prettifyError(error));
   const known = Object.keys(TECHNIQUES);
   const unknown = names.filter(name => !known.includes(name));
   if (unknown.length) {

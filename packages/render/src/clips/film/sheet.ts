@@ -1,17 +1,21 @@
 import sharp from 'sharp';
+import {z} from 'zod';
 import {clamp, mix, times} from '../../maths';
-import {CLIP_ANGLES, CLIP_FORMAT, type ClipAngle} from '../manifest';
+import {CLIP_ANGLES, CLIP_FORMAT} from '../manifest';
 import type {Frame} from '../stage';
 import type {Technique} from '../technique';
 import {View} from './view';
 
-export interface SheetOptions {
-  /** In seconds of the script, as faults are timed. */
-  from?: number;
-  to?: number;
-  moments?: number;
-  angles?: readonly ClipAngle[];
-}
+export const sheetOptionsSchema = z
+  .object({
+    /** In seconds of the script, as faults are timed. */
+    from: z.number().nonnegative(),
+    to: z.number().nonnegative(),
+    moments: z.int().min(1).max(100),
+    angles: z.array(z.enum(CLIP_ANGLES)).min(1).readonly(),
+  })
+  .partial();
+export type SheetOptions = z.infer<typeof sheetOptionsSchema>;
 
 const SHEET_WIDTH = 1920;
 

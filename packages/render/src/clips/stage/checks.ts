@@ -61,10 +61,11 @@ export function withLegs({beads, loops, start, end}: Strand, loop: Loop, share: 
 }
 
 /** The beads round a loop's opening: its head, and its legs down to where they come closest. */
-function eyeOf(beads: Beads, {head}: Loop) {
+function eyeOf(beads: Beads, {head, root}: Loop) {
   const [first, last] = [head[0]!, head.at(-1)!];
-  const before = beads.list({from: beads.walk(first, -6), to: beads.walk(first, -3.5)});
-  const after = beads.list({from: beads.walk(last, 3.5), to: beads.walk(last, 6)});
+  const leg = Math.max(6, root ? distance(beads.at(first), root()) - 3 : 0);
+  const before = beads.list({from: beads.walk(first, -leg), to: beads.walk(first, 2.5 - leg)});
+  const after = beads.list({from: beads.walk(last, leg - 2.5), to: beads.walk(last, leg)});
   const width = ({from, to}: Stretch) => distance(beads.at(from), beads.at(to));
   const necks = before.flatMap(from => after.map(to => ({from, to})));
   return beads.list(necks.reduce((best, neck) => (width(neck) < width(best) ? neck : best)));

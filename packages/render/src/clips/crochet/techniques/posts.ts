@@ -47,8 +47,8 @@ function roundThePost(work: Crochet, side: Side) {
 
   work.grasp = 90 * side;
   work.yaw *= side;
-  work.hole = work.place([0, -11.5, 1.5 * side]);
-  const poised = through(work.hole, -11, 16 * side, 12, RESTING_ROLL + work.grasp);
+  work.hole = work.place([0, -11, 1.5 * side]);
+  const poised = through(work.hole, -11, 20 * side, 12, RESTING_ROLL + work.grasp);
   // The yarn goes to the hook's side of the fabric first, passing under the tip.
   if (side > 0) work.play(0.5, glide(work, 'finger', [-34, 8, 14]), tween(work, 'coil', 0));
   else work.play(0.5, glide(work, 'finger', [-28, 14, -24]), hook.moveTo(work.above([10, 26, -3])));
@@ -59,7 +59,7 @@ function roundThePost(work: Crochet, side: Side) {
     during(0, 0.7, tween(work, 'fold', side)),
     during(0.2, 1, tween(work, 'lean', 48 * side)),
   );
-  const entered = through(work.hole, 19, -2 * side, 8, poised.roll);
+  const entered = through(work.hole, 19, 2 * side, 10, poised.roll);
   work.play(0.5, hook.moveTo({...poised, tip: along(poised, -13)}), ...work.slide(19));
   work.play(0.7, hook.moveTo(entered), ...work.slide(34));
 
