@@ -16,6 +16,7 @@ export class Knot {
   /** How far it stands above the knots that it rests on, or else above the row below. */
   rise = 0;
   restsOn: Knot[] = [];
+  isPinned = false;
 }
 
 /** The knots of one pass, in working order. */
@@ -61,7 +62,7 @@ export class Mesh<K extends Knot = Knot> {
 }
 
 /** The shortest way round a tube, as a share of the turn. */
-export const nearest = (turns: number) => turns - Math.round(turns);
+export const nearest = (turns: number) => turns - Math.floor(turns + 0.5);
 
 /** Calls `visit` for each knot and the one made after it, and round the join of a round. */
 export function eachPair<K extends Knot>(

@@ -59,7 +59,27 @@ function cornersOf(outline: readonly Knot[], corners: number) {
   return {corners, strength: Math.hypot(cos, sin), angle: Math.atan2(sin, cos) / corners};
 }
 
-/** Centres a motif, and stands a square on its side and any other regular shape point upwards. */
+/** The turn that stands a square on its side, a star on its feet and a heart with its join on top. */
+function uprighting(outline: readonly Knot[]) {
+  const shapes = times(8, index => cornersOf(outline, index + 1));
+  const best = shapes.reduce((one, other) => (other.strength > one.strength ? other : one));
+  const margin = best.corners === 3 ? 5 : 2;
+  const isRegular = shapes.every(
+    ({corners, strength}) => corners % best.corners === 0 || margin * strength < best.strength,
+  );
+  if (isRegular && best.corners > 2) return TURN / (best.corners === 4 ? 8 : 4) - best.angle;
+  const posts = outline.filter(knot => knot.restsOn.length && knot.rise > 0.6);
+  const middle = posts.slice((posts.length - 1) >> 1, (posts.length >> 1) + 1);
+  return (
+    -TURN / 4 -
+    Math.atan2(
+      sum(middle, ({y}) => y),
+      sum(middle, ({x}) => x),
+    )
+  );
+}
+
+/** Centres a motif and stands it upright. An oval lies on its side. */
 export function level({courses, hub}: Mesh, knots: readonly Knot[]) {
   const [first, last] = [courses[0]!, courses.at(-1)!];
   const [x, y] = [average(first.knots, knot => knot.x), average(first.knots, knot => knot.y)];
@@ -67,11 +87,9 @@ export function level({courses, hub}: Mesh, knots: readonly Knot[]) {
     knot.x -= x;
     knot.y -= y;
   }
-  if (hub === 'chain' || !last.isRound) return;
-  const shapes = times(8, index => cornersOf(last.knots, index + 1));
-  const best = shapes.reduce((one, other) => (other.strength > one.strength ? other : one));
-  if (shapes.slice(0, 2).some(({strength}) => 3 * strength > best.strength)) return;
-  const angle = TURN / (best.corners === 4 ? 8 : 4) - best.angle;
+  if (hub !== 'chain' && !last.isRound) return;
+  const end = first.knots.at(-1)!;
+  const angle = hub === 'chain' ? -Math.atan2(end.y, end.x) : uprighting(last.knots);
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   for (const knot of knots) {
     [knot.x, knot.y] = [knot.x * cos - knot.y * sin, knot.x * sin + knot.y * cos];

@@ -3,7 +3,7 @@ import {type Knot, type Link, nearest} from './mesh';
 /** Links times steps: it bounds the time that a very large piece takes. */
 const MOST_WORK = 2e7;
 /** In stitch widths a step. */
-const STILL = 0.0012;
+const STILL = 0.004;
 
 /** The mesh in flat arrays, x and y side by side. */
 class Springs {
@@ -33,7 +33,8 @@ class Springs {
     this.wanted = new Float64Array(4 * links.length);
     this.build = new Float64Array(4 * links.length);
     const {place, mass, ends, wanted, build} = this;
-    for (const {id, x, y} of knots) {
+    for (const {id, x, y, isPinned} of knots) {
+      if (isPinned) mass[id] = Infinity;
       place[2 * id] = x;
       place[2 * id + 1] = y;
     }

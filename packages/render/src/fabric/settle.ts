@@ -4,7 +4,7 @@ import {TURN, coil, isMotif, level} from './motif';
 import {average, sum} from './passes';
 import {relax} from './relax';
 
-const TUBE_STEPS = 70;
+const TUBE_STEPS = 50;
 
 const knotsOf = (courses: readonly Course[]) => courses.flatMap(course => course.knots);
 const standing = (course: Course) => course.knots.filter(knot => knot.restsOn.length);
@@ -96,6 +96,13 @@ function cutOpen(mesh: Mesh) {
   );
 }
 
+/** A narrow frill would coil up on itself, so its foundation is held straight. */
+function pinFrill({courses}: Mesh) {
+  const [first, last] = [courses[0], courses.at(-1)];
+  if (!first || !last || first.girth < 6 * last.top || last.girth < 1.1 * first.girth) return;
+  for (const knot of first.knots) knot.isPinned = true;
+}
+
 function settleFlat(mesh: Mesh) {
   const motif = isMotif(mesh);
   if (motif) {
@@ -104,6 +111,7 @@ function settleFlat(mesh: Mesh) {
   } else {
     spreadRows(mesh);
     cutOpen(mesh);
+    pinFrill(mesh);
   }
   const knots = knotsOf(mesh.courses);
   relax(knots, mesh.links, {steps: 250 + 5 * Math.sqrt(knots.length), wraps: false});
@@ -112,6 +120,7 @@ function settleFlat(mesh: Mesh) {
 
 /** Places every knot: roughly, from the knots that it rests on, and then by relaxing the links. */
 export function settle<M extends Mesh>(mesh: M, form: ClothForm) {
+  mesh.courses = mesh.courses.filter(({row, knots}) => row ?? knots.length);
   stack(mesh, mesh.isEven && form === 'wrapped');
   if (form === 'wrapped') settleTube(mesh);
   else settleFlat(mesh);

@@ -27,7 +27,11 @@ function footGauge(below: Course<Top> | undefined) {
 function arch(mesh: Mesh<Top>, from: Top, chains: Top[], to: Top, gap: number) {
   const {heading} = to;
   const links = chains.length + 1;
-  const step = clamp(gap / links, CHAIN_LENGTH, 1);
+  const isCorner = from.fan !== undefined && from.fan === to.fan;
+  const climb = to.rise - from.rise;
+  // Chains up the side of a petal are pulled tight.
+  const shortest = Math.abs(climb) > 1.2 ? 0.7 : isCorner && links < 5 ? 1 : CHAIN_LENGTH;
+  const step = clamp(Math.hypot(gap, climb) / links, shortest, 1);
   const length = links * step;
   // Tall stitches lean apart to take up slack; short ones cannot.
   const spread = gap + 1.6 * Math.max(0, Math.min(from.height, to.height) - 1);
@@ -35,9 +39,8 @@ function arch(mesh: Mesh<Top>, from: Top, chains: Top[], to: Top, gap: number) {
     length,
     Math.max(spread, links < 4 ? 0.9 * length : gap > 1.5 ? 0.62 * length : 1),
   );
-  const climb = to.rise - from.rise;
   const bow = Math.min(2.6, 2.65 * Math.sqrt(Math.max(0, 1 - Math.hypot(span, climb) / length)));
-  const corner = from.fan && from.fan === to.fan ? (to.tilt - from.tilt) / 2 : 0;
+  const corner = isCorner ? (to.tilt - from.tilt) / 2 : 0;
   const curve = Math.max(bow, corner);
   const bend = curve / links;
   const slope = Math.atan2(climb, span);
@@ -89,8 +92,10 @@ export function linkAlong(mesh: Mesh<Top>, course: Course<Top>, below: Course<To
   const posts = knots.flatMap((top, index) => (top.height ? index : []));
   eachPair(course, (from, to) => {
     if (posts.length && !(from.height && to.height)) return;
+    if (to.spur && to.spur !== from.spur) return;
     const bend = from.fan && from.fan === to.fan ? (to.tilt - from.tilt) / 2 : 0;
     const step = Math.abs(to.height - from.height);
+    if (from.spur !== to.spur) return mesh.link(from, to, 0.7, HINGE);
     const firmness = step > 0.9 ? LOOSE : FIRMNESS;
     mesh.link(
       from,

@@ -1,86 +1,14 @@
-import {type Vector, clamp, mix} from '../../maths';
+import {clamp, mix} from '../../maths';
 import {drawKnob} from '../knob';
-import type {Mesh} from '../mesh';
-import {TURN} from '../motif';
+import type {Course, Mesh} from '../mesh';
+
 import type {Pen} from '../pen';
-import {DOUBLE, KNOBS, LINK, POSTS, RIDGE, SINGLE_IN_SPIRAL, type Template} from './templates';
-import {CHAIN_LENGTH, type Foot, HEIGHTS, type Top} from './top';
+import {type Spot, drawChainRing, drawChainUp, drawLink, drawRidge} from './drawChains';
+import {dress, facesViewer, leavesRidge, postRelief} from './dress';
+import {DOUBLE, KNOBS, POSTS, SINGLE_IN_SPIRAL, type Template, YARN} from './templates';
+import {type Foot, HEIGHTS, type Top} from './top';
 
-const YARN = 0.2;
 const SHORT_STITCH_YARN = 0.23;
-
-/** A place measured from the top that is being drawn. */
-interface Spot {
-  x: number;
-  y: number;
-  z: number;
-}
-
-const facesViewer = (top: Top) => top.heading < 0;
-
-/** 1 for a post stitch that stands out on the right side, -1 for one that sinks, else 0. */
-const postRelief = (top: Top) =>
-  top.action.post ? ((top.action.post === 'front') === facesViewer(top) ? 1 : -1) : 0;
-
-const leavesRidge = (top: Top) =>
-  !!top.action.loop && (top.action.loop !== 'front') === facesViewer(top);
-
-/** Draws a strand at `spot`, with its x along the vector (`alongX`, `alongY`). */
-function drawAlong(
-  pen: Pen,
-  strand: readonly Vector[],
-  spot: Spot,
-  alongX: number,
-  alongY: number,
-  flip = 1,
-) {
-  for (const point of strand) {
-    const up = flip * point[1];
-    pen.to(
-      spot.x + point[0] * alongX - up * alongY,
-      spot.y + point[0] * alongY + up * alongX,
-      spot.z + point[2],
-    );
-  }
-}
-
-function drawOnRow(
-  pen: Pen,
-  strand: readonly Vector[],
-  {action, heading, cos, sin}: Top,
-  spot: Spot,
-) {
-  pen.begin(action.colour, YARN);
-  drawAlong(pen, strand, spot, heading * cos, heading * sin, heading);
-}
-
-/** A turning chain, from `foot` up to the top, moved `aside` against the direction of work. */
-function drawChainUp(pen: Pen, top: Top, foot: Spot, aside: number) {
-  const length = Math.hypot(foot.x, foot.y) || 1;
-  const count = Math.max(1, Math.round(length / 0.8));
-  const shift = -aside * top.heading;
-  for (let link = 0.5; link < count; link++) {
-    const share = link / count;
-    const spot = {
-      x: foot.x * share + shift * top.cos,
-      y: foot.y * share + shift * top.sin,
-      z: aside ? -0.2 : 0.1,
-    };
-    pen.begin(top.action.colour, YARN);
-    drawAlong(pen, LINK, spot, -foot.x / length, -foot.y / length);
-  }
-}
-
-function drawChainRing(pen: Pen, colour: string | null, centre: Spot, radius: number) {
-  const count = Math.max(4, Math.round((TURN * radius) / CHAIN_LENGTH));
-  const size = Math.min(1, 0.2 + (TURN * radius) / count);
-  for (let link = 0; link < count; link++) {
-    const [cos, sin] = [Math.cos((TURN * link) / count), Math.sin((TURN * link) / count)];
-    const spot = {x: centre.x + radius * cos, y: centre.y + radius * sin, z: centre.z};
-    pen.begin(colour, YARN);
-    drawAlong(pen, LINK, spot, -sin * size, cos * size);
-  }
-}
 
 /** Stretches a template from `foot` to the top. `pinch` narrows it where stitches share a place. */
 function drawPost(pen: Pen, top: Top, template: Template, foot: Spot, pinch: number, belly = 0) {
@@ -88,7 +16,9 @@ function drawPost(pen: Pen, top: Top, template: Template, foot: Spot, pinch: num
   const rightX = (top.heading * foot.y) / length;
   const rightY = (-top.heading * foot.x) / length;
   const crown = top.feet.length > 1 || belly ? 0.7 : 1.06;
-  const bulge = 0.3 * postRelief(top) + pen.wobble(0.08);
+  // A stitch that goes back to a skipped one crosses in front.
+  const crosses = !top.action.uses && !top.fan && top.action.into.kind === 'stitch';
+  const bulge = 0.3 * (crosses ? 1 : postRelief(top)) + pen.wobble(0.08);
   for (const strand of template) {
     pen.begin(top.action.colour, top.height < 1 ? SHORT_STITCH_YARN : YARN);
     for (const point of strand) {
@@ -106,18 +36,20 @@ function drawPost(pen: Pen, top: Top, template: Template, foot: Spot, pinch: num
 
 const upright = ({height, cos, sin}: Top): Spot => ({x: height * sin, y: -height * cos, z: 0});
 
-function spotOf(pen: Pen, top: Top, {on, towards, share}: Foot): Spot {
-  const x = mix(pen.xOf(on), pen.xOf(towards), share);
-  const y = mix(pen.yOf(on), pen.yOf(towards), share);
+function spotOf(pen: Pen, top: Top, {on, towards, share}: Foot, isInMesh: boolean): Spot {
+  // The hook goes in beside a tall post, not straight above it.
+  const aside = on.height > 1 && !top.action.post && !top.fan && !isInMesh ? -0.33 * on.heading : 0;
+  const x = mix(pen.xOf(on), pen.xOf(towards), share) + aside * on.cos;
+  const y = mix(pen.yOf(on), pen.yOf(towards), share) + aside * on.sin;
   const length = Math.sqrt(x * x + y * y) || 1;
   // Only the cut edge of a tube laid flat parts a stitch so far from its foot.
   if (length > 2 * top.height + 3) return upright(top);
-  const {post, stitch, loop} = top.action;
+  const {post, stitch} = top.action;
   // A post stitch reaches down past the top of the stitch below.
   const reach = post ? Math.max(0.7, (HEIGHTS[stitch] ?? 0) - top.height) : 0;
   const stretch =
     1 + (reach - (on.action.stitch === 'ring' ? on.height + 0.12 * top.height : 0)) / length;
-  const z = post ? 0.45 * postRelief(top) : loop ? (leavesRidge(top) ? -0.22 : 0.1) : on.z / 2;
+  const z = post ? 0.55 * postRelief(top) : leavesRidge(top) ? on.z - 0.3 : on.z;
   return {x: x * stretch, y: y * stretch, z};
 }
 
@@ -125,7 +57,7 @@ function drawStitch(pen: Pen, top: Top, feet: Spot[], isSpiral: boolean) {
   const {stitch, role, colour, into} = top.action;
   const foot = feet[0]!;
   const knob = feet.length === 1 && KNOBS[stitch];
-  if (top.hasTurningChain && !isSpiral) drawChainUp(pen, top, foot, 0.5);
+  if (top.hasTurningChain && !isSpiral) drawChainUp(pen, top, foot, 0.3 + 0.15 * top.height);
   if (role === 'turning') return drawChainUp(pen, top, foot, 0);
   if (knob) {
     const tall = Math.max(knob.wide, 0.52 * Math.hypot(foot.x, foot.y));
@@ -144,33 +76,31 @@ function drawStitch(pen: Pen, top: Top, feet: Spot[], isSpiral: boolean) {
   for (const spot of feet) drawPost(pen, top, template, spot, pinch);
 }
 
-function drawTop(pen: Pen, top: Top, isUpright: boolean, isUnturned: boolean) {
+function drawTop(
+  pen: Pen,
+  course: Course<Top>,
+  at: number,
+  isUpright: boolean,
+  isUnturned: boolean,
+) {
+  const top = course.knots[at]!;
   const {action, cos, sin} = top;
   const isSpiral = isUnturned && action.stitch === 'sc' && facesViewer(top);
   pen.measureFrom(top);
   if (top.height) {
+    const isInMesh = course.knots[at - 1]?.height === 0 || course.knots[at + 1]?.height === 0;
     const stands = top.feet.length && !isUpright;
-    const feet = stands ? top.feet.map(foot => spotOf(pen, top, foot)) : [upright(top)];
+    const feet = stands ? top.feet.map(foot => spotOf(pen, top, foot, isInMesh)) : [upright(top)];
     drawStitch(pen, top, feet, isSpiral);
-    if (leavesRidge(top) && top.feet[0])
-      drawOnRow(pen, RIDGE, top.feet[0].on, {...feet[0]!, z: 0.08});
+    if (leavesRidge(top) && top.feet[0]) drawRidge(pen, top.feet[0].on, feet[0]!);
   }
-  if (!(isSpiral && top.isCovered) && action.stitch !== 'crab') {
-    drawOnRow(pen, LINK, top, {x: 0, y: 0, z: top.z - (top.isCovered && top.height ? 0.1 : 0)});
-  }
+  if (!(isSpiral && top.isCovered) && action.stitch !== 'crab') drawLink(pen, course, at);
   if (top.hasPicot) drawChainRing(pen, action.colour, {x: -0.7 * sin, y: 0.7 * cos, z: 0.1}, 0.3);
 }
 
-export function drawCrochet({courses, hub, isEven}: Mesh<Top>, pen: Pen) {
-  for (const {knots} of courses) {
-    for (const top of knots) {
-      top.x += pen.wobble(0.07) / top.scale;
-      top.y += pen.wobble(0.07);
-      top.z += 0.3 * postRelief(top) + pen.wobble(0.07);
-      // The top of a stitch is pushed to the far side by a stitch worked round its post.
-      if (top.action.post) for (const {on} of top.feet) on.z -= 0.3 * postRelief(top);
-    }
-  }
+export function drawCrochet(mesh: Mesh<Top>, pen: Pen) {
+  const {courses, hub, isEven} = mesh;
+  dress(mesh, pen);
   const firstWorked = courses.find((course, index) => index && course.knots.length);
   courses.forEach((course, index) => {
     const {knots, heading} = course;
@@ -183,6 +113,8 @@ export function drawCrochet({courses, hub, isEven}: Mesh<Top>, pen: Pen) {
     const isUpright = pen.wraps && (isEven || (!!hub && course === firstWorked));
     const beside =
       courses[index + 1] ?? (course === firstWorked && hub ? course : courses[index - 1]);
-    for (const top of knots) drawTop(pen, top, isUpright, beside?.heading === heading);
+    for (let at = 0; at < knots.length; at++) {
+      drawTop(pen, course, at, isUpright, beside?.heading === heading);
+    }
   });
 }

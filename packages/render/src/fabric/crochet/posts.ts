@@ -3,7 +3,7 @@ import {type Course, HINGE, type Mesh} from '../mesh';
 import {average} from '../passes';
 import {CHAIN_LENGTH, type Top, along} from './top';
 
-const FIRMNESS = 0.2;
+const FIRMNESS = 0.36;
 
 function samePlace({action: {into: one}}: Top, {action: {into: other}}: Top) {
   return one.kind === other.kind && 'index' in one && 'index' in other && one.index === other.index;
@@ -40,7 +40,7 @@ class Posts {
   constructor(
     private readonly mesh: Mesh<Top>,
     private readonly below: Course<Top>,
-    course: Course<Top>,
+    private readonly course: Course<Top>,
   ) {
     this.way = below.heading * course.heading;
     this.isOnHub = mesh.hub !== null && below === mesh.courses[0];
@@ -88,6 +88,13 @@ class Posts {
     return {middle: into.index + (chains - 1) / 2, room: chains + 0.35};
   }
 
+  /** A lone stitch beyond the last space of a row stretches as far as the edge needs. */
+  private isOpenEdge(top: Top) {
+    const {knots, isRound} = this.course;
+    if (isRound) return false;
+    return top === knots[0] ? isChain(knots[1]) : top === knots.at(-1) && isChain(knots.at(-2));
+  }
+
   standFan(fan: Top[]) {
     const first = fan[0]!;
     const place = this.placeOf(first);
@@ -119,10 +126,16 @@ class Posts {
         const {uses, makes} = top.action;
         const legs = isInStitch && makes === 1 ? Math.max(1, uses) : 1;
         top.tilt = ((isBlock ? centre : splay) - middle) / radius;
-        if (!isInStitch) top.rise *= 0.92;
+        if (!isInStitch) top.rise *= bunches.length > 1 ? 1.04 : 0.9;
         for (let leg = 0; leg < legs; leg++) {
           const lean = (isBlock ? splay - centre : 0) + 0.9 * ((legs - 1) / 2 - leg);
-          this.stand(top, place.middle, foot + leg, lean, 1 / Math.sqrt(legs));
+          this.stand(
+            top,
+            place.middle,
+            foot + leg,
+            lean,
+            this.isOpenEdge(top) ? 0.1 : 1 / Math.sqrt(legs),
+          );
         }
       }
     }
@@ -140,7 +153,7 @@ export function standInRing(mesh: Mesh<Top>, {knots}: Course<Top>, ring: Top) {
   for (const top of knots) {
     if (top.action.into.kind !== 'ring' || !top.height) continue;
     top.standOn(ring);
-    top.rise = 0.9 * top.height + ring.height;
+    top.rise = top.height + ring.height;
     mesh.link(ring, top, top.rise, HINGE, [Math.PI / 2, FIRMNESS / Math.max(1, top.rise)]);
   }
 }

@@ -1,5 +1,8 @@
 import type {StitchId} from '@loopling/craft';
 import {type Vector, times} from '../../maths';
+import type {KnobShape} from '../knob';
+
+export const YARN = 0.21;
 
 /**
  * Strands of a stitch made leftwards. A point is stitch widths to the right, the share of the way
@@ -29,8 +32,8 @@ const wrap = (at: number, slant: number): Vector[] => [
 ];
 
 const CORE = pair(side => [
-  [side * 0.13, 0.05, -0.15],
-  [side * 0.17, 0.5, -0.05],
+  [side * 0.2, 0.05, -0.2],
+  [side * 0.24, 0.45, -0.15],
   [side * 0.14, 0.76, 0.16],
   [side * 0.25, 0.97, 0],
 ]);
@@ -67,7 +70,7 @@ const SINGLE_BEHIND = [
   ]),
 ];
 
-/** A lopsided V and a bar. It must stay within its round: if it nests, a toy looks knitted. */
+/** A lopsided V, its top and its back. It must stay within its round: if it nests, a toy looks knitted. */
 export const SINGLE_IN_SPIRAL: Template = [
   [
     [-0.3, 0.95, -0.3],
@@ -87,6 +90,11 @@ export const SINGLE_IN_SPIRAL: Template = [
     [-0.56, 0.95, -0.1],
     [-0.06, 1, -0.03],
     [0.5, 0.95, -0.1],
+  ],
+  [
+    [-0.5, 0.4, -0.3],
+    [0, 0.55, -0.36],
+    [0.5, 0.4, -0.3],
   ],
 ];
 
@@ -116,11 +124,11 @@ export const POSTS: Partial<Record<StitchId, {front: Template; back: Template}>>
   trtr: both(tall(5)),
 };
 
-/** Half the width, and the depth, of the stitches that bulge. */
-export const KNOBS: Partial<Record<StitchId, {wide: number; deep: number}>> = {
-  puff: {wide: 0.58, deep: 0.7},
-  bobble: {wide: 0.78, deep: 1},
-  popcorn: {wide: 0.82, deep: 1.3},
+/** The stitches that bulge. Each is as tall as its row. */
+export const KNOBS: Partial<Record<StitchId, Omit<KnobShape, 'tall'>>> = {
+  puff: {wide: 0.62, deep: 0.8, twist: 0.1},
+  bobble: {wide: 0.78, deep: 1.1, twist: 0.6},
+  popcorn: {wide: 0.85, deep: 1.45, twist: -0.3},
 };
 
 /** One chain: along the direction of work, upwards and towards the viewer. */

@@ -36,6 +36,8 @@ export class Top extends Knot {
   /** Whether anything is worked into it. */
   isCovered = false;
   hasPicot = false;
+  /** The chain of the spur that it is worked into. */
+  spur: Top[] | undefined = undefined;
   /** Whether a turning chain that is no stitch stands beside it. */
   hasTurningChain = false;
 

@@ -52,7 +52,9 @@ export function topsOf({actions, heading}: Pass) {
       }
       turning = 0;
       top.rise = top.height;
-      if (top.height && into.kind === 'none') spurs.at(-1)?.stitches.push(top);
+      const spur = top.height && into.kind === 'none' ? spurs.at(-1) : undefined;
+      spur?.stitches.push(top);
+      top.spur = spur?.chains;
       tops.push(top);
     }
   });

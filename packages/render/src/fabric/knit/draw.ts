@@ -5,7 +5,7 @@ import type {Pen} from '../pen';
 import {dress} from './dress';
 import {type Loop, ROW_HEIGHT} from './loop';
 
-const YARN = 0.215;
+const YARN = 0.225;
 
 /** A point of half a loop: `up` from neck (0) to head (1), then offsets as a knit stitch has them. */
 interface Station {
@@ -21,9 +21,9 @@ const stations = (...list: [number, number, number, number][]): Station[] =>
 /** Foot, neck, leg, shoulder and head. The lower half faces as it was worked, the upper as the next was. */
 const PLAIN = stations(
   [0, 0.35, -0.24, -0.34],
-  [0, 0.14, -0.05, 0.02],
-  [0.35, 0.19, 0, 0.26],
-  [0.8, 0.31, 0, 0.2],
+  [0, 0.11, -0.05, 0.02],
+  [0.35, 0.17, 0, 0.26],
+  [0.8, 0.29, 0, 0.2],
   [1, 0.36, 0.1, -0.1],
   [1, 0.17, 0.26, -0.34],
 );
@@ -65,17 +65,22 @@ function drawLoop(pen: Pen, loop: Loop, heading: number) {
   const angle = Math.atan2(ownSin, ownCos) - 0.55 * clamp(slant, -0.9, 0.9);
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
-  const ridge = topFace === loop.face ? 1 : 1.35;
+  // Where the face changes from row to row, heads and feet bunch into a ridge.
+  const isRidged = topFace !== loop.face;
+  const ridge = isRidged ? 1.5 : 1;
   const proud = holder === loop ? 0 : 0.14;
-  const width = widthOf(pen, loop);
+  const width = holder.fate === 'tucked' ? 1.3 : widthOf(pen, loop);
   const half = loop.kind === 'eyelet' ? YARN_OVER : loop.kind === 'twisted' ? TWISTED : PLAIN;
   for (let step = 0; step < 2 * half.length; step++) {
     const isRising = step < half.length;
-    const {up, x, y, z} = half[isRising ? step : 2 * half.length - 1 - step]!;
+    const {up, x, y: rise, z} = half[isRising ? step : 2 * half.length - 1 - step]!;
+    const y = isRidged ? 0.6 * rise : rise;
     const side = isRising ? -heading : heading;
     const isLeg = up > 0 && up < 1;
     const crossing = half === TWISTED && isLeg ? 0.1 * side : 0;
-    const depth = z * (up < 0.5 ? loop.face : topFace);
+    // Between a knit and a purl the yarn passes through the fabric, out of sight.
+    const passesThrough = !up && (isRising ? loop.before : loop.after)?.face !== loop.face;
+    const depth = z * (up < 0.5 ? loop.face : topFace) * (passesThrough ? 0.2 : 1);
     const atX = topX * up + side * x * width * cos - y * sin;
     const atY = topY * up + side * x * width * sin + y * cos;
     const atZ = mix(loop.z, topZ, up) + (isLeg ? depth + proud + crossing : depth * ridge);
@@ -94,9 +99,9 @@ function widthOf(pen: Pen, {before, after, lift}: Loop) {
 }
 
 /** Draws through points given along the row, up the column and outwards. */
-function trace(pen: Pen, {cos, sin, z}: Loop, heading: number, points: readonly Station[]) {
+function trace(pen: Pen, {cos, sin, z}: Loop, stride: number, points: readonly Station[]) {
   for (const point of points) {
-    const x = heading * point.x;
+    const x = stride * point.x;
     pen.to(x * cos - point.y * sin, x * sin + point.y * cos, z + point.z);
   }
 }
@@ -122,9 +127,10 @@ function drawCourse(pen: Pen, {knots, heading}: Course<Loop>) {
     const isJoined = last && last.kind !== 'edge' && loop.kind !== 'edge';
     const crossesSeam = pen.wraps && last && Math.abs(last.x - loop.x) > 0.5;
     if (!isJoined || crossesSeam || last?.colour !== loop.colour) pen.begin(loop.colour, YARN);
-    if (loop.kind === 'edge') trace(pen, loop, heading, EDGE);
+    if (loop.kind === 'edge')
+      trace(pen, loop, loop.before && loop.after ? heading : 0.65 * heading, EDGE);
     else if (loop.kind !== 'float') drawLoop(pen, loop, heading);
-    else trace(pen, loop, heading, loop.face < 0 ? FLOAT_IN_FRONT : FLOAT_BEHIND);
+    else trace(pen, loop, heading, loop.face < 0 && !loop.fate ? FLOAT_IN_FRONT : FLOAT_BEHIND);
     last = loop;
   }
 }
@@ -147,7 +153,7 @@ export function drawKnitting({courses}: Mesh<Loop>, pen: Pen) {
       pen,
       colour,
       {x: 0, y: ROW_HEIGHT / 3, z: 0.3, cos, sin},
-      {wide: 0.8, tall: 0.8, deep: 1.1},
+      {wide: 0.8, tall: 0.8, deep: 1.1, twist: 0.5},
     );
   }
 }

@@ -20,6 +20,8 @@ export class Loop extends Knot {
   lift = 0;
   /** Whether a decrease lays its head on top of the others, or behind them. */
   overlap = 0;
+  /** A yarn over that is dropped, or worked with a slipped stitch as in brioche, is no stitch. */
+  fate: 'dropped' | 'tucked' | undefined = undefined;
   /** Eyelets near enough to push its yarn aside. */
   eyelets: Loop[] | undefined = undefined;
 

@@ -63,7 +63,16 @@ function overlap({stitch, loop}: Action, taken: Loop[], heading: Heading) {
   taken.forEach((below, at) => (below.overlap = at === top ? 0.26 : -0.25));
 }
 
-function work(action: Action, taken: Loop[], heading: Heading) {
+const isEyelet = (loop: Loop) => loop.kind === 'eyelet';
+
+function work(action: Action, taken: Loop[], heading: Heading): Loop[] {
+  if (action.stitch === 'drop') for (const loop of taken.filter(isEyelet)) loop.fate = 'dropped';
+  const slipped =
+    action.makes === 1 && taken.length === 2 && taken.find(({kind}) => kind === 'float');
+  if (slipped && taken.some(isEyelet)) {
+    for (const loop of taken) loop.fate = 'tucked';
+    return work(action, [slipped], heading);
+  }
   if (action.cable && taken.length === action.makes) return cross(action, taken, heading);
   const isOneByOne = action.stitch === 'bind-off' || action.makes === taken.length;
   if (taken.length > 1 && !isOneByOne) overlap(action, taken, heading);
@@ -85,8 +94,9 @@ export function knit(passes: readonly Pass[]) {
   // Each needle's tip is at the end of its list.
   let waiting: Loop[] = [];
   let worked: Loop[] = [];
-  const castOn = firstRow === passes[0] && firstRow?.actions.filter(action => action.uses);
-  if (castOn && castOn.length) {
+  // Rows that begin with no cast-on are given one.
+  const castOn = passes[0]?.row ? passes[0].actions.filter(action => action.uses) : [];
+  if (castOn.length) {
     worked = castOn.flatMap(({uses, colour}) => times(uses, () => new Loop('edge', 1, colour)));
     mesh.addCourse({heading, isRound, row: null}, [...worked]);
   }

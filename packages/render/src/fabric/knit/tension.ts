@@ -24,6 +24,7 @@ function ribbing(one: Loop, other: Loop) {
 
 function spacing(one: Loop, other: Loop) {
   if (one.lift && other.lift) return 0.74;
+  if (one.fate ?? other.fate) return 0.75;
   if (one.kind === 'float' || other.kind === 'float') return 0.9;
   return 1 - 0.36 * ribbing(one, other);
 }
@@ -32,21 +33,21 @@ function spacing(one: Loop, other: Loop) {
 function gapBetween(one: Loop, other: Loop) {
   if (one.kind !== 'edge' || other.kind !== 'edge') return spacing(one, other);
   const [a, b] = [one.above[0] ?? one.through[0], other.above[0] ?? other.through[0]];
-  return a && b ? 0.2 + 0.8 * spacing(a, b) : 1;
+  return a && b ? 0.1 + 0.9 * spacing(a, b) : 1;
 }
 
 /** Ridges pleat as ribs do, which makes garter stitch twice as wide as it is tall. */
 function heightOver(below: Loop, loop: Loop) {
-  if (below.kind === 'edge') return 0.4;
+  if (below.kind === 'edge') return 0.28;
   if (below.kind === 'float' || loop.kind === 'float') return 0.52;
   if (!differ(below, loop)) return loop.kind === 'edge' ? 0.6 : ROW_HEIGHT;
   return differ(loop, loop.before) || differ(loop, loop.after) ? 0.6 : 0.5;
 }
 
-function linkDown(mesh: Mesh<Loop>, loop: Loop, heading: number) {
+function linkDown(mesh: Mesh<Loop>, loop: Loop, heading: number, slack: number) {
   const {through, restsOn} = loop;
   loop.rise = through.length
-    ? average(through, below => heightOver(below, loop))
+    ? slack + average(through, below => heightOver(below, loop))
     : loop.kind === 'edge'
       ? 0.2
       : ROW_HEIGHT;
@@ -71,6 +72,7 @@ function runFrom(loop: Loop, next: (from: Loop) => Loop | undefined, most: numbe
 /** A tall run of purls sinks into a trough, and a wide one stands proud. */
 function relief(loop: Loop) {
   if (loop.face > 0 || !isWorked(loop)) return 0;
+  if (loop.through[0]?.fate === 'tucked') return -0.75;
   const tall = 1 + runFrom(loop, at => at.above[0], 6) + runFrom(loop, at => at.through[0], 6);
   if (tall === 1) return 0.08;
   const wide = 1 + runFrom(loop, at => at.before, 6) + runFrom(loop, at => at.after, 6);
@@ -91,7 +93,10 @@ function sinkGround(loops: readonly Loop[]) {
 
 /** Links the loops, each as far from its neighbours as its fabric holds it. */
 export function tension(mesh: Mesh<Loop>) {
+  let slack = 0;
   for (const course of mesh.courses) {
+    const dropped = course.knots.filter(loop => loop.fate === 'dropped').length;
+    course.knots = course.knots.filter(loop => loop.kind !== 'eyelet' || !loop.fate);
     eachPair(course, (earlier, later) => {
       const gap = gapBetween(earlier, later);
       earlier.after = later;
@@ -100,9 +105,14 @@ export function tension(mesh: Mesh<Loop>) {
       later.room += (gap - 1) / 2;
       mesh.link(earlier, later, gap, course.heading < 0 ? LEFTWARDS : RIGHTWARDS);
     });
-    for (const loop of course.knots) linkDown(mesh, loop, course.heading);
+    for (const loop of course.knots) linkDown(mesh, loop, course.heading, slack);
+    // Dropped yarn overs lengthen the stitches of their row.
+    slack = (1.3 * dropped) / (course.knots.length || 1);
   }
   const loops = mesh.courses.flatMap(course => course.knots);
   for (const loop of loops) loop.z = relief(loop);
   sinkGround(loops);
+  for (const loop of loops) {
+    if (loop.kind === 'edge') loop.z = ((loop.above[0] ?? loop.through[0])?.z ?? 0) / 2;
+  }
 }
