@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {describe, expect, it} from 'vitest';
+import {Material} from '../raster';
 import {contactSheet} from './contactSheet';
 import {renderCloseUp, renderCover} from './cover';
 import {PROPS, ROUND_SHAPES, SHEET_SHAPES, TRIMS} from './schema';
@@ -50,6 +51,14 @@ describe('stage', () => {
     expect(earsAt(3)[0]).toBeCloseTo(0, 0);
     expect(earsAt(3)[1]).toBeGreaterThan(2);
     expect(earsAt(10)[1]).toBeLessThan(-2);
+  });
+
+  it('sets both eyes on top of a pair of patches', () => {
+    const text = `## Head\n\n${BALL}\n\n## Patch (make 2)\n\nRnd 1: 6 sc in a magic ring (6)`;
+    const parts = [{piece: 'Head'}, {piece: 'Patch', on: 'Head', at: [6, 30], pair: true}];
+    const {strands} = stage(subjectOf(text, {parts, face: {at: [6, 0], apart: 4}}));
+    const [left, right] = strands.filter(({material}) => material === Material.polished);
+    expect(Math.abs(left.points[2] - right.points[2])).toBeLessThan(0.2);
   });
 
   it.each([...ROUND_SHAPES, ...SHEET_SHAPES])(

@@ -56,16 +56,16 @@ export function assemble(
 
   function itemFrom(root: PlannedPart): Item {
     const hosts = new Map<PlannedPart | undefined, Host[]>();
-    const children = new Map<Body | undefined, Body[]>();
+    const children = new Map<Body | undefined, Host[]>();
     const drawn: Strand[][] = [];
     const sew = (part: PlannedPart, site: Site, host?: Body) => {
       const {body, strands} = placePart(part, nextForm(part), site, palette, host);
       hosts.set(part, [...(hosts.get(part) ?? []), {...site, body}]);
-      children.set(host, [...(children.get(host) ?? []), body]);
+      children.set(host, [...(children.get(host) ?? []), {...site, body}]);
       drawn.push(withMirrors(strands, site));
     };
-    const allOn = (body: Body): Body[] =>
-      (children.get(body) ?? []).flatMap(child => [child, ...allOn(child)]);
+    const allOn = (body: Body): Host[] =>
+      (children.get(body) ?? []).flatMap(child => [child, ...allOn(child.body)]);
 
     sew(root, ALONE);
     for (const part of parts) {

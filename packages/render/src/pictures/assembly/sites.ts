@@ -30,10 +30,14 @@ export interface Site extends Sample, Copy {
 
 export const ONLY_COPY: Copy = {turn: way => way, mirrors: []};
 
+export const reflect = (point: Vector, {sign, shift}: Mirror): Vector => [
+  sign * point[0] + shift,
+  point[1],
+  point[2],
+];
+
 export const withMirrors = (strands: Strand[], {mirrors}: Copy) =>
-  strands.concat(
-    ...mirrors.map(({sign, shift}) => moved(strands, ([x, y, z]) => [sign * x + shift, y, z])),
-  );
+  strands.concat(...mirrors.map(mirror => moved(strands, point => reflect(point, mirror))));
 
 export function sitesOn(host: Host, placement: Placement, usual: Place): Site[] {
   const {body} = host;

@@ -1,4 +1,15 @@
-import {type Vector, add, clamp, cubic, dot, pointAt, seeded, subtract, times} from '../../maths';
+import {
+  type Vector,
+  add,
+  clamp,
+  cubic,
+  dot,
+  pointAt,
+  scale,
+  seeded,
+  subtract,
+  times,
+} from '../../maths';
 import {type Camera, Material, PLY_PITCH, type Scene, cameraAxes} from '../../raster';
 import {type Strand, boxOf, least} from '../strands';
 
@@ -89,7 +100,9 @@ export function thread(scene: Scene, strands: readonly Strand[], camera: Camera,
   const sight = 0.66 * camera.span + 2;
   for (const {points, radius, colour, material} of strands) {
     const dyed =
-      material === Material.yarn ? add(BLACKEST, colour, 0.93 + 0.07 * random()) : colour;
+      material === Material.yarn
+        ? add(scale(BLACKEST, clamp(1 - 4 * Math.max(...colour))), colour, 0.93 + 0.07 * random())
+        : colour;
     const last = points.length - 3;
     let twist = 8 * random();
     let threading = false;

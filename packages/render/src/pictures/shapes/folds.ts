@@ -29,7 +29,7 @@ export function cornerTurned(cloth: Cloth, share: number): Mould {
     turnOver(flat(x, y), (x - right + bottom - y + side) * Math.SQRT1_2, outwards, 0.8 + side / 30);
 }
 
-/** A shawl curved as it would lie round the shoulders, its fullness falling in soft flutes. */
+/** A shawl with the tips of its wings folded in, so that it fills a square picture. */
 export function wingsCrossed(cloth: Cloth): Mould {
   const [width, height] = [widthOf(cloth), heightOf(cloth)];
   const flat = spreadOut(cloth);

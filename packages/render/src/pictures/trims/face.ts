@@ -2,6 +2,7 @@ import {type Vector, add, clamp, dot, subtract, times} from '../../maths';
 import {Material} from '../../raster';
 import type {Body} from '../assembly/body';
 import {type Hug, hug} from '../assembly/hug';
+import {type Host, reflect} from '../assembly/sites';
 import {type Palette, linear} from '../palette';
 import type {Face} from '../schema';
 import {type Strand, TURN, strand} from '../strands';
@@ -12,15 +13,20 @@ const THREAD = '#33221f';
 const BLUSH = linear('#f29a9c');
 
 /** Like `hug`, but over whatever is sewn to the body, such as a muzzle or an eye patch. */
-function overAll(onBody: Hug, normal: Vector, sewnOn: readonly Body[], reach: number): Hug {
+function overAll(onBody: Hug, normal: Vector, sewnOn: readonly Host[], reach: number): Hug {
   const middle = onBody(0, 0, 0);
   const near = sewnOn
-    .flatMap(body => body.surface.samples)
-    .filter(({point}) => Math.hypot(...subtract(point, middle)) < reach + 4);
+    .flatMap(({body, mirrors}) =>
+      body.surface.samples.flatMap(({point}) => [
+        point,
+        ...mirrors.map(mirror => reflect(point, mirror)),
+      ]),
+    )
+    .filter(point => Math.hypot(...subtract(point, middle)) < reach + 4);
   return (x, y, out) => {
     const base = onBody(x, y, 0);
     let height = 0;
-    for (const {point} of near) {
+    for (const point of near) {
       const offset = subtract(point, base);
       const above = dot(offset, normal);
       if (above > height && dot(offset, offset) - above * above < 0.12) height = above;
@@ -36,7 +42,7 @@ const arc = (x: number, y: number, width: number, depth: number): Sketch =>
   ]);
 
 /** Eyes, mouth and the rest, in proportion to the part that they are on. */
-export function drawFace(face: Face, body: Body, sewnOn: readonly Body[], palette: Palette) {
+export function drawFace(face: Face, body: Body, sewnOn: readonly Host[], palette: Palette) {
   const {eyes = 'safety', mouth = 'smile', nose} = face;
   const place = body.find(face.at ?? {x: 50, y: 52});
   const [width, height] = body.surface.box.size;
