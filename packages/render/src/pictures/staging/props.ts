@@ -118,7 +118,7 @@ function dowel({box: {low, high, middle, size}, yarn}: Setting) {
   ];
 }
 
-function hanger({box: {low, high, middle, size}}: Setting) {
+function hanger({box: {low, middle, size}, whole: {high}}: Setting) {
   const line = (points: [number, number][]) =>
     points.map(([x, y]): Vector => [
       middle[0] + x * size[0],
