@@ -1,6 +1,7 @@
 import '@locales/i18n';
 import './src/styles/global.css';
 import {Navigator} from '@navigation/Navigator';
+import {CatalogueProvider} from '@providers/CatalogueProvider';
 import {ConversionsProvider} from '@providers/ConversionsProvider';
 import {NoticeProvider} from '@providers/NoticeProvider';
 import {ServicesProvider} from '@providers/ServicesProvider';
@@ -19,7 +20,9 @@ export function createApp(services: Services) {
             <ThemeProvider>
               <NoticeProvider>
                 <ConversionsProvider>
-                  <Navigator />
+                  <CatalogueProvider>
+                    <Navigator />
+                  </CatalogueProvider>
                 </ConversionsProvider>
               </NoticeProvider>
             </ThemeProvider>

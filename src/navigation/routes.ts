@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@screens/SignInScreen';
 import {WelcomeScreen} from '@screens/WelcomeScreen';
 import {accountScreens} from './areas/account';
+import {libraryScreens} from './areas/library';
 import {patternScreens} from './areas/patterns';
 import {projectScreens} from './areas/projects';
 import {trackerScreens} from './areas/tracker';
@@ -21,6 +22,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...accountScreens,
+        ...libraryScreens,
         ...patternScreens,
         ...projectScreens,
         ...trackerScreens,

@@ -1,6 +1,6 @@
 import {DataWarnings} from '@components/account';
 import {Page, Screen} from '@components/common';
-import {Greeting, InProgress} from '@components/home';
+import {FromTheLibrary, Greeting, InProgress} from '@components/home';
 import {useHome} from '@hooks/home/useHome';
 import {ProfileButton} from '@navigation/ProfileButton';
 import {useTranslation} from 'react-i18next';
@@ -8,12 +8,15 @@ import {useTranslation} from 'react-i18next';
 export function HomeScreen() {
   const {t} = useTranslation();
   const home = useHome();
+  const projects = <InProgress {...home.inProgress} />;
   return (
     <Screen title={t('common.appName')} actions={<ProfileButton />}>
       <Page>
         <DataWarnings {...home.warnings} />
         <Greeting {...home.greeting} />
-        <InProgress {...home.inProgress} />
+        {home.greeting.underWay && projects}
+        <FromTheLibrary {...home.shelves} />
+        {!home.greeting.underWay && projects}
       </Page>
     </Screen>
   );

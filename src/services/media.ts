@@ -13,9 +13,21 @@ export const mediaFolders = defineSetting({
   initial: [],
 });
 
+const CATALOGUE = '/pictures/';
+/** An id has no dot, so no upload's file is named like this. */
+const CATALOGUE_FILE = 'catalogue.';
+const pictureName = z.string().regex(/^[\w.-]+$/);
+
+/** A key is an upload's id, or the path of one of the catalogue's pictures. */
+function placeOf(key: string) {
+  if (!key.startsWith(CATALOGUE)) return {name: idSchema.parse(key), call: {path: `/media/${key}`}};
+  const name = CATALOGUE_FILE + pictureName.parse(key.slice(CATALOGUE.length));
+  return {name, call: {path: key, public: true}};
+}
+
 export type Media = ReturnType<typeof createMedia>;
 
-/** An account's private pictures, downloaded once and kept for use offline. */
+/** An account's pictures, downloaded once and kept for use offline. */
 export function createMedia({files, newId}: Services, settings: Settings, api: Api) {
   const underWay = new Map<string, Promise<string>>();
 
@@ -25,15 +37,21 @@ export function createMedia({files, newId}: Services, settings: Settings, api: A
     return folder;
   }
 
-  async function findOrDownload(key: string) {
-    const name = idSchema.parse(key);
-    // Chosen first, so that a download which outlasts a sign-in lands in the account's folder.
-    const destination = ownFolder();
+  async function find(name: string) {
     for (const folder of settings.get(mediaFolders)) {
       const kept = await files.find(folder, name);
       if (kept) return kept;
     }
-    const bytes = await api.download(`/media/${name}`);
+    return null;
+  }
+
+  async function findOrDownload(key: string) {
+    const {name, call} = placeOf(key);
+    // Chosen first, so that a download which outlasts a sign-in lands in the account's folder.
+    const destination = ownFolder();
+    const kept = await find(name);
+    if (kept) return kept;
+    const bytes = await api.download(call);
     return files.write(destination, name, bytes).catch((cause: unknown) => {
       throw new StorageFullError(cause);
     });
@@ -44,6 +62,21 @@ export function createMedia({files, newId}: Services, settings: Settings, api: A
       const uri = underWay.get(key) ?? findOrDownload(key).finally(() => underWay.delete(key));
       underWay.set(key, uri);
       return uri;
+    },
+    /** Does not keep a picture that it has to download. */
+    async read(key: string) {
+      const {name, call} = placeOf(key);
+      const kept = await find(name);
+      return kept ? files.read(kept) : api.download(call);
+    },
+    async forgetCataloguePictures({except}: {except: readonly string[]}) {
+      const wanted = new Set(except.map(key => placeOf(key).name));
+      for (const folder of settings.get(mediaFolders)) {
+        for (const name of await files.list(folder)) {
+          if (name.startsWith(CATALOGUE_FILE) && !wanted.has(name))
+            await files.remove(folder, name);
+        }
+      }
     },
     async forget(keys: readonly string[]) {
       for (const folder of settings.get(mediaFolders)) {

@@ -38,6 +38,12 @@ export interface Sharing {
   share(file: {name: string; mimeType: string; content: string | Bytes}): Promise<void>;
 }
 
+/** Takes a page of HTML to paper, or to another app as a PDF. Cancelling is no failure. */
+export type Printer = Record<
+  'print' | 'share',
+  (page: {title: string; html: string}) => Promise<void>
+>;
+
 export interface Clock {
   /** The device's own time, in milliseconds since 1970. */
   now(): number;
@@ -54,6 +60,7 @@ export interface Services {
   appState: AppState;
   files: Files;
   sharing: Sharing;
+  printer: Printer;
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;
   newId(): string;

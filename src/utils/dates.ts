@@ -20,3 +20,12 @@ export function formatMinutes(total: number) {
   if (parts.hours === 0) return t('common.duration.minutes', parts);
   return t(parts.minutes === 0 ? 'common.duration.hours' : 'common.duration.both', parts);
 }
+
+/** No more exact than an estimate can be, and never split over two lines. */
+export function formatEstimate(minutes: number) {
+  const step = minutes <= 15 ? 1 : minutes <= 60 ? 5 : minutes <= 300 ? 30 : 60;
+  const rounded = step * Math.round(minutes / step);
+  const hours = `${Math.floor(rounded / 60)}${rounded % 60 === 0 ? '' : '½'}`;
+  const text = rounded < 60 ? formatMinutes(rounded) : t('common.duration.hours', {hours});
+  return text.replace(' ', '\u00a0');
+}

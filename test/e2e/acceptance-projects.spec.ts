@@ -9,5 +9,5 @@ test('acceptance 1: a new guest finds My Projects empty, with "Browse patterns"'
   await expect(page.getByText('No projects yet')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Browse patterns').click();
-  await expect(page.getByRole('heading', {name: 'My Patterns'})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Library', exact: true})).toBeVisible();
 });

@@ -43,6 +43,7 @@ export function memoryServices(overrides: Partial<Services> = {}): Services {
     appState: {subscribe: never},
     files: memoryFiles(),
     sharing: {share: async () => {}},
+    printer: {print: async () => {}, share: async () => {}},
     clock: systemClock,
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     newId: randomUUID,

@@ -1,5 +1,6 @@
 import type {Services} from '@services/services';
 import {browserFiles} from './files';
+import {browserPrinter} from './printer';
 import {browserSharing} from './sharing';
 import {browserTokenStore} from './tokenStore';
 
@@ -9,4 +10,5 @@ export const browserServices = () =>
     tokenStore: browserTokenStore,
     files: browserFiles(),
     sharing: browserSharing,
+    printer: browserPrinter,
   }) satisfies Partial<Services>;

@@ -2,6 +2,7 @@ import {useTheme} from '@styles/ThemeContext';
 import clsx from 'clsx';
 import type {LucideIcon} from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {Pressable} from 'react-native';
 import {AppText} from './AppText';
 
@@ -9,17 +10,19 @@ interface Props {
   label: string;
   selected: boolean;
   onPress(): void;
-  role?: 'checkbox' | 'radio';
+  /** A button opens a menu of choices. */
+  role?: 'checkbox' | 'radio' | 'button';
   icon?: LucideIcon;
 }
 
 export function Chip({label, selected, onPress, role = 'checkbox', icon}: Props) {
   const theme = useTheme();
-  const Icon = selected ? Check : icon;
+  const opensMenu = role === 'button';
+  const Icon = selected && !opensMenu ? Check : icon;
   return (
     <Pressable
       role={role}
-      aria-checked={selected}
+      aria-checked={opensMenu ? undefined : selected}
       onPress={() => onPress()}
       className={clsx(
         'min-h-11 max-w-full flex-row items-center justify-center gap-1 rounded-3xl border px-3.5 py-1 active:opacity-70',
@@ -29,6 +32,7 @@ export function Chip({label, selected, onPress, role = 'checkbox', icon}: Props)
       <AppText variant="label" className="shrink">
         {label}
       </AppText>
+      {opensMenu && <ChevronDown size={16} color={theme.ink} />}
     </Pressable>
   );
 }

@@ -1,2 +1,3 @@
+export * from './FromTheLibrary';
 export * from './Greeting';
 export * from './InProgress';

@@ -7,6 +7,7 @@ import {inOrder, LAST_WORKED_FIRST} from '@utils/projectOrder';
 import {partOfDay, seasonOf} from '@utils/seasons';
 import {useMemo} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useShelves} from './useShelves';
 
 const PROJECTS_SHOWN = 3;
 const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
@@ -33,6 +34,7 @@ export function useHome() {
       season: seasonal && !reducedMotion ? seasonOf(now, timeZone) : null,
       underWay: inProgress.length > 0,
     } as const,
+    shelves: useShelves(),
     inProgress: {
       projects: inProgress,
       starts: useProjectStarts(),

@@ -22,7 +22,11 @@ export function useProjectStarts(): Action[] {
   }
 
   return [
-    {label: t('projects.browse'), icon: BookOpen, onPress: () => navigation.navigate('MyPatterns')},
+    {
+      label: t('projects.browse'),
+      icon: BookOpen,
+      onPress: () => navigation.navigate('Tabs', {screen: 'Library'}),
+    },
     {
       label: t('projects.convert'),
       icon: FileText,

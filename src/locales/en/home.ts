@@ -4,4 +4,9 @@ export const home = {
   begin: 'Everything starts with one loop.',
   inProgress: 'In progress',
   start: 'Start something',
+  inSeason: 'In season',
+  alsoInSeason: 'Also in season',
+  shelf: {new: 'New this week', quick: '10-minute patterns'},
+  offline: "Go online to see this week's patterns.",
+  failed: "This week's patterns did not load.",
 } as const;

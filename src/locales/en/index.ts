@@ -3,6 +3,7 @@ export {common} from './common';
 export {converter} from './converter';
 export {errors} from './errors';
 export {home} from './home';
+export {library} from './library';
 export {patterns} from './patterns';
 export {tracker} from './tracker';
 export {projects} from './projects';

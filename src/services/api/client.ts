@@ -52,8 +52,8 @@ export function createApi(transport: Transport, credentials: Credentials) {
 
   return {
     request,
-    download: (path: string) =>
-      send({method: 'GET', path, timeoutMs: TRANSFER_TIMEOUT_MS}, transport.bytes),
+    download: (call: Pick<ApiCall, 'path' | 'public'>) =>
+      send({...call, method: 'GET', timeoutMs: TRANSFER_TIMEOUT_MS}, transport.bytes),
     /** Gives the upload's media key. */
     async upload(body: Uint8Array, contentType: string, signal?: AbortSignal) {
       const {imageKey} = await request({

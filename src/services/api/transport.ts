@@ -20,6 +20,8 @@ export type Transport = ReturnType<typeof createTransport>;
 
 const TIMEOUT_MS = 20_000;
 
+export const addressOf = (apiUrl: string, path: string) => apiUrl.replace(/\/$/, '') + path;
+
 function encode({body, contentType = 'application/octet-stream'}: Call) {
   if (body === undefined) return null;
   return body instanceof Uint8Array
@@ -57,7 +59,7 @@ export function createTransport({apiUrl, fetch, clock}: Services, settings: Sett
     const body = encode(call);
     const sentAt = clock.now();
     try {
-      const response = await fetch(apiUrl.replace(/\/$/, '') + call.path, {
+      const response = await fetch(addressOf(apiUrl, call.path), {
         method: call.method,
         headers: {
           ...(token && {authorization: `Bearer ${token}`}),

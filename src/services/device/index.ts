@@ -6,6 +6,7 @@ import {systemClock} from '../systemClock';
 import {deviceAppState} from './appState';
 import {deviceFiles} from './files';
 import {watchNetwork} from './network';
+import {devicePrinter} from './printer';
 import {deviceSharing} from './sharing';
 import {deviceTokenStore} from './tokenStore';
 
@@ -18,6 +19,7 @@ export const deviceServices = ({apiUrl}: {apiUrl: string}): Services => ({
   appState: deviceAppState,
   files: deviceFiles,
   sharing: deviceSharing,
+  printer: devicePrinter,
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),
   newId: randomUUID,

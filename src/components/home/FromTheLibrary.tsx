@@ -1,0 +1,70 @@
+import {Banner, LoadingState, Section} from '@components/common';
+import {PatternTile, type Tiles} from '@components/library';
+import type {Shelves} from '@hooks/home/useShelves';
+import type {PatternCard} from '@loopling/contract';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {CollectionCard} from './CollectionCard';
+
+const TILE_WIDTH = 160;
+
+function Shelf({cards, tiles}: {cards: readonly PatternCard[]; tiles: Tiles}) {
+  const width = TILE_WIDTH * Math.sqrt(Math.max(useWindowDimensions().fontScale, 1));
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-3 px-4">
+      {cards.map(card => (
+        <View key={card.id} style={{width}}>
+          <PatternTile card={card} tiles={tiles} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+function Waiting({state, onRetry}: Shelves['feed']) {
+  const {t} = useTranslation();
+  if (state === 'fresh') return null;
+  if (state === 'loading') return <LoadingState message={t('library.loading')} />;
+  return state === 'offline' ? (
+    <Banner kind="offline" message={t('home.offline')} />
+  ) : (
+    <Banner
+      kind="warning"
+      message={t('home.failed')}
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
+  );
+}
+
+/** The collections in season, this week's patterns and the ten-minute ones. */
+export function FromTheLibrary({collections, rows, tiles, ...shelves}: Shelves) {
+  const {t} = useTranslation();
+  if (!shelves.hasCards) return <Waiting {...shelves.feed} />;
+  return (
+    <>
+      {collections.map(({collection, covers}, at) => (
+        <CollectionCard
+          key={collection.id}
+          collection={collection}
+          covers={covers.map(tiles.coverOf)}
+          leading={at === 0}
+          onPress={() => shelves.onOpenCollection(collection.id)}
+        />
+      ))}
+      {(['new', 'quick'] as const)
+        .filter(name => rows[name].length > 0)
+        .map(name => (
+          <Section
+            key={name}
+            title={t(`home.shelf.${name}`)}
+            link={{label: t('common.seeAll'), onPress: () => shelves.onSeeAll(name)}}>
+            <Shelf cards={rows[name]} tiles={tiles} />
+          </Section>
+        ))}
+    </>
+  );
+}

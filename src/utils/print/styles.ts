@@ -1,0 +1,55 @@
+import {DYES} from '@constants/dyes';
+
+const dye = DYES.madder;
+
+/** In points. */
+export const PAGE_MARGIN = 48;
+
+/** Every character is escaped, so no text can end the string or the style sheet. */
+const cssString = (text: string) =>
+  `"${[...text].map(letter => `\\${letter.codePointAt(0)!.toString(16)} `).join('')}"`;
+
+/** iOS is given its margins by the printer, and is the only system that knows this property. */
+const UNLESS_IOS = '@supports not (-webkit-touch-callout: none)';
+
+export const stylesOf = (footer: {name: string; page: string; of: string}) => `
+${UNLESS_IOS} {
+  @page {
+    margin: ${PAGE_MARGIN}pt ${PAGE_MARGIN}pt ${PAGE_MARGIN + 16}pt;
+    font: 8pt sans-serif;
+    color: #5f5856;
+    @bottom-left { content: ${cssString(footer.name)}; }
+    @bottom-right {
+      content: ${cssString(`${footer.page} `)} counter(page) ${cssString(` ${footer.of} `)} counter(pages);
+    }
+  }
+}
+* { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; }
+body {
+  font: 10.5pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+  font-variant-ligatures: none;
+  color: #1f1b1a;
+  overflow-wrap: anywhere;
+}
+h1, h2 { font-family: Georgia, 'Noto Serif', serif; line-height: 1.2; break-after: avoid; }
+header { padding: 20pt 22pt; margin-bottom: 18pt; border-radius: 10pt; background: ${dye[100]}; }
+h1 { font-size: 30pt; color: ${dye[950]}; }
+header p { margin-top: 6pt; }
+header .kind { font-weight: 600; color: ${dye[700]}; }
+header .small { font-size: 8.5pt; color: ${dye[800]}; }
+img { display: block; max-width: 100%; max-height: 640pt; border-radius: 10pt; break-inside: avoid; }
+aside { float: right; width: 52%; margin-left: 20pt; }
+aside img { width: 100%; margin-bottom: 10pt; object-fit: contain; }
+main { clear: both; }
+main img { margin: 12pt auto; }
+section { margin-bottom: 11pt; }
+section.short, section p { break-inside: avoid; }
+section p { padding-left: 10pt; text-indent: -10pt; }
+section i { font-style: normal; word-spacing: 3.4pt; color: ${dye[500]}; }
+h2 { margin-bottom: 3pt; font-size: 13pt; color: ${dye[700]}; }
+main section { margin: 0; padding-top: 14pt; }
+main h2 { margin: 0; padding: 6pt 10pt; border-radius: 6pt; background: ${dye[100]}; color: ${dye[950]}; }
+main h2 span { font-weight: normal; color: ${dye[700]}; }
+main section p { padding: 3.5pt 10pt 3.5pt 20pt; }
+main section p + p { border-top: 0.5pt solid #e4e0de; }
+`;
