@@ -61,6 +61,18 @@ export class Mesh<K extends Knot = Knot> {
   }
 }
 
+/** Turns knots anticlockwise about the origin, by an angle in radians. */
+export function rotate(knots: readonly Knot[], angle: number) {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  for (const knot of knots) {
+    const {x, y, cos: ownCos, sin: ownSin} = knot;
+    knot.x = x * cos - y * sin;
+    knot.y = x * sin + y * cos;
+    knot.cos = ownCos * cos - ownSin * sin;
+    knot.sin = ownCos * sin + ownSin * cos;
+  }
+}
+
 /** The shortest way round a tube, as a share of the turn. */
 export const nearest = (turns: number) => turns - Math.floor(turns + 0.5);
 

@@ -1,5 +1,5 @@
 import {clamp, times} from '../maths';
-import type {Knot, Mesh} from './mesh';
+import {type Knot, type Mesh, rotate} from './mesh';
 import {average, sum} from './passes';
 
 export const TURN = 2 * Math.PI;
@@ -89,10 +89,5 @@ export function level({courses, hub}: Mesh, knots: readonly Knot[]) {
   }
   if (hub !== 'chain' && !last.isRound) return;
   const end = first.knots.at(-1)!;
-  const angle = hub === 'chain' ? -Math.atan2(end.y, end.x) : uprighting(last.knots);
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  for (const knot of knots) {
-    [knot.x, knot.y] = [knot.x * cos - knot.y * sin, knot.x * sin + knot.y * cos];
-    [knot.cos, knot.sin] = [knot.cos * cos - knot.sin * sin, knot.cos * sin + knot.sin * cos];
-  }
+  rotate(knots, hub === 'chain' ? -Math.atan2(end.y, end.x) : uprighting(last.knots));
 }

@@ -1,5 +1,6 @@
+import {bendRows} from './bend';
 import type {ClothForm} from './cloth';
-import {type Course, type Knot, type Mesh, nearest} from './mesh';
+import {type Course, type Knot, type Mesh, nearest, rotate} from './mesh';
 import {TURN, coil, isMotif, level} from './motif';
 import {average, sum} from './passes';
 import {relax} from './relax';
@@ -97,10 +98,9 @@ function cutOpen(mesh: Mesh) {
 }
 
 /** A narrow frill would coil up on itself, so its foundation is held straight. */
-function pinFrill({courses}: Mesh) {
+function isFrill({courses}: Mesh) {
   const [first, last] = [courses[0], courses.at(-1)];
-  if (!first || !last || first.girth < 6 * last.top || last.girth < 1.1 * first.girth) return;
-  for (const knot of first.knots) knot.isPinned = true;
+  return first && last && first.girth > 6 * last.top && last.girth > 1.1 * first.girth;
 }
 
 function settleFlat(mesh: Mesh) {
@@ -111,11 +111,20 @@ function settleFlat(mesh: Mesh) {
   } else {
     spreadRows(mesh);
     cutOpen(mesh);
-    pinFrill(mesh);
+    if (isFrill(mesh)) for (const knot of mesh.courses[0]!.knots) knot.isPinned = true;
+    else bendRows(mesh.courses);
   }
   const knots = knotsOf(mesh.courses);
   relax(knots, mesh.links, {steps: 250 + 5 * Math.sqrt(knots.length), wraps: false});
   if (motif) level(mesh, knots);
+  else
+    rotate(
+      knots,
+      -Math.atan2(
+        sum(knots, ({sin}) => sin),
+        sum(knots, ({cos}) => cos),
+      ),
+    );
 }
 
 /** Places every knot: roughly, from the knots that it rests on, and then by relaxing the links. */

@@ -126,7 +126,7 @@ class Posts {
         const {uses, makes} = top.action;
         const legs = isInStitch && makes === 1 ? Math.max(1, uses) : 1;
         top.tilt = ((isBlock ? centre : splay) - middle) / radius;
-        if (!isInStitch) top.rise *= bunches.length > 1 ? 1.04 : 0.9;
+        if (!isInStitch) top.rise *= bunches.length > 1 ? 1.08 : 0.97;
         for (let leg = 0; leg < legs; leg++) {
           const lean = (isBlock ? splay - centre : 0) + 0.9 * ((legs - 1) / 2 - leg);
           this.stand(

@@ -118,13 +118,13 @@ const EDGE = stations(
   [0, -0.6, -0.03, -0.05],
 );
 /** The far layer of a crossing, which lets no daylight through. */
-const BEHIND_CABLE = stations([0, -0.5, 0, -1.2], [0, 0.5, 0, -1.2]);
+const BEHIND_CABLE = stations([0, -0.5, 0, -0.9], [0, 0.5, 0, -0.9]);
 
 function drawCourse(pen: Pen, {knots, heading}: Course<Loop>) {
   let last: Loop | undefined;
   for (const loop of knots) {
     pen.measureFrom(loop);
-    const isJoined = last && last.kind !== 'edge' && loop.kind !== 'edge';
+    const isJoined = last && loop.before && last.kind !== 'edge' && loop.kind !== 'edge';
     const crossesSeam = pen.wraps && last && Math.abs(last.x - loop.x) > 0.5;
     if (!isJoined || crossesSeam || last?.colour !== loop.colour) pen.begin(loop.colour, YARN);
     if (loop.kind === 'edge')

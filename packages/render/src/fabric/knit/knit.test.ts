@@ -51,6 +51,30 @@ describe('knitted fabric', () => {
     expect(way * mean(front.map(point => (point.x - x) * (point.y - y)))).toBeGreaterThan(0.1);
   });
 
+  it('opens a large shawl into a triangle', () => {
+    const rows = times(50, row => [
+      `k2, yo, k${2 * row + 1}, yo, k1, yo, k${2 * row + 1}, yo, k2`,
+      'knit',
+    ]);
+    const shawl = knitted(7, rows.flat());
+    // The spine of 100 garter rows is the diagonal of a square of 50.
+    expect(shawl.bounds.top / (50 * Math.SQRT2)).toBeCloseTo(1, 0.7);
+    expect(widthOf(shawl) / (100 * Math.SQRT2)).toBeCloseTo(1, 0.7);
+  });
+
+  it('keeps a strip straight beside a garter band', () => {
+    expect(widthOf(knitted(20, repeated(40, 'knit', 'p14, k6')))).toBeLessThan(21);
+  });
+
+  it('leaves a neck open between two shoulders', () => {
+    const front = knitted(24, [
+      ...repeated(4, 'knit', 'purl'),
+      'k8, bind off 8 sts, k to end',
+      ...repeated(4, 'purl', 'knit'),
+    ]);
+    expect(edgeAt(front, 0.15) - edgeAt(front, 0.5)).toBeGreaterThan(5);
+  });
+
   it('starts from the left where row 1 is on the wrong side', () => {
     const cloth = clothOf('knit', 'Cast on 8.\nRow 1 (WS): with B p2, with A p6\nRow 2: knit');
     expect(mean(pointsOf(cloth, 'B').map(({x}) => x))).toBeLessThan(-2);

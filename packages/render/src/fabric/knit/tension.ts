@@ -44,13 +44,27 @@ function heightOver(below: Loop, loop: Loop) {
   return differ(loop, loop.before) || differ(loop, loop.after) ? 0.6 : 0.5;
 }
 
-function linkDown(mesh: Mesh<Loop>, loop: Loop, heading: number, slack: number) {
+/** Blocking evens a row out, so that a garter border does not curve a scarf. */
+function raise(loops: readonly Loop[], slack: number) {
+  for (const loop of loops) {
+    if (loop.through.length)
+      loop.rise = slack + average(loop.through, below => heightOver(below, loop));
+    else loop.rise = loop.kind === 'edge' ? 0.2 : ROW_HEIGHT;
+  }
+  const held = loops.filter(loop => loop.through.length);
+  const level = average(held, loop => loop.rise);
+  for (const loop of held) loop.rise = level;
+}
+
+/** Whether stitches were bound off between two loops, as they are between two shoulders. */
+function isParted({through: [one]}: Loop, {through: [other]}: Loop) {
+  const isBoundOff = (loop?: Loop) => loop?.kind === 'edge' && !loop.above.length;
+  if (!one || !other || [one, one.before, one.after].includes(other)) return false;
+  return (isBoundOff(one.before) && isBoundOff(other.after)) || (!one.before && !other.after);
+}
+
+function linkDown(mesh: Mesh<Loop>, loop: Loop, heading: number) {
   const {through, restsOn} = loop;
-  loop.rise = through.length
-    ? slack + average(through, below => heightOver(below, loop))
-    : loop.kind === 'edge'
-      ? 0.2
-      : ROW_HEIGHT;
   through.forEach((below, at) => {
     const gathered = (through.length - 1) / 2 - at;
     const fanned = below.above.indexOf(loop) - (below.above.length - 1) / 2;
@@ -98,6 +112,7 @@ export function tension(mesh: Mesh<Loop>) {
     const dropped = course.knots.filter(loop => loop.fate === 'dropped').length;
     course.knots = course.knots.filter(loop => loop.kind !== 'eyelet' || !loop.fate);
     eachPair(course, (earlier, later) => {
+      if (!course.isRound && isParted(earlier, later)) return;
       const gap = gapBetween(earlier, later);
       earlier.after = later;
       later.before = earlier;
@@ -105,7 +120,8 @@ export function tension(mesh: Mesh<Loop>) {
       later.room += (gap - 1) / 2;
       mesh.link(earlier, later, gap, course.heading < 0 ? LEFTWARDS : RIGHTWARDS);
     });
-    for (const loop of course.knots) linkDown(mesh, loop, course.heading, slack);
+    raise(course.knots, slack);
+    for (const loop of course.knots) linkDown(mesh, loop, course.heading);
     // Dropped yarn overs lengthen the stitches of their row.
     slack = (1.3 * dropped) / (course.knots.length || 1);
   }
