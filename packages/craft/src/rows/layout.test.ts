@@ -151,6 +151,10 @@ describe('knitted layout', () => {
     ]);
   });
 
+  it('makes no new yarn over where one is dropped', () => {
+    expect(readOn(knit, 9, '*k1, drop the yo; rep from * to last st, k1').makes).toBe(5);
+  });
+
   it('reads which way a cable crosses', () => {
     expect(
       readOn(knit, 7, 'C4B, 2/1 LPC')

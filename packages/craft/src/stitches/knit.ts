@@ -202,7 +202,16 @@ export const KNIT_STITCHES = defineStitches<KnitStitchId>('knit', {
     'Move stitches to a holder or spare yarn, to be worked later.',
     {makes: 0, height: 0},
   ],
-  drop: ['drop', 'drop', 'Let the loop fall from the needle on purpose.', {makes: 0, level}],
+  drop: [
+    'drop',
+    'drop',
+    'Let the loop fall from the needle on purpose.',
+    {
+      makes: 0,
+      level,
+      also: 'drop yo, drop the yo, drop next yo, drop yarn over, drop the yarn over',
+    },
+  ],
   wrap: [
     'w&t',
     'wrap and turn',
