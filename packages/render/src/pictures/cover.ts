@@ -3,7 +3,7 @@ import type {Subject} from './plan';
 import {stage} from './staging/stage';
 
 /** Raise it when a change here should make every cover count as stale. */
-export const PICTURE_VERSION = 1;
+export const PICTURE_VERSION = 2;
 
 const COVER_SIZE = 640;
 const CLOSE_UP_STITCHES = 22;
