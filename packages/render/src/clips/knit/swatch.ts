@@ -1,0 +1,84 @@
+import {type Vector, dot, subtract, times} from '../../maths';
+import {COLOURS, type Strand, axis} from '../stage';
+import type {Column, Face} from './column';
+import type {Needle} from './needle';
+import {YARN_BEHIND, YARN_IN_FRONT} from './places';
+import type {Knitting} from './work';
+
+// prettier-ignore
+const LEG: Vector[] = [[3.2, -1, -2.6], [1, -0.3, -2], [1, 0.5, 1.8], [1.4, 3, 2]];
+
+/** One leg of a stitch in `row`, from its foot up through the stitch below. */
+export const legOf = (column: Column, row: number, side: number, face: Face) =>
+  LEG.map(([x, y, z]) => column.place(row - 1, [x * side, y, z * face]));
+
+/** Lays a stitch of the lowest row, whose feet are held as it has no row to pass through. */
+export function layFooted(yarn: Strand, column: Column, row: number, way: number, above: Face) {
+  const foot = (side: number) => () => column.place(row - 1, [2.6 * side, -3, above]);
+  const first = yarn.lay([foot(-way)()]).to;
+  yarn.layLoop([], () => column.ring(row, way, above));
+  const second = yarn.lay([foot(way)()]).to;
+  yarn.grip(first).place = foot(-way);
+  yarn.grip(second).place = foot(way);
+}
+
+/** Lays a stitch on a needle, as the nearest yet to its tip. */
+export function layOnNeedle(
+  yarn: Strand,
+  needle: Needle,
+  column: Column,
+  way: number,
+  via: Vector[],
+) {
+  const at = dot(subtract(column.hanger(), needle.pose.tip), axis(needle.pose));
+  const loop = yarn.layLoop(via, each => needle.holding({loop: each, way})(), at);
+  column.hanger = () => loop.ring().centre;
+  needle.stitches.unshift({loop, strand: yarn, way, slot: column.slot, columns: [column]});
+}
+
+export interface Swatch {
+  /** How many stitches are on the left needle, and how many on the right. */
+  ahead?: number;
+  behind?: number;
+  /** How many finished rows hang under the left needle. */
+  rows?: number;
+  /** What each stitch shows the maker. Row 1 is on the left needle and row 2 on the right. */
+  face?: (row: number, slot: number) => Face;
+}
+
+export const STOCKINETTE = (): Face => 1;
+export const REVERSE_STOCKINETTE = (): Face => -1;
+export const GARTER = (row: number): Face => (row % 2 ? -1 : 1);
+
+/** Flat knitting in one strand, part of the way along a row. */
+export function startRow(work: Knitting, swatch: Swatch = {}) {
+  const {ahead = 7, behind = 5, rows = 5, face = STOCKINETTE} = swatch;
+  const columns = times(ahead + behind, index => work.addColumn(index + 1 - ahead));
+  for (const column of columns) column.top = column.slot > 0 ? 1 : 0;
+  const lowest = 1 - rows;
+  const wayOf = (row: number) => (row % 2 ? 1 : -1);
+  const inOrder = (row: number) => (wayOf(row) > 0 ? columns : columns.toReversed());
+  const tail = () => inOrder(lowest)[0]!.place(lowest - 1, [-5 * wayOf(lowest), -2, 0]);
+  const yarn = work.addStrand(tail(), COLOURS.earlier);
+  yarn.start.place = tail;
+
+  let exit: Vector[] = [];
+  for (let row = lowest; row <= 2; row++) {
+    const way = wayOf(row);
+    if (row === 2) yarn.colour = work.rowColour;
+    for (const column of inOrder(row).filter(({top}) => row <= top + 1)) {
+      const [own, above] = [face(row, column.slot), face(row + 1, column.slot)];
+      if (row === lowest) {
+        layFooted(yarn, column, row, way, above);
+        continue;
+      }
+      const via = [...exit, ...legOf(column, row, -way, own)];
+      if (row <= column.top) yarn.layLoop(via, () => column.ring(row, way, above));
+      else layOnNeedle(yarn, column.top ? work.right : work.left, column, way, via);
+      exit = legOf(column, row, way, own).reverse();
+      work.finger = own > 0 ? YARN_BEHIND : YARN_IN_FRONT;
+    }
+  }
+  work.leadToFinger(yarn, exit);
+  return work;
+}
