@@ -1,8 +1,9 @@
 import type {CatalogueKind} from '@loopling/contract';
-import {and, eq, gt, isNull, lte, ne, or, sql} from 'drizzle-orm';
+import {and, eq, exists, gt, inArray, isNotNull, isNull, lte, ne, or, sql} from 'drizzle-orm';
 import {transaction, type Database, type Queryable} from '../database/connection';
 import {now} from '../database/time';
-import {dated} from './items';
+import {records} from '../sync/tables';
+import {dated, type PatternBody} from './items';
 import {catalogueEdition, catalogueItems as items} from './tables';
 
 export const nextRevision = sql`nextval('catalogue_revisions')`;
@@ -49,4 +50,24 @@ export async function findReleased<Body extends object>(
     .from(items)
     .where(and(isItem(kind, id), ne(items.state, 'withdrawn'), lte(items.publishedAt, now)));
   return item && dated(item.body as Body, item);
+}
+
+/** A withdrawn pattern stays with those who saved or started it, on their other devices too. */
+export async function findWithdrawnInUse(db: Database, userId: string, id: string) {
+  const uses = db
+    .select({id: records.id})
+    .from(records)
+    .where(
+      and(
+        eq(records.userId, userId),
+        inArray(records.kind, ['savedPattern', 'project']),
+        sql`strpos(${records.body}, ${`"patternId":"${id}"`}) > 0`,
+      ),
+    );
+  const wasReleased = and(isNotNull(items.revision), lte(items.publishedAt, now));
+  const [item] = await db
+    .select()
+    .from(items)
+    .where(and(isItem('patterns', id), wasReleased, exists(uses)));
+  return item && dated(item.body as PatternBody, item);
 }

@@ -14,7 +14,7 @@ import {createCloseUps} from './closeUps';
 import {readFeed} from './feed';
 import {cataloguePath} from './files';
 import {pictureUrl, type PatternBody} from './items';
-import {findReleased} from './queries';
+import {findReleased, findWithdrawnInUse} from './queries';
 
 const config = {access: 'public'} as const;
 
@@ -46,7 +46,9 @@ export const catalogueRoutes: Routes = (app, {db, mediaDir, clock}) => {
       },
     },
     async ({params, caller}) => {
-      const pattern = await findReleased<PatternBody>(db, 'patterns', params.id);
+      const pattern =
+        (await findReleased<PatternBody>(db, 'patterns', params.id)) ??
+        (caller && (await findWithdrawnInUse(db, caller.id, params.id)));
       if (!pattern) throw new Refusal('not_found', 'There is no such pattern.');
       if (pattern.premium && !(caller && isPremium(caller, clock()))) {
         throw new Refusal('premium_needed', 'This pattern is for premium users.');

@@ -31,7 +31,7 @@ export function MyPatternsScreen() {
           <EmptyState
             title={t('patterns.mine.empty')}
             message={t('patterns.mine.emptyMessage')}
-            actions={[convert]}
+            actions={[{label: t('projects.browse'), onPress: mine.browse}, convert]}
           />
         </Page>
       </Screen>

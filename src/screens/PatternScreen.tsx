@@ -1,4 +1,13 @@
-import {Card, HeaderButton, PillButton, Screen, Section} from '@components/common';
+import {
+  Card,
+  HeaderButton,
+  Page,
+  PillButton,
+  Screen,
+  Section,
+  type Action,
+} from '@components/common';
+import {CatalogueIntro, MissingSteps} from '@components/library';
 import {ProjectCard} from '@components/list';
 import {
   CheckTally,
@@ -8,38 +17,77 @@ import {
   PatternGone,
   PatternIntro,
   PatternSteps,
+  PrintDialog,
   SizeChoice,
   SizeDialog,
   TermsChoice,
 } from '@components/pattern';
 import {useRecord} from '@hooks/data';
+import {useGallery, useSaving} from '@hooks/library/useCardActions';
+import {useCataloguePattern} from '@hooks/library/useCataloguePattern';
 import {usePatternDetail} from '@hooks/patterns/usePatternDetail';
-import type {Pattern} from '@loopling/contract';
+import type {Pattern, PatternCard} from '@loopling/contract';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {isFromCatalogue} from '@utils/pattern/provenance';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+const IN_THE_INTRO = {yarnWeight: '', finishedSize: ''};
+
+function PicturedIntro({pattern, locked = false}: {pattern: PatternCard; locked?: boolean}) {
+  return <CatalogueIntro pattern={pattern} pictures={useGallery(pattern)} locked={locked} />;
+}
+
+function BesideSave({pattern, main}: {pattern: PatternCard; main: Action}) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <PillButton className="grow" {...useSaving(pattern)} />
+      <PillButton className="grow-[9]" {...main} />
+    </View>
+  );
+}
+
 function PatternDetail({pattern}: {pattern: Pattern}) {
   const {t} = useTranslation();
   const detail = usePatternDetail(pattern);
-  const {shown, outline, openOriginal} = detail;
+  const {shown, outline, openOriginal, printing} = detail;
+  const start = {label: t('patterns.detail.start'), onPress: detail.start};
 
   const actions = (
     <>
       {openOriginal && (
         <HeaderButton icon={BookOpen} label={t('patterns.original.open')} onPress={openOriginal} />
       )}
-      <HeaderButton icon={Pencil} label={t('patterns.detail.edit')} onPress={detail.edit} />
-      <HeaderButton icon={Trash} label={t('patterns.delete.action')} onPress={detail.askToDelete} />
+      <HeaderButton
+        icon={Printer}
+        label={t('library.print.title')}
+        disabled={printing.busy}
+        onPress={printing.ask}
+      />
+      {!isFromCatalogue(pattern) && (
+        <>
+          <HeaderButton icon={Pencil} label={t('patterns.detail.edit')} onPress={detail.edit} />
+          <HeaderButton
+            icon={Trash}
+            label={t('patterns.delete.action')}
+            onPress={detail.askToDelete}
+          />
+        </>
+      )}
     </>
   );
 
   const header = (
     <View className="gap-4">
-      <PatternIntro pattern={pattern} cover={detail.cover} onOpenOriginal={openOriginal} />
+      {isFromCatalogue(shown) ? (
+        <PicturedIntro pattern={shown} />
+      ) : (
+        <PatternIntro pattern={pattern} cover={detail.cover} onOpenOriginal={openOriginal} />
+      )}
       {detail.projects.length > 0 && (
         <Section title={t('patterns.detail.projects')}>
           {detail.projects.map(project => (
@@ -51,7 +99,7 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
           ))}
         </Section>
       )}
-      <PatternFacts pattern={shown} />
+      <PatternFacts pattern={isFromCatalogue(shown) ? {...shown, ...IN_THE_INTRO} : shown} />
       <Section title={t('patterns.detail.steps')}>
         <Card>
           <CheckTally tally={outline.tally} />
@@ -75,7 +123,13 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
       title={t('patterns.detail.title')}
       onBack={detail.back}
       actions={actions}
-      footer={<PillButton label={t('patterns.detail.start')} onPress={detail.start} />}>
+      footer={
+        isFromCatalogue(pattern) ? (
+          <BesideSave pattern={pattern} main={start} />
+        ) : (
+          <PillButton {...start} />
+        )
+      }>
       <PatternSteps
         instructions={shown}
         entries={outline.entries}
@@ -85,17 +139,47 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
       {detail.sizeQuestion && (
         <SizeDialog sizes={pattern.sizes} shown={detail.size} {...detail.sizeQuestion} />
       )}
+      {printing.question && <PrintDialog {...printing.question} />}
       {detail.deleteQuestion && <DeletePatternsDialog {...detail.deleteQuestion} />}
     </Screen>
   );
 }
 
+function FromCatalogue({patternId}: {patternId: string}) {
+  const {t} = useTranslation();
+  const {goBack, navigate} = useNavigation();
+  const {pattern, card, absence, retry} = useCataloguePattern(patternId);
+  if (pattern) return <PatternDetail pattern={pattern} />;
+  if (absence === 'gone') return <PatternGone onBack={goBack} />;
+
+  const locked = absence === 'locked';
+  const main: Action = locked
+    ? {
+        label: t('library.pattern.browseFree'),
+        onPress: () => navigate('Tabs', {screen: 'Library', params: {shelf: 'free'}}, {pop: true}),
+      }
+    : {label: t('patterns.detail.start'), disabled: true, onPress: retry};
+  const reason = <MissingSteps absence={absence} onRetry={retry} />;
+  return (
+    <Screen
+      title={t('patterns.detail.title')}
+      onBack={goBack}
+      footer={card && <BesideSave pattern={card} main={main} />}>
+      <Page>
+        {absence !== 'loading' && reason}
+        {card && <PicturedIntro pattern={card} locked={locked} />}
+        {absence === 'loading' && reason}
+      </Page>
+    </Screen>
+  );
+}
+
 export function PatternScreen({route}: StaticScreenProps<{patternId: string}>) {
-  const {goBack} = useNavigation();
-  const pattern = useRecord('pattern', route.params.patternId);
-  return pattern ? (
-    <PatternDetail key={pattern.id} pattern={pattern} />
+  const {patternId} = route.params;
+  const own = useRecord('pattern', patternId);
+  return own ? (
+    <PatternDetail key={patternId} pattern={own} />
   ) : (
-    <PatternGone onBack={goBack} />
+    <FromCatalogue key={patternId} patternId={patternId} />
   );
 }

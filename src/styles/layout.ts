@@ -1,5 +1,6 @@
 /** Keeps lines readable on a tablet. */
 export const COLUMN = 'w-full max-w-[720px] self-center';
+export const COLUMN_WIDTH = 720;
 
 /** A grid of pictures may be wider than a column of text. */
 export const GRID = 'w-full max-w-[1200px] self-center';

@@ -54,6 +54,7 @@ export class Phone {
   requests: Request[] = [];
   route: (request: Request) => Promise<Response> = passOn;
   life = new Life();
+  services!: Services;
   accounts!: ReturnType<typeof createAccounts>;
 
   constructor(private surroundings = ALONE) {
@@ -72,7 +73,8 @@ export class Phone {
   restart() {
     this.life.dead = true;
     this.life = new Life();
-    this.accounts = createAccounts(this.servicesFor(this.life));
+    this.services = this.servicesFor(this.life);
+    this.accounts = createAccounts(this.services);
     this.accounts.start();
   }
 

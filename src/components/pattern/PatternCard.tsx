@@ -1,12 +1,13 @@
 import {AppText, CARD, TickMark} from '@components/common';
-import type {Pattern} from '@loopling/contract';
+import {PremiumBadge} from '@components/library';
+import type {ListedPattern} from '@utils/pattern/listed';
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Cover} from './Cover';
 
 interface Props {
-  pattern: Pattern;
+  pattern: ListedPattern;
   picture: string | undefined;
   /** Set while several cards are being picked. */
   selected?: boolean;
@@ -38,6 +39,7 @@ export function PatternCard({pattern, picture, selected, onPress, onLongPress}: 
             {t('patterns.by', {designer})}
           </AppText>
         )}
+        {pattern.locked && <PremiumBadge locked />}
       </View>
     </Pressable>
   );

@@ -1,4 +1,6 @@
-import {Choices, ConfirmDialog, Dialog} from '@components/common';
+import {Choices, ConfirmDialog, Dialog, MenuDialog} from '@components/common';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -6,26 +8,45 @@ interface DeleteProps {
   /** Of the first pattern. */
   title: string;
   count: number;
+  /** Library patterns, which can only be unsaved. They are not in `count`. */
+  saved: number;
   projects: number;
   onDelete(withProjects: boolean): void;
   onClose(): void;
 }
 
-export function DeletePatternsDialog({title, count, projects, onDelete, onClose}: DeleteProps) {
+export function DeletePatternsDialog({
+  title,
+  count,
+  saved,
+  projects,
+  onDelete,
+  onClose,
+}: DeleteProps) {
   const {t} = useTranslation();
   const shared = {title: t('patterns.delete.title', {title, count}), onClose};
+  const andUnsaved = saved > 0 ? ` ${t('library.unsave.also', {count: saved})}` : '';
+  if (count === 0)
+    return (
+      <ConfirmDialog
+        title={t('library.unsave.title', {title, count: saved})}
+        message={t('library.unsave.message')}
+        confirm={{label: t('library.unsave.action'), onPress: () => onDelete(false)}}
+        onClose={onClose}
+      />
+    );
   if (projects === 0)
     return (
       <ConfirmDialog
         {...shared}
-        message={t('patterns.delete.final')}
+        message={t('patterns.delete.final') + andUnsaved}
         confirm={{label: t('common.delete'), tone: 'danger', onPress: () => onDelete(false)}}
       />
     );
   return (
     <Dialog
       {...shared}
-      message={t('patterns.delete.used', {count: projects})}
+      message={t('patterns.delete.used', {count: projects}) + andUnsaved}
       actions={[
         {label: t('common.cancel'), tone: 'surface', onPress: onClose},
         {
@@ -71,5 +92,25 @@ export function SizeDialog({sizes, shown, onPick, onClose}: SizeProps) {
         onChange={setSize}
       />
     </ConfirmDialog>
+  );
+}
+
+interface PrintProps {
+  onPick(way: 'print' | 'share'): void;
+  onClose(): void;
+}
+
+export function PrintDialog({onPick, onClose}: PrintProps) {
+  const {t} = useTranslation();
+  return (
+    <MenuDialog
+      title={t('library.print.title')}
+      message={t('library.print.message')}
+      items={[
+        {label: t('library.print.print'), icon: Printer, onPress: () => onPick('print')},
+        {label: t('library.print.share'), icon: Share, onPress: () => onPick('share')},
+      ]}
+      onClose={onClose}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import {AppText, Badge, CARD, LinkRow} from '@components/common';
 import type {Pattern} from '@loopling/contract';
+import {isFromCatalogue, provenanceOf} from '@utils/pattern/provenance';
 import {Image} from 'expo-image';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import {useTranslation} from 'react-i18next';
@@ -14,7 +15,7 @@ interface Props {
 /** The cover, the title and who made it. */
 export function PatternIntro({pattern, cover, onOpenOriginal}: Props) {
   const {t} = useTranslation();
-  const {title, designer, craft, level, category, imageUrls, source, original} = pattern;
+  const {title, designer, craft, category, imageUrls, original} = pattern;
   const picture = {source: {uri: cover}, cachePolicy: 'memory', alt: ''} as const;
   return (
     <View className={CARD}>
@@ -40,7 +41,6 @@ export function PatternIntro({pattern, cover, onOpenOriginal}: Props) {
         {designer !== '' && <AppText colour="muted">{t('patterns.by', {designer})}</AppText>}
         <View className="mt-2 flex-row flex-wrap gap-2">
           <Badge label={t(`common.craft.${craft}`)} />
-          {source === 'catalog' && <Badge label={t(`common.level.${level}`)} />}
           {category !== 'other' && <Badge label={t(`common.category.${category}`)} />}
         </View>
       </View>
@@ -63,12 +63,12 @@ export function PatternIntro({pattern, cover, onOpenOriginal}: Props) {
 }
 
 /** The designer's copyright line, and where a converted pattern came from. */
-export function PatternCredits({pattern: {copyright, original, source}}: {pattern: Pattern}) {
+export function PatternCredits({pattern}: {pattern: Pattern}) {
   const {t} = useTranslation();
   const lines = [
-    copyright,
-    original?.name && t('patterns.detail.convertedFrom', {name: original.name}),
-    source === 'converted' && t('patterns.detail.private'),
+    pattern.copyright,
+    !isFromCatalogue(pattern) && provenanceOf(pattern),
+    pattern.source === 'converted' && t('patterns.detail.private'),
   ];
   return (
     <AppText variant="small" colour="muted" className="px-1 pt-6">

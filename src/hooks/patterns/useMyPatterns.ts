@@ -1,5 +1,4 @@
 import {useSelection} from '@hooks/common';
-import type {Pattern} from '@loopling/contract';
 import {useNavigation} from '@react-navigation/native';
 import {createSearch} from '@utils/search';
 import {useMemo, useState} from 'react';
@@ -17,15 +16,14 @@ export function useMyPatterns() {
 
   const search = useMemo(
     () =>
-      createSearch<Pattern>(patterns, {
+      createSearch(patterns, {
         title: {text: ({title}) => title, weight: 4},
         source: {text: ({designer, original}) => `${designer} ${original?.name ?? ''}`, weight: 2},
         kind: {
           text: ({craft, category}) =>
             `${t(`common.craft.${craft}`)} ${t(`common.category.${category}`)}`,
         },
-        materials: {text: each => [each.yarnWeight, each.toolSize, ...each.materials].join(' ')},
-        pieces: {text: ({steps}) => [...new Set(steps.map(step => step.piece))].join(' ')},
+        contents: {text: ({contents}) => contents()},
       }),
     [patterns, t],
   );
@@ -41,6 +39,7 @@ export function useMyPatterns() {
     deleteQuestion: deletion.question,
     press: (patternId: string) =>
       selection.ids ? selection.toggle(patternId) : navigation.navigate('Pattern', {patternId}),
+    browse: () => navigation.navigate('Tabs', {screen: 'Library'}, {pop: true}),
     convert: () => navigation.navigate('Converter'),
     back: () => navigation.goBack(),
   };

@@ -1,19 +1,30 @@
-import {useRecords} from '@hooks/data';
-import type {Pattern} from '@loopling/contract';
-import {mediaKeysOf} from '@utils/pattern/pictures';
+import {useRecords, useSetting} from '@hooks/data';
+import {useLock} from '@hooks/library/useLock';
+import {useCatalogue} from '@providers/CatalogueProvider';
+import {keptCards} from '@storage/keptPatterns';
+import {listedOwn, listedSaved, type ListedPattern} from '@utils/pattern/listed';
 import {useMemo} from 'react';
 import {usePictures} from './usePictures';
 
-/** A pattern with no cover is pictured by its first page. */
-const pictureKeyOf = (pattern: Pattern) => mediaKeysOf(pattern)[0] ?? '';
-
-/** The user's patterns, the newest first, with the picture for each one's card. */
+/** The user's own and saved patterns, the newest first, with the picture for each one's card. */
 export function useOwnPatterns(limit?: number) {
-  const records = useRecords('pattern');
-  const patterns = useMemo(
-    () => [...records].sort((a, b) => (a.publishedAt < b.publishedAt ? 1 : -1)).slice(0, limit),
-    [records, limit],
-  );
-  const pictures = usePictures(patterns.map(pictureKeyOf));
-  return {patterns, pictureOf: (pattern: Pattern) => pictures[pictureKeyOf(pattern)]};
+  const {cache} = useCatalogue();
+  const {isLocked} = useLock();
+  const own = useRecords('pattern');
+  const saved = useRecords('savedPattern');
+  const [kept] = useSetting(keptCards);
+
+  const patterns = useMemo(() => {
+    const keptById = new Map(kept.map(card => [card.id, card]));
+    const fromLibrary = saved.flatMap(({id, savedAt}) => {
+      const card = keptById.get(id) ?? cache.get('patterns', id);
+      return card ? listedSaved(card, savedAt, isLocked(card)) : [];
+    });
+    return [...own.map(listedOwn), ...fromLibrary]
+      .sort((a, b) => (a.addedAt < b.addedAt ? 1 : -1))
+      .slice(0, limit);
+  }, [own, saved, kept, cache, isLocked, limit]);
+
+  const pictures = usePictures(patterns.map(({pictureKey}) => pictureKey));
+  return {patterns, pictureOf: ({pictureKey}: ListedPattern) => pictures[pictureKey]};
 }

@@ -1,22 +1,28 @@
+import {usePreferences} from '@hooks/account/usePreferences';
 import {useAttempt} from '@hooks/common';
 import {useRecords, useServices, useStore} from '@hooks/data';
 import type {Pattern} from '@loopling/contract';
-import {inSize, inTerms, type Terms} from '@loopling/craft';
+import {inSize, inTerms} from '@loopling/craft';
 import {useNavigation} from '@react-navigation/native';
+import {keep} from '@storage/keptPatterns';
 import {startProject} from '@storage/projects';
 import {checkedOutline} from '@utils/pattern/outline';
 import {coverKeysOf, mediaKeysOf} from '@utils/pattern/pictures';
+import {isFromCatalogue} from '@utils/pattern/provenance';
 import {useMemo, useState} from 'react';
 import {useDeletePatterns} from './useDeletePatterns';
 import {useOpenOriginal} from './useOpenOriginal';
 import {usePictures} from './usePictures';
+import {usePrinting} from './usePrinting';
 
 export function usePatternDetail(pattern: Pattern) {
   const navigation = useNavigation();
   const store = useStore();
   const {newId} = useServices();
   const attempt = useAttempt();
-  const [terms, setTerms] = useState<Terms>();
+  const [preferences] = usePreferences();
+  // A pattern that the user brought in opens in its designer's words.
+  const [terms, setTerms] = useState(isFromCatalogue(pattern) ? preferences.terms : null);
   const [size, setSize] = useState<number | null>(null);
   const [askingSize, setAskingSize] = useState(false);
   const deletion = useDeletePatterns(() => navigation.goBack());
@@ -35,6 +41,7 @@ export function usePatternDetail(pattern: Pattern) {
       // The first of several quick taps has already left this screen.
       if (!navigation.isFocused()) return;
       setAskingSize(false);
+      if (isFromCatalogue(pattern)) keep(store, pattern);
       const worded = terms ? inTerms(pattern, terms) : pattern;
       openProject(startProject(store, {id: newId(), pattern: worded, size: chosen}).id);
     });
@@ -51,6 +58,7 @@ export function usePatternDetail(pattern: Pattern) {
     start: () => (pattern.sizes.length > 1 ? setAskingSize(true) : startInSize()),
     sizeQuestion: askingSize ? {onPick: startInSize, onClose: () => setAskingSize(false)} : null,
     openOriginal: useOpenOriginal(pattern),
+    printing: usePrinting(shown),
     edit: () => navigation.navigate('EditPattern', {patternId: pattern.id}),
     askToDelete: () => deletion.ask([pattern]),
     deleteQuestion: deletion.question,

@@ -1,6 +1,7 @@
 import {useAttempt} from '@hooks/common';
 import {useRecord, useSetting, useStore} from '@hooks/data';
 import type {Project, ProjectSteps} from '@loopling/contract';
+import {keptPattern} from '@storage/keptPatterns';
 import {lostProjects} from '@storage/lostProjects';
 import {
   declinedPlaces,
@@ -21,7 +22,8 @@ export function useOffers({project, steps, guide}: OpenProject) {
   const attempt = useAttempt();
   const [lost] = useSetting(lostProjects(project.id));
   const [declined] = useSetting(declinedPlaces(project.id));
-  const pattern = useRecord('pattern', project.patternId ?? '');
+  const [kept] = useSetting(keptPattern(project.patternId ?? ''));
+  const pattern = useRecord('pattern', project.patternId ?? '') ?? kept ?? undefined;
   const newLines = useMemo(() => {
     const newer = pattern && newerSteps(steps, pattern);
     if (!newer) return null;

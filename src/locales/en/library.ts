@@ -61,7 +61,6 @@ export const library = {
     loading: 'Fetching the steps…',
     offline: 'The steps need a connection. Save a pattern to have it offline.',
     failed: 'The steps did not load.',
-    withdrawn: 'It is no longer in the Library.',
     locked: 'Premium pattern',
     lockedMessage:
       'Its steps, materials and PDF come with Loopling Premium. You can save it for later.',

@@ -21,7 +21,7 @@ export const patterns = {
     title: 'My Patterns',
     search: 'Search my patterns',
     empty: 'No patterns yet',
-    emptyMessage: 'Bring in a PDF, a web page or a printed page, and follow it here row by row.',
+    emptyMessage: 'Save one from the Library, or bring in a PDF, a web page or a printed page.',
     noMatch: 'No patterns match',
     noMatchMessage: 'Try a title, a designer or a yarn.',
     showEvery: 'Show all patterns',
@@ -43,7 +43,10 @@ export const patterns = {
     alone_one: 'Delete the pattern only',
     alone_other: 'Delete the patterns only',
   },
-  gone: {title: 'This pattern is not here', message: 'It may have been deleted.'},
+  gone: {
+    title: 'This pattern is not here',
+    message: 'It may have been deleted, or taken out of the Library.',
+  },
   detail: {
     title: 'Pattern',
     edit: 'Edit pattern',

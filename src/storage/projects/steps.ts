@@ -1,5 +1,5 @@
 import type {Pattern, ProjectSteps} from '@loopling/contract';
-import {carryOver, createGuide, positionIn, type Step} from '@loopling/craft';
+import {carryOver, createGuide, inTerms, positionIn, type Step} from '@loopling/craft';
 import type {Store} from '../store';
 import {placed} from './counting';
 import {stepsOf} from './lifecycle';
@@ -33,7 +33,7 @@ export function newerSteps(own: ProjectSteps, pattern: Pattern) {
   if (!own.source || own.source.updatedAt === pattern.updatedAt) return null;
   const named = pattern.sizes.indexOf(own.source.sizeName);
   const newer = stepsOf(
-    pattern,
+    pattern.source === 'catalog' ? inTerms(pattern, own.terms) : pattern,
     named >= 0 ? named : Math.min(own.source.size, Math.max(0, pattern.sizes.length - 1)),
   );
   return wording(newer) === wording(own) ? null : newer;

@@ -6,7 +6,7 @@ export interface Leaflet {
   /** Under the title: what it is, its level and its time. */
   introduction: string[];
   /** Where the pattern and its pictures come from. */
-  smallPrint: string[];
+  smallPrint: string;
   /** Data URIs. Two stand beside the materials; any more, such as a chart, take the full width. */
   pictures: string[];
   footer: Parameters<typeof stylesOf>[0];
@@ -57,7 +57,7 @@ export function leafletHtml({pattern, introduction, smallPrint, pictures, footer
 <h1>${escaped(pattern.title)}</h1>
 ${kind.map(paragraph('kind')).join('')}
 ${introduction.map(paragraph('introduction')).join('')}
-${smallPrint.map(paragraph('small')).join('')}
+${smallPrint && paragraph('small')(smallPrint)}
 </header>
 ${beside && `<aside>${beside}</aside>`}
 ${sections.slice(0, firstStep).map(section).join('')}
