@@ -98,6 +98,7 @@ export const STARTING: Record<string, Technique> = {
     ),
     legend: {...STITCH_LEGEND, earlier: 'The chain'},
     quick: {seconds: 2.5, caption: 'Single crochet in the next chain'},
+    cameras: camerasOn([1, 5, 0], 59, {front: {elevation: 6}, close: {span: 44, elevation: 26}}),
     perform() {
       const {work, turning} = foundation(8);
       return work.film(() => {
