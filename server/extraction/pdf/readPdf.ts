@@ -1,5 +1,6 @@
 import {CONVERSION_LIMITS} from '@loopling/contract';
 import {ConversionError} from '../errors';
+import {writeLeaflet} from '../layout/leaflet';
 import {sum} from '../layout/lists';
 import {lengthOf, type Sheet} from '../layout/sheet';
 import {writeSheets} from '../layout/write';
@@ -76,5 +77,5 @@ export const readPdf = (path: string, onProgress: OnProgress): Promise<Extracted
     }
 
     const hints = {title: pdf.metadata('Title'), author: pdf.metadata('Author')};
-    return {text: writeSheets(pages.flat()), hints, recognised};
+    return {text: writeLeaflet(pages.flat()) ?? writeSheets(pages.flat()), hints, recognised};
   });

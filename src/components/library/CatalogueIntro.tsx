@@ -23,7 +23,7 @@ function KeyFact({name, value}: {name: string; value: string}) {
 interface Props {
   /** A card alone, until the pattern has arrived or while it is locked. */
   pattern: PatternCard | CataloguePattern;
-  pictures: readonly string[];
+  pictures: readonly (string | undefined)[];
   locked: boolean;
 }
 

@@ -53,7 +53,7 @@ const Category = memo(function Category({card, uri, selected, onChange}: Categor
       aria-checked={selected}
       onPress={() => onChange({category: selected ? null : card.category})}
       className={clsx(
-        'min-w-[68px] grow items-center gap-1 rounded-xl px-0.5 py-1.5 active:opacity-70',
+        'min-w-[68px] grow items-center gap-1 rounded-xl px-1 py-1.5 active:opacity-70',
         selected ? 'bg-dye-300' : 'bg-transparent',
       )}>
       <Picture uri={uri} className="h-14 w-14 rounded-full border-2 border-surface" />

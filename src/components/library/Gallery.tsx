@@ -11,7 +11,7 @@ const FRAME = 34;
 const ROOM_FOR_TWO = 520;
 
 /** Square pictures to swipe through, the close-up last. A wide window shows two at a time. */
-export function Gallery({uris}: {uris: readonly string[]}) {
+export function Gallery({uris}: {uris: readonly (string | undefined)[]}) {
   const {t} = useTranslation();
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 
 /** A catalogue picture that fills its frame. The loopling sleeps where one cannot be fetched. */
 export function Picture({uri, className}: {uri: string | undefined; className: string}) {
-  const [failed, setFailed] = useState<string>();
+  const [failed, setFailed] = useState<string | null | undefined>(null);
   return (
     <View
       aria-hidden
@@ -18,7 +18,7 @@ export function Picture({uri, className}: {uri: string | undefined; className: s
         recyclingKey={uri}
         cachePolicy="memory-disk"
         onError={() => setFailed(uri)}
-        onLoad={() => setFailed(undefined)}
+        onLoad={() => setFailed(null)}
         style={[StyleSheet.absoluteFill, failed === uri && {opacity: 0}]}
       />
     </View>

@@ -105,7 +105,6 @@ export function PrintDialog({onPick, onClose}: PrintProps) {
   return (
     <MenuDialog
       title={t('library.print.title')}
-      message={t('library.print.message')}
       items={[
         {label: t('library.print.print'), icon: Printer, onPress: () => onPick('print')},
         {label: t('library.print.share'), icon: Share, onPress: () => onPick('share')},

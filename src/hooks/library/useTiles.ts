@@ -3,6 +3,7 @@ import {useRecords, useSetting} from '@hooks/data';
 import {useNavigation} from '@react-navigation/native';
 import {keptCards} from '@storage/keptPatterns';
 import {useMemo} from 'react';
+import {useFeedStatus} from './useCards';
 import {useCataloguePictures} from './useCataloguePictures';
 import {useLock} from './useLock';
 
@@ -10,7 +11,11 @@ import {useLock} from './useLock';
 export function useTiles(): Tiles {
   const navigation = useNavigation();
   const [kept] = useSetting(keptCards);
-  const uriOf = useCataloguePictures(kept.flatMap(({imageUrls}) => imageUrls.slice(0, 1)));
+  // With the server in reach, the covers come from there, and one that is saved does not blink.
+  const unreachable = ['offline', 'failed'].includes(useFeedStatus().state);
+  const uriOf = useCataloguePictures(
+    unreachable ? kept.flatMap(({imageUrls}) => imageUrls.slice(0, 1)) : [],
+  );
   const saved = useRecords('savedPattern');
   const {isLocked, openLocked} = useLock();
 

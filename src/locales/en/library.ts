@@ -76,7 +76,6 @@ export const library = {
   },
   print: {
     title: 'Print or share',
-    message: 'The page is in the size and terms that you see here.',
     print: 'Print',
     share: 'Share as PDF',
     preparing: 'Preparing the page…',

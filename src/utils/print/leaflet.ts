@@ -16,7 +16,7 @@ const BESIDE_MATERIALS = 2;
 /** A section of up to this many lines is never split between pages. */
 const SHORT_SECTION = 12;
 const ROW_LABEL = /^(?:rows?|rounds?|rnds?|next \w+)\b[^:.]{0,40}:/i;
-const STEP_NUMBER = /(?: · )?Step \d+ of \d+/;
+const STEP_NUMBER = /(?: · )?Step \d+ of \d+(?: · )?/;
 
 const escaped = (text: string) => text.replace(/[&<>"]/g, mark => `&#${mark.charCodeAt(0)};`);
 const paragraph = (name: string) => (text: string) => `<p class="${name}">${escaped(text)}</p>`;
@@ -46,13 +46,14 @@ export function leafletHtml({pattern, introduction, smallPrint, pictures, footer
   }
   const firstStep = sections.findIndex(({heading}) => STEP_NUMBER.test(heading));
   const beside = pictures.slice(0, BESIDE_MATERIALS).map(image).join('');
+  const name = `${pattern.title.replace(/^(.{60}).+/su, '$1…')} · ${footer.name}`;
 
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <title>${escaped(pattern.title)}</title>
-<style>${stylesOf(footer)}</style>
+<style>${stylesOf({...footer, name})}</style>
 <header>
 <h1>${escaped(pattern.title)}</h1>
 ${kind.map(paragraph('kind')).join('')}

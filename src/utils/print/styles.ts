@@ -39,7 +39,8 @@ header .kind { font-weight: 600; color: ${dye[700]}; }
 header .small { font-size: 8.5pt; color: ${dye[800]}; }
 img { display: block; max-width: 100%; max-height: 640pt; border-radius: 10pt; break-inside: avoid; }
 aside { float: right; width: 52%; margin-left: 20pt; }
-aside img { width: 100%; margin-bottom: 10pt; object-fit: contain; }
+aside img { width: 100%; max-height: 420pt; margin-bottom: 10pt; object-fit: contain; }
+aside img + img { aspect-ratio: 16 / 10; object-fit: cover; }
 main { clear: both; }
 main img { margin: 12pt auto; }
 section { margin-bottom: 11pt; }
@@ -50,6 +51,6 @@ h2 { margin-bottom: 3pt; font-size: 13pt; color: ${dye[700]}; }
 main section { margin: 0; padding-top: 14pt; }
 main h2 { margin: 0; padding: 6pt 10pt; border-radius: 6pt; background: ${dye[100]}; color: ${dye[950]}; }
 main h2 span { font-weight: normal; color: ${dye[700]}; }
-main section p { padding: 3.5pt 10pt 3.5pt 20pt; }
+main section p { padding: 3pt 10pt 3pt 20pt; }
 main section p + p { border-top: 0.5pt solid #e4e0de; }
 `;

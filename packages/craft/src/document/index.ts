@@ -1,4 +1,4 @@
 export * from './compose';
 export type {DocumentHints} from './markup';
-export {outlineOf, writeDocument, type OutlineBlock} from './ownFormat';
+export {isKindLine, outlineOf, writeDocument, writeOutline, type OutlineBlock} from './ownFormat';
 export * from './readDocument';

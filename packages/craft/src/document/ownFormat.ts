@@ -67,16 +67,19 @@ export function outlineOf(pattern: PatternText): OutlineBlock[] {
 
 const MARKS = {title: '# ', heading: '## ', paragraph: ''};
 
-/** A pattern as Markdown. */
-export function writeDocument(pattern: PatternText): string {
+/** Blocks as Markdown. */
+export function writeOutline(blocks: OutlineBlock[]): string {
   const escaped = (text: string) =>
     text.replace(/[\\*_`<|&{]|^[^\p{L}\d(]|(?<=\])[([:]|#$/gu, mark =>
       mark.length > 1 ? mark : `\\${mark}`,
     );
-  return `${outlineOf(pattern)
-    .map(({kind, text}) => MARKS[kind] + escaped(text))
-    .join('\n\n')}\n`;
+  return `${blocks.map(({kind, text}) => MARKS[kind] + escaped(text)).join('\n\n')}\n`;
 }
+
+export const writeDocument = (pattern: PatternText) => writeOutline(outlineOf(pattern));
+
+/** Whether this is the line under the title, which names the craft and the terms. */
+export const isKindLine = (text: string) => KIND.test(text);
 
 const fieldNamed = (text: string) =>
   (Object.keys(FIELDS) as Field[]).find(name => plain(FIELDS[name]) === plain(text));
@@ -103,7 +106,7 @@ function paragraphsOf(lines: Passage[], width: number): string[] {
 
 /** Reads what `outlineOf` laid out, leaving the steps without targets; null for any other text. */
 export function readOwnFormat(lines: Passage[]): PatternText | null {
-  const kindAt = lines.slice(0, 8).findIndex(({text}) => KIND.test(text));
+  const kindAt = lines.slice(0, 8).findIndex(({text}) => isKindLine(text));
   const [, craft, terms] = KIND.exec(plain(lines[kindAt]?.text ?? '')) ?? [];
   const isStep = ({text}: Passage) => text.length < 500 && STEP.test(text);
   const firstStep = lines.find(isStep);

@@ -1,0 +1,94 @@
+import {patternTextSchema} from '@loopling/contract';
+import {retarget} from '@loopling/craft';
+import {createConverter} from '@loopling/server/extraction';
+import {chromium} from '@playwright/test';
+import {leafletHtml} from '@utils/print/leaflet';
+import {mkdtemp, readFile, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {basename, join} from 'node:path';
+import {afterAll, expect, test} from 'vitest';
+import {buildCatalogue} from '../../backoffice/src/catalogue/build';
+import {CONTENT, patternPaths} from '../../backoffice/src/catalogue/folders';
+import {launchOptions} from '../support/browser';
+
+const SPREAD = 30;
+
+const folder = await mkdtemp(join(tmpdir(), 'loopling-print-'));
+const converter = createConverter();
+const browser = await chromium.launch(launchOptions);
+const page = await browser.newPage();
+afterAll(() => Promise.all([browser.close(), converter.close(), rm(folder, {recursive: true})]));
+
+async function printedAndConverted(pattern, leaflet = {}) {
+  const footer = {name: 'Loopling', page: 'Page', of: 'of'};
+  await page.setContent(
+    leafletHtml({pattern, introduction: [], smallPrint: '', pictures: [], footer, ...leaflet}),
+  );
+  const path = join(folder, 'pattern.pdf');
+  await page.pdf({path, format: 'A4'});
+  return (await converter.convert({input: 'file', path}, {folder})).pattern;
+}
+
+/** Paper has no links to videos. */
+const onPaper = pattern =>
+  patternTextSchema.parse({
+    ...pattern,
+    steps: pattern.steps.map(step => ({...step, videoId: null})),
+  });
+
+const all = patternPaths(CONTENT);
+const spread = new Set(
+  Array.from({length: SPREAD}, (_, at) => all[Math.floor((at * all.length) / SPREAD)]),
+);
+const {items, files} = await buildCatalogue(CONTENT, [...spread]);
+const patterns = items.filter(({kind}) => kind === 'patterns').map(({body}) => body);
+
+test.each(patterns)('$title converts back from its PDF unchanged', async pattern => {
+  const cover = await readFile(files[basename(pattern.imageUrls[0])], 'base64');
+  const converted = await printedAndConverted(pattern, {
+    introduction: [pattern.description, 'Beginner · about 3 h'],
+    smallPrint: 'The stitch counts are checked by the app.',
+    pictures: [cover, cover].map(data => `data:image/webp;base64,${data}`),
+  });
+  expect(onPaper(converted)).toEqual(onPaper(pattern));
+});
+
+function withSteps(fields, texts) {
+  const blank = {targetRows: null, targetStitches: null, repeats: null, videoId: null};
+  const pattern = {
+    ...patterns[0],
+    craft: 'crochet',
+    sizes: [],
+    ...fields,
+    steps: texts.map((text, index) => ({...blank, index, text})),
+  };
+  return onPaper({...pattern, steps: retarget(pattern)});
+}
+
+test("a user's text stays text, and the designer and copyright are kept", async () => {
+  const markup = '</style><script>document.title = 1</script><img src=x> &amp; "$&"';
+  const pattern = withSteps(
+    {
+      title: '<b>Tam</b> & co',
+      designer: markup,
+      notes: markup,
+      copyright: '© 2026 <i>The designer</i>',
+    },
+    [`Rnd 1: 6 sc in a magic ring. (6)\n${markup}`],
+  );
+  expect(onPaper(await printedAndConverted(pattern, {smallPrint: markup}))).toEqual(pattern);
+  expect(await page.locator('script, img, h1 b').count()).toBe(0);
+  expect(await page.locator('header').innerText()).toContain(markup);
+});
+
+test('steps that open and close every page alike are not taken for running heads', async () => {
+  const rows = Array.from(
+    {length: 11},
+    (_, at) => `Row ${at + 1}: ${'Sc in next st, dc in next st, '.repeat(9)}turn.`,
+  );
+  const pattern = withSteps(
+    {copyright: '© The designer'},
+    Array(6).fill([...rows, 'Put it aside.'].join('\n')),
+  );
+  expect(onPaper(await printedAndConverted(pattern))).toEqual(pattern);
+});
