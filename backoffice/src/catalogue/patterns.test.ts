@@ -80,6 +80,14 @@ test('time, size, yarn and abbreviations follow from the stitches', () => {
   expect(body.steps).toMatchObject([{piece: 'Coaster', targetRows: 5, targetStitches: 30}]);
 });
 
+test('a chain of ten or more starts a piece', () => {
+  const square = COASTER.replace('span', 'width').replace(
+    /Rnd 1[^]*\(30\)/,
+    'Ch 11.\nRow 1: Sc in 2nd ch from hook and in each ch across, turn. (10)\nRows 2-10: Ch 1, sc in each st, turn. (10)',
+  );
+  expect(checked(square).problems).toEqual([]);
+});
+
 test('a file saved on Windows is the same pattern, with the same cover', () => {
   const saved = checked(`\uFEFF${COASTER.replaceAll('\n', ' \r\n')}`);
   expect(patternItem(saved.file)).toEqual(patternItem(checked(COASTER).file));

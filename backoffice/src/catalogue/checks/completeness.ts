@@ -5,7 +5,7 @@ import {photoPaths} from '../pictures';
 import type {Problem} from '../source';
 import {stitchesOf} from '../stitches';
 
-const STARTS = /\b(magic ring|ch \d|cast on|pick up|join)\b/i;
+const STARTS = /\b(magic ring|ch \d+|cast on|pick up|join)\b/i;
 const ENDS = /\b(fasten off|bind off|cut (the yarns?|both yarns|[A-H])|graft)\b/i;
 
 /** What the steps may call for, and the notion that must then be listed. */
