@@ -71,6 +71,7 @@ test('the app counts with a click and a buzz, says the count, and has it after b
   expectRounds(2);
   expect(stored().row).toBe(2);
   expect(trigger).toHaveBeenCalledTimes(4);
+  await act(async () => jest.advanceTimersByTime(1));
   expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalledTimes(4);
   const spoken = '2 rounds done. Now: round 3';
   if (Platform.OS === 'ios')

@@ -51,7 +51,7 @@ const faults = page =>
       .map(element => ({
         name: name(element),
         box: element.getBoundingClientRect(),
-        pressed: element.role !== 'img',
+        pressed: element.role !== 'group',
       }));
     const overlap = (a, b) =>
       Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 &&

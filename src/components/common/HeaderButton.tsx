@@ -1,5 +1,6 @@
 import {useTheme} from '@styles/ThemeContext';
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {Pressable} from 'react-native';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** A bare outline icon with a thumb-sized target. */
-export function HeaderButton({
+export const HeaderButton = memo(function HeaderButton({
   icon: Icon,
   label,
   onPress,
@@ -33,4 +34,4 @@ export function HeaderButton({
       <Icon size={iconSize} color={disabled || checked === false ? theme.outline : theme.ink} />
     </Pressable>
   );
-}
+});

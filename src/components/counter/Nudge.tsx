@@ -1,5 +1,6 @@
 import {AppText} from '@components/common';
 import clsx from 'clsx';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 export interface NudgeProps {
@@ -10,7 +11,12 @@ export interface NudgeProps {
 }
 
 /** A reminder. Its colour is a dot and a faint wash, so that any colour leaves it readable. */
-export function Nudge({lead, text, colour, slim}: NudgeProps & {slim?: boolean}) {
+export const Nudge = memo(function Nudge({
+  lead,
+  text,
+  colour,
+  slim,
+}: NudgeProps & {slim?: boolean}) {
   const solid = colour.slice(0, 7);
   return (
     <View className="overflow-hidden rounded-2xl bg-surface">
@@ -30,4 +36,4 @@ export function Nudge({lead, text, colour, slim}: NudgeProps & {slim?: boolean})
       </View>
     </View>
   );
-}
+});

@@ -44,7 +44,7 @@ const Digit = memo(function Digit({digit, size}: {digit: number; size: number}) 
 export function RollingNumber({value, size, label}: {value: number; size: number; label: string}) {
   const digits = [...String(value)];
   return (
-    <View accessible role="img" aria-label={label} testID="row-count" className="flex-row">
+    <View accessible role="group" aria-label={label} testID="row-count" className="flex-row">
       {digits.map((digit, at) => (
         <Digit key={digits.length - at} digit={Number(digit)} size={size} />
       ))}

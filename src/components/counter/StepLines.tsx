@@ -21,6 +21,7 @@ interface Props extends Wording {
 
 /** The rest of a long step is in the outline, so that a tap costs the same in any pattern. */
 const LINES_AHEAD = 12;
+const PROSE_LINES = 60;
 const LINE_SIZES = {roomy: 'title', plain: 'strong', slim: 'label'} as const;
 
 const Line = memo(function Line({quiet, ...props}: Wording & {text: string; quiet: boolean}) {
@@ -61,7 +62,11 @@ export function StepLines({standing, size, onSeeAll, ...wording}: Props) {
   const scrolled = useRef(false);
   const {lines, row, rows, leg, position} = standing;
   const at = row?.lineIndex ?? -1;
-  const end = row ? at + 1 + LINES_AHEAD : lines.length;
+  // Of a finished step, what matters is what follows its last row.
+  const start = standing.closed
+    ? Math.max(0, lines.map(({unit}) => unit !== null).lastIndexOf(true))
+    : at + 1;
+  const end = start + (row ? LINES_AHEAD : PROSE_LINES);
   // A cast-on or a foundation chain stays in view until the counting starts.
   const starting = rows === 0 && position.stitch === 0;
   const linesFrom = (from: number, to: number, quiet: boolean) =>
@@ -89,7 +94,7 @@ export function StepLines({standing, size, onSeeAll, ...wording}: Props) {
           </AppText>
         )}
         <CurrentLine {...wording} standing={standing} size={size} />
-        {!(row && size === 'slim') && linesFrom(at + 1, end, row !== null)}
+        {!(row && size === 'slim') && linesFrom(start, end, row !== null)}
         {end < lines.length && size !== 'slim' && (
           <Pressable
             role="button"

@@ -80,7 +80,7 @@ export const Stepper = memo(function Stepper({
       </View>
       <View
         accessible
-        role="img"
+        role="group"
         aria-label={
           target ? t('tracker.valueOf', {name, value, target}) : t('tracker.value', {name, value})
         }

@@ -28,21 +28,51 @@ const Extra = memo(function Extra({
   );
 });
 
-interface Props {
-  tracker: Tracker;
+interface Room {
   width: number;
   /** Further counters scroll within this height. */
   maxHeight: number;
-  withNextStitch: boolean;
 }
 
-export function StitchPanel({tracker, width, maxHeight, withNextStitch}: Props) {
+function readingsOf({standing, guide, mood, switches, extras, enter, flip, show}: Tracker) {
+  const {
+    position: {stitch, repeat},
+    passes,
+    length,
+    closed,
+    stitchTarget,
+    leg,
+  } = standing;
+  const live = mood === 'counting';
+  const repeats = passes === 1 ? null : passes;
+  return {
+    live,
+    stitch,
+    stitchTarget,
+    repeats,
+    extras,
+    enter,
+    flip,
+    show,
+    open: switches.stitchPanel,
+    // The last pass ends the step instead of adding a repeat.
+    repeat: closed && length && repeats ? repeats : repeat,
+    canStitch: live && !closed,
+    canRepeat: live && !closed && repeat < (passes ?? Infinity) - (leg.step.targetRows ? 1 : 0),
+    checkable: live && checkableRows(guide, standing).length > 0,
+  };
+}
+
+/** It takes plain values, so that a row which changes none of them does not draw it again. */
+const Panel = memo(function Panel({
+  enter,
+  flip,
+  live,
+  words,
+  extras,
+  ...shown
+}: Room & ReturnType<typeof readingsOf> & {words: string}) {
   const {t} = useTranslation();
-  const {standing, guide, enter, flip} = tracker;
-  const {position, passes, length, closed, stitchTarget, leg} = standing;
-  const live = tracker.mood === 'counting';
-  const lastRepeat = (passes ?? Infinity) - (leg.step.targetRows ? 1 : 0);
-  const words = nextStitchLine(t, standing, guide.instructions.terms);
   const onStitch = useCallback(
     (by: number) => enter({kind: by > 0 ? 'stitch' : 'stitchBack'}),
     [enter],
@@ -57,45 +87,56 @@ export function StitchPanel({tracker, width, maxHeight, withNextStitch}: Props) 
     <EdgePanel
       label={t('tracker.stitch.panel')}
       icon={Tally5}
-      open={tracker.switches.stitchPanel}
+      open={shown.open}
       onToggle={onToggle}
-      width={width}>
-      {withNextStitch && words !== '' && (
-        <NextStitchLine
-          words={words}
-          checkable={live && checkableRows(guide, standing).length > 0}
-          onShow={tracker.show}
-        />
+      width={shown.width}>
+      {words !== '' && (
+        <NextStitchLine words={words} checkable={shown.checkable} onShow={shown.show} />
       )}
-      <ScrollView style={{maxHeight}} scrollEnabled={tracker.extras.length > 0} persistentScrollbar>
+      <ScrollView
+        style={{maxHeight: shown.maxHeight}}
+        scrollEnabled={extras.length > 0}
+        persistentScrollbar>
         <View className="flex-row flex-wrap">
           <View className="absolute inset-y-4 left-1/2 w-px bg-dye-200" />
           <Stepper
             name={t('tracker.repeat.name')}
-            value={closed && length && passes! > 1 ? passes! : position.repeat}
-            target={passes === 1 ? null : passes}
+            value={shown.repeat}
+            target={shown.repeats}
             plusLabel={t('tracker.repeat.add')}
             minusLabel={t('tracker.repeat.take')}
-            canAdd={live && position.repeat < lastRepeat}
-            canTake={live && position.repeat > 0}
+            canAdd={shown.canRepeat}
+            canTake={live && shown.repeat > 0}
             onStep={onRepeat}
           />
           <Stepper
             strong
             name={t('tracker.stitch.name')}
-            value={position.stitch}
-            target={stitchTarget}
+            value={shown.stitch}
+            target={shown.stitchTarget}
             plusLabel={t('tracker.stitch.add')}
             minusLabel={t('tracker.stitch.take')}
-            canAdd={live && !closed}
+            canAdd={shown.canStitch}
             canTake={live}
             onStep={onStitch}
           />
-          {tracker.extras.map(counter => (
+          {extras.map(counter => (
             <Extra key={counter.id} counter={counter} live={live} enter={enter} />
           ))}
         </View>
       </ScrollView>
     </EdgePanel>
   );
+});
+
+export function StitchPanel({
+  tracker,
+  withNextStitch,
+  ...room
+}: Room & {tracker: Tracker; withNextStitch: boolean}) {
+  const {t} = useTranslation();
+  const words = withNextStitch
+    ? nextStitchLine(t, tracker.standing, tracker.guide.instructions.terms)
+    : '';
+  return <Panel {...room} {...readingsOf(tracker)} words={words} />;
 }

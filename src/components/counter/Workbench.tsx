@@ -12,7 +12,7 @@ import {ButtonRow} from './ButtonRow';
 import {nudgesOf} from './nudges';
 import {RowDial} from './RowDial';
 import {SidePill} from './SidePill';
-import {StepArea} from './StepArea';
+import {stepActions, StepArea} from './StepArea';
 import {StitchPanel} from './StitchPanel';
 import {TOUCH} from './touch';
 import {Zones} from './Zones';
@@ -54,7 +54,9 @@ export function Workbench({tracker, layout}: {tracker: Tracker; layout: TrackerL
   const slim = layout.step === 'slim';
   const panelWidth = Math.min(WIDEST_PANEL, layout.width * (beside ? COUNTER_SHARE : 1) - 12);
   const nudges = nudgesOf(t, standing, tracker.reminders);
-  const action = restingAction(t, tracker);
+  const onlyReading = slim && standing.isProse && standing.rows === 0;
+  const action =
+    restingAction(t, tracker) ?? (onlyReading ? stepActions(t, tracker)[0] : undefined);
   const stepArea = <StepArea tracker={tracker} nudges={nudges} size={layout.step} />;
   const stepShare = !standing.leg.step.text
     ? 0.32

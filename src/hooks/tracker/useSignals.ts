@@ -18,7 +18,8 @@ export function useSignals({click, haptics}: CounterSwitches) {
   return useCallback(
     (signal: Signal) => {
       if (haptics) vibrate(signal);
-      sounds.current?.play(signal);
+      // Starting a sound takes a moment, and the count is drawn first.
+      setTimeout(() => sounds.current?.play(signal));
     },
     [haptics],
   );

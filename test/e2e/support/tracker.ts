@@ -7,7 +7,7 @@ export const currentLine = page => page.getByTestId('current-line');
 export const shown = (page, text) => page.getByText(text, {exact: true}).filter({visible: true});
 
 /** A small counter, by what a screen reader says of it: "Stitch: 3 of 24". */
-export const counter = (page, words) => page.getByRole('img', {name: new RegExp(`^${words}\\b`)});
+export const counter = (page, words) => page.getByRole('group', {name: new RegExp(`^${words}\\b`)});
 
 export async function openProject(page, server, {email, name}) {
   await startSignedIn(page, server, email);
