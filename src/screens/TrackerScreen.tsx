@@ -1,5 +1,6 @@
 import {HeaderButton, Screen} from '@components/common';
 import {
+  AfterTheCount,
   MissingProject,
   ProgressStrip,
   TrackerButtons,
@@ -44,11 +45,13 @@ function OpenTracker(open: OpenProject) {
     running: tracker.working,
   };
   const strip = (
-    <ProgressStrip
-      progress={tracker.standing.progress}
-      pace={project.pace}
-      timer={switches.timer && !headless ? timer : null}
-    />
+    <AfterTheCount>
+      <ProgressStrip
+        progress={tracker.standing.progress}
+        pace={project.pace}
+        timer={switches.timer && !headless ? timer : null}
+      />
+    </AfterTheCount>
   );
 
   return (

@@ -1,5 +1,6 @@
 import {PillButton, RoundButton, type Action} from '@components/common';
 import type {Tracker} from '@hooks/tracker/useTracker';
+import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -11,8 +12,7 @@ import {EdgePanel} from './EdgePanel';
 import {HistoryLines} from './HistoryLines';
 import {TOUCH} from './touch';
 
-type Size = 44 | 52;
-type UndoProps = {size: Size; canUndo: boolean} & Pick<Tracker, 'enter'>;
+type UndoProps = {size: 44 | 52; canUndo: boolean} & Pick<Tracker, 'enter'>;
 
 const UndoButton = memo(function UndoButton({size, canUndo, enter}: UndoProps) {
   const {t} = useTranslation();
@@ -30,7 +30,11 @@ const UndoButton = memo(function UndoButton({size, canUndo, enter}: UndoProps) {
   );
 });
 
-const Circles = memo(function Circles({show, ...undo}: UndoProps & Pick<Tracker, 'show'>) {
+const Circles = memo(function Circles({
+  show,
+  withEnd,
+  ...undo
+}: UndoProps & Pick<Tracker, 'show'> & {withEnd: boolean}) {
   const {t} = useTranslation();
   const look = {tone: 'accent', size: undo.size} as const;
   return (
@@ -49,29 +53,44 @@ const Circles = memo(function Circles({show, ...undo}: UndoProps & Pick<Tracker,
         label={t('tracker.edit.action')}
         onPress={() => show({kind: 'edit'})}
       />
+      {withEnd && (
+        <RoundButton
+          {...look}
+          icon={Check}
+          label={t('tracker.step.longEnough')}
+          onPress={() => undo.enter({kind: 'done'})}
+        />
+      )}
     </View>
   );
 });
 
 interface Props {
   tracker: Tracker;
-  size: Size;
+  tall: boolean;
   panelWidth: number;
   /** Takes the place of the round buttons. */
   action?: Action;
 }
 
 /** Undo, reset and edit. The history slides in over them. */
-export function ButtonRow({tracker, size, panelWidth, action}: Props) {
+export function ButtonRow({tracker, tall, panelWidth, action}: Props) {
   const {t} = useTranslation();
   const [pulledOut, toggle] = useReducer(shown => !shown, false);
   const open = pulledOut && !action;
   const {enter, show, project, mood} = tracker;
+  const {step} = tracker.standing.leg;
+  const size = tall ? 52 : 44;
+  const withEnd = !tall && Boolean(step.openEnded && step.text);
   const undo = {enter, canUndo: mood === 'counting' && Boolean(project.history?.length)};
   return (
     <View className="items-center justify-center" style={[TOUCH.between, {minHeight: size + 20}]}>
       {!open &&
-        (action ? <PillButton {...action} /> : <Circles {...undo} size={size} show={show} />)}
+        (action ? (
+          <PillButton {...action} />
+        ) : (
+          <Circles {...undo} size={size} show={show} withEnd={withEnd} />
+        ))}
       <View className="absolute inset-y-0 left-0 justify-center" style={TOUCH.between}>
         <EdgePanel
           label={t('tracker.history.title')}

@@ -3,7 +3,7 @@ import {memo, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 
-const SPRING = {duration: 260, dampingRatio: 0.75};
+const SPRING = {duration: 200, dampingRatio: 0.75};
 
 const Digit = memo(function Digit({digit, size}: {digit: number; size: number}) {
   const {ink} = useTheme();

@@ -51,7 +51,9 @@ export function StepArea({tracker, size, nudges}: Props) {
   const offer = offers.lost ? 'otherPlace' : offers.newLines ? 'update' : null;
   const hasText = standing.leg.step.text !== '';
   const slim = size === 'slim';
-  const actions = slim ? [] : stepActions(t, tracker);
+  // On a small screen the line needs the room, and the round buttons or the menu have these.
+  const crowded = slim || (size === 'plain' && hasText && standing.leg.step.openEnded);
+  const actions = crowded ? [] : stepActions(t, tracker);
   const notices = (nudges.length > 0 || offer) && tracker.mood !== 'finished' && (
     <ScrollView
       tabIndex={0}

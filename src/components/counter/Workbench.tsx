@@ -5,8 +5,10 @@ import clsx from 'clsx';
 import type {TFunction} from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AfterTheCount} from './AfterTheCount';
 import {Announcer} from './Announcer';
 import {ButtonRow} from './ButtonRow';
 import {nudgesOf} from './nudges';
@@ -57,7 +59,9 @@ export function Workbench({tracker, layout}: {tracker: Tracker; layout: TrackerL
   const onlyReading = slim && standing.isProse && standing.rows === 0;
   const action =
     restingAction(t, tracker) ?? (onlyReading ? stepActions(t, tracker)[0] : undefined);
-  const stepArea = <StepArea tracker={tracker} nudges={nudges} size={layout.step} />;
+  const scene = `${mood} ${standing.leg.index} ${standing.closed} ${layout.width} ${layout.step}`;
+  const later = (part: ReactNode) => <AfterTheCount scene={scene}>{part}</AfterTheCount>;
+  const stepArea = later(<StepArea tracker={tracker} nudges={nudges} size={layout.step} />);
   const stepShare = !standing.leg.step.text
     ? 0.32
     : standing.isProse && !slim && !action
@@ -85,32 +89,29 @@ export function Workbench({tracker, layout}: {tracker: Tracker; layout: TrackerL
         <View
           className={clsx('flex-1', roundButtons ? 'pb-3 pt-1' : 'pb-1.5', tall && 'gap-1')}
           style={TOUCH.between}>
-          {side && layout.sidePill && (
-            <SidePill side={side} mirrored={mirrored} onPress={tracker.turnSide} />
-          )}
+          {side &&
+            layout.sidePill &&
+            later(<SidePill side={side} mirrored={mirrored} onPress={tracker.turnSide} />)}
           <RowDial tracker={tracker} flat={!tall} side={layout.sidePill ? null : side} />
-          {roundButtons && (
-            <ButtonRow
-              tracker={tracker}
-              size={tall ? 52 : 44}
-              panelWidth={panelWidth}
-              action={action}
-            />
-          )}
+          {roundButtons &&
+            later(
+              <ButtonRow tracker={tracker} tall={tall} panelWidth={panelWidth} action={action} />,
+            )}
           {action && !roundButtons ? (
             <PillButton {...action} className="self-center" />
           ) : (
-            mood !== 'finished' && (
+            mood !== 'finished' &&
+            later(
               <StitchPanel
                 tracker={tracker}
                 width={panelWidth}
                 maxHeight={tall ? 176 : 96}
                 withNextStitch={layout.nextStitch}
-              />
+              />,
             )
           )}
         </View>
-        <Announcer tracker={tracker} nudges={nudges} />
+        {later(<Announcer tracker={tracker} nudges={nudges} />)}
       </View>
       {beside && <View className="flex-1 p-3">{stepArea}</View>}
     </View>

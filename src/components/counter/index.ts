@@ -1,3 +1,4 @@
+export * from './AfterTheCount';
 export * from './ColourChoice';
 export * from './dialogs/SettingsDialogs';
 export * from './dialogs/TrackerDialogs';
