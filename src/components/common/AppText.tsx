@@ -28,5 +28,13 @@ interface Props extends TextProps {
 }
 
 export function AppText({variant = 'body', colour = 'ink', className, ...props}: Props) {
-  return <Text className={clsx(VARIANTS[variant], COLOURS[colour], className)} {...props} />;
+  // A phone's Text, unlike its View, ignores aria-live.
+  const live = props['aria-live'] === 'off' ? 'none' : props['aria-live'];
+  return (
+    <Text
+      accessibilityLiveRegion={live}
+      className={clsx(VARIANTS[variant], COLOURS[colour], className)}
+      {...props}
+    />
+  );
 }

@@ -1,8 +1,9 @@
+import {AppText} from '@components/common';
 import type {Tracker} from '@hooks/tracker/useTracker';
 import {legTitle, rowWords} from '@utils/trackerWords';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform, Text} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {nextStitchLine} from './NextStitchLine';
 import type {NudgeProps} from './Nudge';
 
@@ -36,12 +37,13 @@ export function Announcer({
   }, [words]);
 
   return (
-    <Text
+    <AppText
       testID="announcement"
       aria-live="polite"
       numberOfLines={1}
-      className="absolute h-px w-px text-transparent">
+      className="absolute h-px w-px "
+      style={{color: 'transparent'}}>
       {words}
-    </Text>
+    </AppText>
   );
 }
