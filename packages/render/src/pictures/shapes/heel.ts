@@ -27,8 +27,14 @@ export function withHeel(part: PlannedPart): {work: Work[]; heel: number[]} {
   const depth = Math.ceil((model.total ?? 24) * (knitted ? 0.4 : tall ? 0.17 : 0.31));
   const wedge = times(depth, (): Work => ({...model, number: null, stitches: () => stitches}));
   const opening = part.work.slice(0, part.work.indexOf(rows[0]!));
+  // The round after the heel goes into its turned rows, which are left out, so it is drawn plain.
+  const after = rounds
+    .slice(before)
+    .map((round, at) =>
+      at === 0 && before === turnedAt ? {...round, stitches: () => null} : round,
+    );
   return {
-    work: [...opening, ...rounds.slice(0, before), ...wedge, ...rounds.slice(before)],
+    work: [...opening, ...rounds.slice(0, before), ...wedge, ...after],
     heel: [before, before + depth],
   };
 }
