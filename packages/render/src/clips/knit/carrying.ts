@@ -33,6 +33,7 @@ export function liftOver(work: Knitting) {
   work.sweep(1.5, carry(work, YARN_BEHIND, [-12, 32, 6]));
   const made = catchYarn(work, 11, 30);
   made.slot = makeRoom(work);
+  made.loop.root = () => work.beads.at(made.loop.apex);
   right.stitches.unshift(made);
   work.play(0.4, handOver(made.loop, right.holding(made, 25, 65)));
   moveOn(work, dye(work, made));

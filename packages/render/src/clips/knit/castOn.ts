@@ -1,14 +1,14 @@
-import {type Vector, ease, lerp} from '../../maths';
-import {type Ring, type Track, during, through} from '../stage';
+import type {Vector} from '../../maths';
+import {type Ring, during, through} from '../stage';
 import {expectDrawn} from './checks';
 import {KNITWISE} from './entries';
 import {choose, insert, sag} from './insert';
-import type {Stitch} from './needle';
+import {gripLegs, lead} from './grips';
 import {YARN_LOW, towards} from './places';
 import {type Lesson, drawThrough, dye, moveOn, seat} from './stitches';
 import {layOnNeedle} from './swatch';
 import {share, take} from './transfers';
-import {type Knitting, type Step, together} from './work';
+import type {Knitting, Step} from './work';
 import {wrap} from './wrap';
 
 /** Cast-on stitches sit closer than those of a fabric, in slots. */
@@ -43,20 +43,6 @@ export function startWithSlipKnot(work: Knitting) {
   return work;
 }
 
-/** Keeps a stitch's legs down under the needle, as friction does when there is no fabric yet. */
-function holdFeet(work: Knitting, stitch: Stitch): Track {
-  const {loop, strand, slot} = stitch;
-  const column = work.addColumn(slot);
-  stitch.columns = [column];
-  const feet = [work.beads.walk(loop.head[0]!, -3), work.beads.walk(loop.head.at(-1)!, 3)];
-  const holds = feet.map((bead): Track => {
-    const grip = strand.grip(bead);
-    const from = grip.place();
-    return time => (grip.place = () => lerp(from, column.place(0, [-1.5, -0.5, 1]), ease(time)));
-  });
-  return together(column.hangFrom(loop), ...holds);
-}
-
 /** The knitted cast-on: knits the newest stitch, and puts the loop back on the left needle. */
 export function castOn(work: Knitting, lesson: Lesson & {on?: Step} = {}) {
   work.tell(lesson.insert);
@@ -69,13 +55,16 @@ export function castOn(work: Knitting, lesson: Lesson & {on?: Step} = {}) {
   drawThrough(work, KNITWISE, made);
   expectDrawn(work, old, made, KNITWISE);
   made.slot += SPACING;
+  const column = work.addColumn(made.slot);
+  made.columns = [column];
   work.play(
     0.5,
     seat(work, made),
     work.move(work.right, through([10, 1, 6], 8, 34, -20), 8),
     take(work, work.left),
     sag([old], 0),
-    holdFeet(work, made),
+    column.hangFrom(made.loop),
+    lead(gripLegs(made, 3), () => column.place(0, [-1.5, -0.5, 1])),
   );
 
   work.tell(lesson.on);

@@ -1,4 +1,4 @@
-import {dot, scale, subtract, add, type Vector} from '../../maths';
+import {distance, dot, scale, subtract, add, type Vector} from '../../maths';
 import {type Loop, angleAround, strandsOver, threading} from '../stage';
 import type {Face} from './column';
 import type {Entry} from './entries';
@@ -13,10 +13,13 @@ export function expectOn(
   stitches: Pick<Stitch, 'loop' | 'way'>[] = needle.stitches,
   height = 5,
 ) {
+  const mounted = (loop: Loop, way = -1) => loop.name + (way * needle.hand > 0 ? '+' : '-');
+  const sliding = work.onCord.map(loop => mounted(loop));
+  const over = work.strands.flatMap(strand => strandsOver(strand, needle.pose, height));
   work.expect(
     `yarn over the ${needle === work.left ? 'left' : 'right'} needle`,
-    work.strands.flatMap(strand => strandsOver(strand, needle.pose, height)).sort(),
-    stitches.map(({loop, way}) => loop.name + (way * needle.hand > 0 ? '+' : '-')).sort(),
+    over.filter(name => !sliding.includes(name)).sort(),
+    stitches.map(({loop, way}) => mounted(loop, way)).sort(),
   );
 }
 
@@ -60,4 +63,35 @@ export function expectInFront(work: Knitting, front: Loop, back: Loop) {
     );
   const ahead = dot(subtract(middle(front), middle(back)), towards(118));
   work.expect('the stitch in front', (ahead > 0 ? front : back).name, front.name);
+}
+
+/** Points down both legs of a loop, from its head to where they enter its root. */
+function legsOf({beads}: Knitting, {head, root}: Loop) {
+  const points: Vector[] = [];
+  for (const [start, step] of [
+    [head[0]!, -0.1],
+    [head.at(-1)!, 0.1],
+  ] as const) {
+    const last = beads.walk(start, 300 * step);
+    for (
+      let bead = start;
+      bead !== last && distance(beads.at(bead), root!()) > 4;
+      bead = beads.walk(bead, step)
+    ) {
+      points.push(beads.at(bead));
+    }
+  }
+  return points;
+}
+
+/** Two pairs have changed places, and wherever the maker sees their legs overlap, `front` is nearer. */
+export function expectCrossed(work: Knitting, front: Stitch[], back: Stitch[]) {
+  const [across, out] = [towards(28), towards(118)];
+  const points = (pair: Stitch[]) => pair.flatMap(({loop}) => legsOf(work, loop));
+  const behind = points(back);
+  const overlaps = points(front)
+    .flatMap(point => behind.map(other => subtract(point, other)))
+    .filter(apart => Math.hypot(dot(apart, across), apart[1]) < 1);
+  work.expect('whether the pairs cross', overlaps.length > 0, true);
+  work.expect('crossings the wrong way', overlaps.filter(apart => dot(apart, out) < 0).length, 0);
 }

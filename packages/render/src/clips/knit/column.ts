@@ -22,8 +22,6 @@ export class Column {
   constructor(
     private readonly course: Course,
     readonly slot: number,
-    /** How many rows higher the needle is here than at the next stitch. */
-    private readonly rise: (slot: number) => number,
   ) {}
 
   get heading() {
@@ -33,7 +31,7 @@ export class Column {
   /** A place to the right of, above and in front of the middle of one of its stitches. */
   place(row: number, [right, up, front]: Vector = [0, 0, 0]) {
     const {heading, top} = this;
-    const level = ROW * (top - this.rise(this.slot)) - DROP;
+    const level = ROW * (top - this.course.rise(this.slot)) - DROP;
     const rest = add(this.course.point(this.slot), UP, level);
     const [x, y, z] = subtract(this.hanger(), rest);
     const away = magnitude([x, 0, z]);
@@ -58,9 +56,31 @@ export class Column {
     };
   }
 
-  /** Without a loop, it lies at rest. */
-  hangFrom(loop?: Loop): Track {
-    const to = () => loop?.ring().centre ?? this.course.point(this.slot);
+  /** The head of a bound-off stitch, which lies flat over this column as a link of a chain. */
+  link(way: number): Ring {
+    return {
+      centre: this.place(this.top, [0.6, 3.4, 0.8]),
+      up: scale(this.across, -1),
+      side: scale(add(towards(this.heading + 90), UP, -0.5), way),
+      radius: 3,
+      sweep: 90,
+      legs: 1.5,
+    };
+  }
+
+  hangFrom(loop: Loop) {
+    return this.hangAt(() => loop.ring().centre);
+  }
+
+  /** With no loop of its own, it lies at rest, or is drawn along by a neighbour. */
+  letGo(neighbour?: Column) {
+    const {course, slot} = this;
+    if (!neighbour) return this.hangAt(() => course.point(slot));
+    const drawn = () => subtract(neighbour.hanger(), course.point(neighbour.slot));
+    return this.hangAt(() => add(course.point(slot), drawn(), 0.8));
+  }
+
+  hangAt(to: () => Vector): Track {
     const from = this.hanger();
     return time => {
       this.hanger = () => lerp(from, to(), ease(time));

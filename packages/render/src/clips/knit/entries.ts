@@ -88,13 +88,14 @@ export const inserted = ({hole, yaw, pitch}: Entry, depth: number) =>
 
 /** The head of one of `count` stitches opened together, counted from the left tip. */
 export function opened({ring, turns}: Entry, way: number, index: number, count: number): Ring {
-  const {heading, centre, radius, ...rest} = ring;
+  const {heading, centre, up, radius, legs} = ring;
   const wider = turns ? count - 1 : 0;
   return {
-    ...rest,
+    up,
     centre: add(centre, axis(LEFT_AT_REST), 3 * (index - (count - 1) / 2)),
     side: scale(towards(heading - 5 * wider), way),
     radius: radius + 0.5 * wider,
-    sweep: 98,
+    sweep: 98 - 10 * wider,
+    legs: legs + 2.5 * wider,
   };
 }

@@ -3,7 +3,8 @@ import {type Ring, during, handOver, through} from '../stage';
 import {makeRoom, part} from './carrying';
 import {expectDrawn, expectOn} from './checks';
 import {BACK_LOOP, KNITWISE} from './entries';
-import {choose, insert, light, sag} from './insert';
+import {gripLegs, lead} from './grips';
+import {choose, insert, light} from './insert';
 import type {Stitch} from './needle';
 import {UP, YARN_BEHIND, YARN_LOW, towards} from './places';
 import {type Lesson, drawThrough, dye, moveOn, seat, slideOff} from './stitches';
@@ -21,8 +22,14 @@ export function knitFrontAndBack(work: Knitting, front: Lesson, back: Lesson) {
   work.tell(front.draw);
   drawThrough(work, KNITWISE, first);
   first.slot = makeRoom(work) - 0.25;
-  work.sweep(0.5, seat(work, first), carry(work, YARN_LOW));
   expectDrawn(work, old, first, KNITWISE);
+  const legs = gripLegs(first, 4);
+  work.sweep(
+    0.5,
+    seat(work, first),
+    carry(work, YARN_LOW),
+    lead(legs, () => [1, -9.5, 5]),
+  );
 
   work.tell(back.insert);
   work.play(0.3, dye(work, first));
@@ -31,6 +38,7 @@ export function knitFrontAndBack(work: Knitting, front: Lesson, back: Lesson) {
   const second = wrap(work, 1);
   drawThrough(work, BACK_LOOP, second);
   expectDrawn(work, old, second, BACK_LOOP);
+  for (const grip of legs) first.strand.letGo(grip);
   work.tell(back.off);
   slideOff(work, KNITWISE, second);
   moveOn(work, seat(work, second), dye(work, second), carry(work, YARN_BEHIND));
@@ -51,7 +59,7 @@ export function findBar(work: Knitting): Stitch {
   return stitch;
 }
 
-const UNDER_BAR: Vector = [4.5, -2, 0];
+const UNDER_BAR: Vector = [4.5, -4, 0];
 
 /** Lifts the bar on to the left needle, going under it from the front (1) or the back (-1). */
 export function liftBar(work: Knitting, bar: Stitch, from: 1 | -1) {

@@ -1,7 +1,10 @@
+import {CABLES} from './techniques/cables';
 import {DECREASING} from './techniques/decreasing';
 import {EDGES} from './techniques/edges';
+import {FINISHING} from './techniques/finishing';
 import {INCREASING} from './techniques/increasing';
 import {MOVING} from './techniques/moving';
+import {NEW_ROWS} from './techniques/newRows';
 import {PLAIN_STITCHES} from './techniques/plain';
 
 export const KNIT_TECHNIQUES = {
@@ -10,4 +13,7 @@ export const KNIT_TECHNIQUES = {
   ...MOVING,
   ...INCREASING,
   ...DECREASING,
+  ...CABLES,
+  ...NEW_ROWS,
+  ...FINISHING,
 };

@@ -1,9 +1,9 @@
 import {type Vector, add, scale} from '../../maths';
-import {type Ring, type Track, during, handOver, threading, through, tween} from '../stage';
+import {type Track, during, handOver, threading, through, tween} from '../stage';
 import {expectOn} from './checks';
 import {advanceFor, light, sag} from './insert';
 import type {Stitch} from './needle';
-import {LAST_STITCH, UP, leftReaching, towards} from './places';
+import {LAST_STITCH, UP, leftReaching} from './places';
 import {moveOn, withdrawLeft} from './stitches';
 import {type Knitting, type Step, together} from './work';
 
@@ -16,15 +16,11 @@ export type Collar = (outer: Stitch, inner: Stitch) => Track;
 /** Flat along the edge, as a link of a chain. */
 export const IN_CHAIN: Collar = (outer, inner) => {
   const column = inner.columns[0]!;
-  const link = (): Ring => ({
-    centre: column.place(column.top, [0.6, 3.4, 0.8]),
-    up: scale(column.across, -1),
-    side: scale(add(towards(column.heading + 90), UP, -0.5), outer.way),
-    radius: 3,
-    sweep: 90,
-    legs: 1.5,
-  });
-  return together(handOver(outer.loop, link), sag([inner], 2));
+  return together(
+    handOver(outer.loop, () => column.link(outer.way)),
+    outer.columns[0]!.letGo(column),
+    sag([inner], 2),
+  );
 };
 
 /** Leaning across the front of the stitch under `inner`. */
@@ -70,7 +66,7 @@ export function passOver(
     work.move(left, leftReaching(-2), 5, undefined, advance),
     steer([3.3, 5, 0], 7.5, advance),
     tween(outer.loop, 'at', 13.5),
-    ...outer.columns.map(column => column.hangFrom()),
+    ...outer.columns.map(column => column.letGo()),
   );
   const ownSag = outer.columns[0]!.sag;
   work.play(

@@ -27,6 +27,8 @@ export const towards = (heading: number): Vector => [cos(heading), 0, sin(headin
 export interface Course {
   point(slot: number): Vector;
   heading(slot: number): number;
+  /** How many rows higher it is than the row on the left needle. */
+  rise(slot: number): number;
 }
 
 export const ALONG_NEEDLES: Course = {
@@ -36,4 +38,5 @@ export const ALONG_NEEDLES: Course = {
     return lerp(NEXT_STITCH, LAST_STITCH, slot);
   },
   heading: slot => clamp(30 * (slot - 0.3), -28, 28),
+  rise: slot => clamp(slot),
 };

@@ -83,21 +83,27 @@ export function moveOn(work: Knitting, ...tracks: Track[]) {
   work.open = [];
   work.play(0.8, work.rest(next ? advanceFor(work, [next]) : 1), ...tracks);
   const lit = work.strands.flatMap(({loops}) => loops.filter(({glow}) => glow));
+  if (lit.length && work.tempo === 1) work.play(1);
   work.play(0.6, ...lit.map(loop => tween(loop, 'glow', 0)));
   expectMounts(work);
 }
 
-/** Finishes a stitch once the right needle is in. */
-export function complete(work: Knitting, entry: Entry, lesson: Lesson = {}) {
+/** Ends a stitch whose new loop has been drawn through. */
+export function finish(work: Knitting, entry: Entry, made: Stitch) {
   const {open} = work;
+  slideOff(work, entry, made);
+  moveOn(work, seat(work, made), dye(work, made));
+  for (const old of open) expectDrawn(work, old, made, entry);
+}
+
+/** Works a stitch once the right needle is in. */
+export function complete(work: Knitting, entry: Entry, lesson: Lesson = {}) {
   work.tell(lesson.wrap);
   const made = wrap(work, entry.face);
   work.tell(lesson.draw);
   drawThrough(work, entry, made);
   work.tell(lesson.off);
-  slideOff(work, entry, made);
-  moveOn(work, seat(work, made), dye(work, made));
-  for (const old of open) expectDrawn(work, old, made, entry);
+  finish(work, entry, made);
   return made;
 }
 

@@ -8,13 +8,23 @@ import type {Knitting} from './work';
 // prettier-ignore
 const LEG: Vector[] = [[3.2, -1, -2.6], [1, -0.3, -2], [1, 0.5, 1.8], [1.4, 3, 2]];
 
+// prettier-ignore
+const LINK = {front: [[0.8, 5, 2.8]], back: [[-3, 6.8, -0.5], [-0.8, 6.2, 1]]} satisfies Record<string, Vector[]>;
+
 /** One leg of a stitch in `row`, from its foot up through the stitch below. */
 export const legOf = (column: Column, row: number, side: number, face: Face) =>
   LEG.map(([x, y, z]) => column.place(row - 1, [x * side, y, z * face]));
 
 /** Lays a stitch of the lowest row, whose feet are held as it has no row to pass through. */
-export function layFooted(yarn: Strand, column: Column, row: number, way: number, above: Face) {
-  const foot = (side: number) => () => column.place(row - 1, [2.6 * side, -3, above]);
+export function layFooted(
+  yarn: Strand,
+  column: Column,
+  row: number,
+  way: number,
+  above: Face,
+  depth = 3,
+) {
+  const foot = (side: number) => () => column.place(row - 1, [2.6 * side, -depth, above]);
   const first = yarn.lay([foot(-way)()]).to;
   yarn.layLoop([], () => column.ring(row, way, above));
   const second = yarn.lay([foot(way)()]).to;
@@ -40,6 +50,8 @@ export interface Swatch {
   /** How many stitches are on the left needle, and how many on the right. */
   ahead?: number;
   behind?: number;
+  /** How many of those behind are bound off instead, from the right edge. */
+  boundOff?: number;
   /** How many finished rows hang under the left needle. */
   rows?: number;
   /** What each stitch shows the maker. Row 1 is on the left needle and row 2 on the right. */
@@ -50,11 +62,19 @@ export const STOCKINETTE = (): Face => 1;
 export const REVERSE_STOCKINETTE = (): Face => -1;
 export const GARTER = (row: number): Face => (row % 2 ? -1 : 1);
 
-/** Flat knitting in one strand, part of the way along a row. */
-export function startRow(work: Knitting, swatch: Swatch = {}) {
-  const {ahead = 7, behind = 5, rows = 5, face = STOCKINETTE} = swatch;
+/** Lays a bound-off stitch: up through the link over its own column, then along to the next. */
+function layLink(yarn: Strand, column: Column, next: Column, via: Vector[]) {
+  const over = (points: Vector[]) => points.map(point => column.place(column.top, point));
+  yarn.layLoop([...via, ...over(LINK.front)], () => next.link(-1));
+  return over(LINK.back);
+}
+
+/** Lays flat knitting in one strand. Returns it, with the way out of its last stitch. */
+export function layFabric(work: Knitting, swatch: Swatch) {
+  const {ahead = 7, behind = 5, boundOff = 0, rows = 6, face = STOCKINETTE} = swatch;
   const columns = times(ahead + behind, index => work.addColumn(index + 1 - ahead));
   for (const column of columns) column.top = column.slot > 0 ? 1 : 0;
+  if (boundOff && boundOff < behind) columns[ahead]!.sag = 2;
   const lowest = 1 - rows;
   const wayOf = (row: number) => (row % 2 ? 1 : -1);
   const inOrder = (row: number) => (wayOf(row) > 0 ? columns : columns.toReversed());
@@ -73,12 +93,24 @@ export function startRow(work: Knitting, swatch: Swatch = {}) {
         continue;
       }
       const via = [...exit, ...legOf(column, row, -way, own)];
-      if (row <= column.top) yarn.layLoop(via, () => column.ring(row, way, above));
-      else layOnNeedle(yarn, column.top ? work.right : work.left, column, way, via);
       exit = legOf(column, row, way, own).reverse();
+      if (row <= column.top) {
+        yarn.layLoop(via, () => column.ring(row, way, above));
+      } else if (column.slot > behind - boundOff) {
+        const next = columns[columns.indexOf(column) - 1] ?? work.addColumn(column.slot - 1);
+        exit.unshift(...layLink(yarn, column, next, via));
+      } else {
+        layOnNeedle(yarn, column.top ? work.right : work.left, column, way, via);
+      }
       work.finger = own > 0 ? YARN_BEHIND : YARN_IN_FRONT;
     }
   }
+  return {yarn, exit, columns};
+}
+
+/** Flat knitting, part of the way along a row. */
+export function startRow(work: Knitting, swatch: Swatch = {}) {
+  const {yarn, exit} = layFabric(work, swatch);
   work.leadToFinger(yarn, exit);
   return work;
 }

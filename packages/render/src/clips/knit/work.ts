@@ -1,7 +1,8 @@
-import {type Vector, clamp, dot, subtract} from '../../maths';
+import {type Vector, dot, subtract} from '../../maths';
 import {
   COLOURS,
   type Footage,
+  type Loop,
   type Pose,
   type Shape,
   Stage,
@@ -37,6 +38,8 @@ export class Knitting extends Stage {
   open: Stitch[] = [];
   /** Stitches set aside, which are next to be worked. */
   waiting: Stitch[] = [];
+  /** The loops of a round that slide freely between a circular needle's cord and its tips. */
+  readonly onCord: Loop[] = [];
 
   constructor(course = ALONG_NEEDLES, needle?: Shape) {
     super();
@@ -46,11 +49,12 @@ export class Knitting extends Stage {
     this.course = {
       point: slot => course.point(slot + this.progress),
       heading: slot => course.heading(slot + this.progress),
+      rise: slot => course.rise(slot + this.progress),
     };
   }
 
   addColumn(slot: number) {
-    return new Column(this.course, slot, each => clamp(each + this.progress));
+    return new Column(this.course, slot);
   }
 
   /** Ends the laying: leads a strand on to the finger, as the working yarn. */

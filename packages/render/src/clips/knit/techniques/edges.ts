@@ -44,7 +44,7 @@ function filmCastOn() {
 }
 
 function filmBindOff() {
-  const work = startRow(new Knitting(), {ahead: 13, behind: 0});
+  const work = startRow(new Knitting(), {ahead: 11, behind: 0});
   const bindOne = () => {
     stitch(work);
     passOver(work, IN_CHAIN);

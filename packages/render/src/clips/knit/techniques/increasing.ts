@@ -3,6 +3,7 @@ import {liftOver, passBetween} from '../carrying';
 import {expectTwist} from '../checks';
 import {BACK_LOOP, KNITWISE} from '../entries';
 import {findBar, knitFrontAndBack, liftBar} from '../increases';
+import {light} from '../insert';
 import {stitch} from '../stitches';
 import {startRow} from '../swatch';
 import {Knitting} from '../work';
@@ -23,11 +24,10 @@ function yarnOver(work: Knitting) {
     ]);
     liftOver(work);
   });
-  work.tell([
-    'Knit on',
-    'Knit the next stitch, which holds it in place. It will leave a small, neat hole.',
-  ]);
+  work.tell(['Knit on', 'Knit the next stitch, which holds it in place.']);
   work.faster(1.5, () => stitch(work));
+  work.say('On the next row, work this strand like any other stitch. It leaves a neat hole.');
+  work.play(0.5, light(work, work.right.stitches.slice(1, 2)));
 }
 
 const makeOne = (from: 1 | -1, lift: string, insert: string) => (work: Knitting) => {
