@@ -25,9 +25,9 @@ const within =
   ];
 
 // prettier-ignore
-const UP_THROUGH: Vector[] = [[0.5, -3, -3.3], [1, -0.5, -2], [1, 0.3, 1.5], [1.5, 3, 2]];
+export const UP_THROUGH: Vector[] = [[0.5, -3, -3.3], [1, -0.5, -2], [1, 0.3, 1.5], [1.5, 3, 2]];
 // prettier-ignore
-const BACK_THROUGH: Vector[] = [[-1.5, 3, 2], [-1, 0.3, 1.5], [-1, -0.3, -2], [-1, 1, -3.5]];
+export const BACK_THROUGH: Vector[] = [[-1.5, 3, 2], [-1, 0.3, 1.5], [-1, -0.3, -2], [-1, 1, -3.5]];
 
 /** Lays a chain from its slip knot to the hook. Returns its links, the slip knot's first. */
 export function layChain(

@@ -6,6 +6,7 @@ import {
   type Ring,
   Stage,
   type Strand,
+  type Stretch,
   type Track,
   angleAround,
   axis,
@@ -26,6 +27,8 @@ export class Crochet extends Stage {
   readonly hook = new Hook(through([0, 0, 0], 0, 0, 0));
   /** The strand that leads to the ball. */
   yarn!: Strand;
+  /** Where the working yarn starts or ends, if not at its last loop and its own end. */
+  free?: Partial<Stretch>;
   /** The colour that loops take once they are on the shaft. */
   rowColour: Vector = COLOURS.row;
   /** Where the unseen finger holds the working yarn. */

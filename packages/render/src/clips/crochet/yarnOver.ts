@@ -3,6 +3,7 @@ import {
   type Grip,
   type Loop,
   type Ring,
+  type Stretch,
   type Track,
   along,
   angleAround,
@@ -22,9 +23,16 @@ const CATCHING_ROLL = 55;
 /** Yarn nearer than this to the fabric is not free to be wrapped. */
 const CLEAR = 4.5;
 
+/** The yarn that the hook may catch. */
+const workingYarn = ({yarn, free}: Crochet): Stretch => ({
+  from: yarn.loops.at(-1)?.head.at(-1) ?? yarn.start.bead,
+  to: yarn.end.bead,
+  ...free,
+});
+
 /** The free bead of the working yarn that lies nearest to the hook's throat. */
-function nearestFreeBead({beads, yarn, strands, hook}: Crochet) {
-  const line = beads.list({from: yarn.loops.at(-1)!.head.at(-1)!, to: yarn.end.bead});
+function nearestFreeBead({beads, strands, hook}: Crochet, working: Stretch) {
+  const line = beads.list(working);
   const throat = along(hook.pose, THROAT);
   const away = (bead: number) => distance(beads.at(bead), throat);
   const fabric = strands
@@ -94,15 +102,15 @@ function layOnThroat({hook, grasp}: Crochet, loop: Loop, startAngle: number, way
 /** Takes the yarn from the back over the hook and into the notch. A `way` of -1 is a yarn under. */
 export function yarnOver(work: Crochet, way = 1) {
   const {hook, yarn, beads} = work;
-  const bead = nearestFreeBead(work);
+  const working = workingYarn(work);
+  const bead = nearestFreeBead(work, working);
   const side = angleAround(hook.pose, beads.at(bead));
   const startAngle = way > 0 && side > CATCHING_ROLL + work.grasp + 60 ? side - 360 : side;
-  const from = yarn.loops.at(-1)!.head.at(-1)!;
   const loop = yarn.pickUp(bead, around(hook.pose, startAngle));
   loop.at = THROAT;
   work.caught = loop;
   work.ownLoops.push(loop);
-  hook.catches = {from, to: yarn.end.bead};
+  hook.catches = working;
   const guide = yarn.grip(beads.walk(loop.head.at(-1)!, 9));
   work.play(1.2, circleYarn(work, guide, way), layOnThroat(work, loop, startAngle, way));
   yarn.letGo(guide);

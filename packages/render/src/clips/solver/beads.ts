@@ -1,4 +1,4 @@
-import {type Vector, pointAt} from '../../maths';
+import {type Vector, distance, pointAt} from '../../maths';
 
 /** A bead's number. It stays the same for as long as the bead lasts. */
 export type Bead = number;
@@ -71,7 +71,7 @@ export class Beads {
 
   remove(bead: Bead) {
     this.join(this.previous[bead]!, this.next[bead]!);
-    this.beatsAwake[bead] = this.inUse[bead] = 0;
+    this.beatsAwake[bead] = this.inUse[bead] = this.pin[bead] = 0;
     this.spare.push(bead);
   }
 
@@ -98,6 +98,11 @@ export class Beads {
     const beads = [from];
     for (let bead = from; bead !== to && (bead = this.next[bead]!) !== NO_BEAD;) beads.push(bead);
     return beads;
+  }
+
+  nearest(stretch: Stretch, point: Vector) {
+    const away = (bead: Bead) => distance(this.at(bead), point);
+    return this.list(stretch).reduce((best, bead) => (away(bead) < away(best) ? bead : best));
   }
 
   /** The bead about `distance` further along the strand, or back if negative. */

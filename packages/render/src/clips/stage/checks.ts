@@ -71,26 +71,28 @@ function eyeOf(beads: Beads, {head, root}: Loop) {
   return beads.list(necks.reduce((best, neck) => (width(neck) < width(best) ? neck : best)));
 }
 
+/** How often a stretch passes through a loop. A pass the other way counts as -1. */
+export function passesThrough(beads: Beads, stretch: Stretch, loop: Loop) {
+  const eye = eyeOf(beads, loop);
+  const outline = eye.map(bead => beads.at(bead));
+  const isOfEye = (link: number) => eye.includes(link) || eye.includes(beads.next[link]!);
+  return piercings(beads, stretch, outline).reduce(
+    (sum, {bead, sign}) => sum + (isOfEye(bead) ? 0 : sign),
+    0,
+  );
+}
+
 /**
  * How often each leg of `inner`, a loop of `strand`, passes through `outer`. A loop drawn through
  * from the side of the tip gives 1 and -1.
  */
 export function threading(strand: Strand, outer: Loop, inner: Loop) {
-  const {beads} = strand;
-  const eye = eyeOf(beads, outer);
   const {from, to} = withLegs(strand, inner, 0.72);
   const legs = [
     {from, to: inner.apex},
     {from: inner.apex, to},
   ];
-  const outline = eye.map(bead => beads.at(bead));
-  const isOfEye = (link: number) => eye.includes(link) || eye.includes(beads.next[link]!);
-  return legs.map(leg =>
-    piercings(beads, leg, outline).reduce(
-      (sum, {bead, sign}) => sum + (isOfEye(bead) ? 0 : sign),
-      0,
-    ),
-  );
+  return legs.map(leg => passesThrough(strand.beads, leg, outer));
 }
 
 function distanceToLines(point: Vector, lines: Vector[][]) {

@@ -3,6 +3,7 @@ export type {Rod} from '../solver/rodContacts';
 export * from './checks';
 export * from './colours';
 export * from './footage';
+export * from './guide';
 export * from './pose';
 export * from './ring';
 export * from './stage';

@@ -1,4 +1,4 @@
-import {type Vector, add, distance, rotate, subtract, unit} from '../../maths';
+import {type Vector, add, distance, resample, rotate, subtract, unit} from '../../maths';
 import {CLIP_FORMAT} from '../manifest';
 import type {Rod} from '../solver/rodContacts';
 import {LONGEST_STEP, STEPS_PER_BEAT, Solver} from '../solver/solver';
@@ -169,7 +169,8 @@ export class Stage {
         points.push(start, add(start, unit(subtract(end, start)), length));
       }
     }
-    for (const {grips, loops} of this.strands) {
+    for (const {grips, guides, loops} of this.strands) {
+      for (const {line} of guides) points.push(...resample(line(), 12));
       for (const {place} of grips) points.push(place());
       for (const {centre, up, side, radius} of loops.map(({ring}) => ring())) {
         points.push(add(centre, up, radius), add(centre, side, radius));

@@ -11,6 +11,7 @@ import {
 } from '../../maths';
 import {PLY_PITCH} from '../../raster';
 import {type Bead, type Beads, NO_BEAD, SPACING, type Stretch} from '../solver/beads';
+import {Guide} from './guide';
 import {HEAD_BEADS, type Ring, ringPoints} from './ring';
 
 /** Yarn is drawn this thick. It collides at radius 1, as real yarn squeezes where it touches. */
@@ -53,6 +54,7 @@ export interface Dye extends Stretch {
 export class Strand {
   readonly loops: Loop[] = [];
   readonly grips: Grip[] = [];
+  readonly guides: Guide[] = [];
   readonly dyes: Dye[] = [];
   readonly start: Grip;
   readonly end: Grip;
@@ -126,6 +128,15 @@ export class Strand {
     return this.grips.at(-1)!;
   }
 
+  /** Holds a stretch where it lies, until the guide is given another `line` or no `firmness`. */
+  guide({from, to}: Stretch) {
+    const guide = new Guide(this.beads, from, to);
+    if (from === this.start.bead) this.start.place = () => guide.line()[0]!;
+    if (to === this.end.bead) this.end.place = () => guide.line().at(-1)!;
+    this.guides.push(guide);
+    return guide;
+  }
+
   letGo(grip: Grip) {
     this.grips.splice(this.grips.indexOf(grip), 1);
     this.beads.kept[grip.bead] = this.beads.pin[grip.bead] = 0;
@@ -157,6 +168,7 @@ export class Strand {
   /** Tells the solver where every head and grip should now be. */
   pose() {
     const {beads, twistAt} = this;
+    for (const guide of this.guides) guide.pose();
     for (const loop of this.loops) {
       const ring = loop.ring();
       const twist = twistAt.get(loop.apex)!;

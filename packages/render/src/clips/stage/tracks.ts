@@ -1,6 +1,6 @@
 import {type Vector, clamp, ease, lerp, mix} from '../../maths';
 import {type Ring, mixRing} from './ring';
-import type {Loop} from './strand';
+import type {Grip, Loop} from './strand';
 
 /** Poses something for a time from 0 to 1. It may be asked for any time, in any order. */
 export type Track = (time: number) => void;
@@ -31,6 +31,15 @@ export function glide<Key extends string>(
   const from = thing[key];
   return time => {
     thing[key] = lerp(from, to, ease(time));
+  };
+}
+
+/** Takes a grip straight to a new place. */
+export function lead(grip: Grip, to: Vector): Track {
+  const from = grip.place();
+  return time => {
+    const point = lerp(from, to, ease(time));
+    grip.place = () => point;
   };
 }
 
