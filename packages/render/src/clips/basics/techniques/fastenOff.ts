@@ -55,6 +55,16 @@ function drawEndIn({yarn, beads}: Crochet, {apex}: Loop, shortOf: number): Track
   };
 }
 
+/** Makes plain yarn again of the loop on the hook. */
+function unmakeLoop({yarn, beads, held}: Crochet) {
+  const loop = held.pop()!;
+  loop.firmness = 0;
+  yarn.pose();
+  yarn.loops.pop();
+  yarn.twistAt.delete(loop.apex);
+  for (const bead of loop.head) beads.kept[bead] = 0;
+}
+
 export function cutAndPullThrough(work: Crochet) {
   const {yarn, hook, beads} = work;
   const last = work.held[0]!;
@@ -79,14 +89,8 @@ export function cutAndPullThrough(work: Crochet) {
   yarn.twistAt.set(yarn.end.bead, 0);
   work.play(2.6, hook.moveTo(work.above([0, TOP + 36, 2])), drawEndIn(work, tail, 6));
   work.play(1, drawEndIn(work, tail, 7));
-  tail.firmness = 0;
-  yarn.pose();
-  yarn.loops.pop();
-  yarn.twistAt.delete(tail.apex);
-  const slipOff = drawEndIn(work, tail, -6);
-  for (const bead of tail.head) beads.kept[bead] = 0;
-  work.play(0.6, slipOff);
-  work.held = [];
+  unmakeLoop(work);
+  work.play(0.6, drawEndIn(work, tail, -6));
   work.expect('yarn over the hook', strandsOver(yarn, hook.pose, 6), []);
 
   work.chapter('Tighten');
