@@ -30,7 +30,7 @@ const KNITTED_AT = [-1.2, -1.9, -1.4, -2];
 const DRAWN_TO = [-1.6, -2.1, -0.9, -1.4];
 const ENDING_AT = [-0.35, -1.1, -1.9, -2.65];
 
-export type CableLesson = Record<'slip' | 'hold' | 'knit' | 'back' | 'finish', Step>;
+type CableLesson = Record<'slip' | 'hold' | 'knit' | 'back' | 'finish', Step>;
 
 /** Crosses two stitches over two. `side` is 1 to hold the first pair in front, -1 behind. */
 export function cable(work: Knitting, side: 1 | -1, lesson: CableLesson) {

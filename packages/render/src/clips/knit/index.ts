@@ -1,10 +1,11 @@
 import {CABLES} from './techniques/cables';
 import {DECREASING} from './techniques/decreasing';
 import {EDGES} from './techniques/edges';
-import {FINISHING} from './techniques/finishing';
+import {FASTENING_OFF} from './techniques/fasteningOff';
 import {INCREASING} from './techniques/increasing';
 import {MOVING} from './techniques/moving';
 import {NEW_ROWS} from './techniques/newRows';
+import {PICKING_UP} from './techniques/pickingUp';
 import {PLAIN_STITCHES} from './techniques/plain';
 
 export const KNIT_TECHNIQUES = {
@@ -15,5 +16,6 @@ export const KNIT_TECHNIQUES = {
   ...DECREASING,
   ...CABLES,
   ...NEW_ROWS,
-  ...FINISHING,
+  ...PICKING_UP,
+  ...FASTENING_OFF,
 };

@@ -11,7 +11,7 @@ import {type Knitting, type Step, together} from './work';
 const IN_FRONT = add(LAST_STITCH, [0, 2.2, 4.3]);
 
 /** Where a stitch lies once it has been lifted over `inner`. */
-export type Collar = (outer: Stitch, inner: Stitch) => Track;
+type Collar = (outer: Stitch, inner: Stitch) => Track;
 
 /** Flat along the edge, as a link of a chain. */
 export const IN_CHAIN: Collar = (outer, inner) => {

@@ -46,7 +46,7 @@ export function layOnNeedle(
   needle.stitches.unshift({loop, strand: yarn, way, slot: column.slot, columns: [column]});
 }
 
-export interface Swatch {
+interface Swatch {
   /** How many stitches are on the left needle, and how many on the right. */
   ahead?: number;
   behind?: number;

@@ -8,7 +8,7 @@ import type {Knitting} from './work';
 const WRAP_AT = 8;
 /** A fresh loop is held well round the needle, or a leg would slip over the tip. */
 export const FRESH_SWEEP = 115;
-export const FRESH_LEAN = 70;
+const FRESH_LEAN = 70;
 
 /** Halfway there, the finger is `bulge` away from the straight path. */
 export function carry(work: Knitting, to: Vector, bulge: Vector = [0, 0, 0]): Track {

@@ -84,7 +84,7 @@ export const INCREASING: Record<string, Technique> = {
   },
   m1l: {
     ...knitting(
-      'Make one left',
+      'Make one (M1L)',
       'A nearly hidden increase, made from the bar between two stitches.',
       4,
     ),
@@ -98,11 +98,7 @@ export const INCREASING: Record<string, Technique> = {
       ),
   },
   m1r: {
-    ...knitting(
-      'Make one right',
-      'The mirror image of make one left, for the other side of a piece.',
-      4,
-    ),
+    ...knitting('Make one (M1R)', 'The mirror image of M1L, for the other side of a piece.', 4),
     perform: () =>
       filmIncrease(
         makeOne(

@@ -1,4 +1,4 @@
-import {type Vector, add, clamp, ease, lerp, resample, scale} from '../../../maths';
+import {type Vector, add, clamp, lerp, scale} from '../../../maths';
 import {
   COLOURS,
   type Loop,
@@ -7,7 +7,6 @@ import {
   moved,
   piercings,
   strandsOver,
-  threading,
   through,
   tween,
   withLegs,
@@ -16,71 +15,13 @@ import type {Technique} from '../../technique';
 import {expectOn} from '../checks';
 import type {Column} from '../column';
 import {ON_TIP} from '../entries';
-import {lead} from '../grips';
 import {DEPTH} from '../insert';
 import {type Course, WIDTH, YARN_BEHIND, towards} from '../places';
-import {dye, seat} from '../stitches';
-import {layFabric, startRow} from '../swatch';
-import {Knitting, type Step} from '../work';
+import {type Lesson, dye, seat} from '../stitches';
+import {layFabric} from '../swatch';
+import {Knitting} from '../work';
 import {FRESH_SWEEP, wrap} from '../wrap';
-import {KNIT_CAMERAS, knitting} from './shared';
-
-function filmFastenOff() {
-  const work = new Knitting();
-  const {right, beads} = work;
-  work.props.delete(work.left);
-  work.progress = -0.3;
-  startRow(work, {ahead: 0, behind: 6, boundOff: 5});
-  const {yarn} = work;
-  const {loop, columns} = right.stitches.pop()!;
-  const link = yarn.loops.at(-2)!;
-  return work.film(() => {
-    work.expect('the last loop', threading(yarn, link, loop), [-1, 1]);
-    work.tell([
-      'Cut',
-      'When one stitch is left, cut the yarn, leaving a tail as long as your hand.',
-    ]);
-    work.play(1.5, tween(loop, 'glow', 1), columns[0]!.letGo());
-    yarn.leadsToBall = false;
-    work.sweep(
-      0.8,
-      lead([yarn.end], () => [-14, -6, -8]),
-    );
-
-    work.tell([
-      'Pull through',
-      'Lift the needle, so that the loop grows until the tail comes out through it.',
-    ]);
-    const tail = beads.list({from: beads.walk(loop.head.at(-1)!, 1), to: yarn.end.bead});
-    const path = resample(tail.map(bead => beads.at(bead)).reverse(), 400);
-    work.sweep(2.6, right.moveTo(through([2, 17, 1], loop.at, 20, -10)), time => {
-      yarn.end.place = () => path[Math.round(ease(time) * (path.length - 1))]!;
-    });
-    work.sweep(
-      0.5,
-      lead([yarn.end], () => [0, 9, -4]),
-    );
-    const {ring} = loop;
-    const lifted = ring();
-    loop.ring = () => lifted;
-    work.play(0.8, right.moveTo(through([2, 17, 1], -45, 20, -10)));
-
-    work.tell([
-      'Tighten',
-      'Pull the tail snug. Nothing can unravel now, and the end is ready to weave in.',
-    ]);
-    const {ring: lying} = link;
-    work.sweep(
-      1.4,
-      during(0, 0.3, tween(loop, 'firmness', 0)),
-      tween(loop, 'glow', 0),
-      lead([yarn.end], () => [-14, 14, 0]),
-      handOver(link, () => ({...lying(), radius: 2.1})),
-    );
-    work.play(0.4);
-    work.expect('the tail', threading(yarn, link, loop), [-1, 0]);
-  });
-}
+import {knitting} from './shared';
 
 /** A finished edge, held level. */
 const EDGE: Course = {
@@ -98,11 +39,7 @@ interface EdgeStitch {
   column: Column;
 }
 
-function pickUp(
-  work: Knitting,
-  {link, column}: EdgeStitch,
-  lesson: Partial<Record<'insert' | 'wrap' | 'draw', Step>> = {},
-) {
+function pickUp(work: Knitting, {link, column}: EdgeStitch, lesson: Lesson = {}) {
   const {right, beads, yarn} = work;
   const edge = work.strands[0]!;
   const under = (depth: number, yaw: number, clear: number, bulge?: Vector) =>
@@ -202,27 +139,7 @@ function filmPickUp() {
   );
 }
 
-export const FINISHING: Record<string, Technique> = {
-  'fasten-off-knit': {
-    ...knitting(
-      'Fasten off your knitting',
-      'The tail goes through the last stitch of the bind-off, and locks it.',
-      3,
-      'Fasten off.',
-    ),
-    legend: {
-      working: 'The tail',
-      row: 'Bound-off edge',
-      earlier: 'Earlier rows',
-      target: 'Last stitch',
-    },
-    cameras: {
-      front: {...KNIT_CAMERAS.front, target: [5, 1, 3], span: 66},
-      side: {...KNIT_CAMERAS.side, target: [4, 3, 0], elevation: 22, span: 60},
-      close: {...KNIT_CAMERAS.close, target: [4, 4, 1], elevation: 34, span: 48},
-    },
-    perform: filmFastenOff,
-  },
+export const PICKING_UP: Record<string, Technique> = {
   'pick-up': {
     ...knitting(
       'Pick up and knit',
