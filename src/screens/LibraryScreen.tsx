@@ -1,61 +1,59 @@
 import {EmptyState, Page, Screen, SearchField} from '@components/common';
 import {FilterBar, NoCards, PatternGrid, ResultsBar, StaleBanner} from '@components/library';
-import {useLibrary, type LibraryParams} from '@hooks/library/useLibrary';
+import {useLibrary} from '@hooks/library/useLibrary';
+import {useLibraryView, type LibraryParams, type LibraryView} from '@hooks/library/useLibraryView';
 import {MyPatternsButton} from '@navigation/MyPatternsButton';
 import {ProfileButton} from '@navigation/ProfileButton';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {GRID} from '@styles/layout';
 import clsx from 'clsx';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-function Browser({params}: {params: LibraryParams}) {
+const Results = memo(function Results({view, changes}: Omit<LibraryView, 'typed'>) {
   const {t} = useTranslation();
-  const library = useLibrary(params);
-  const {feed, found, tiles, query} = library;
+  const {feed, hasCards, found, tiles, filters, emblems} = useLibrary(view);
 
-  if (!library.hasCards)
+  if (!hasCards)
     return (
       <Page>
         <NoCards {...feed} />
       </Page>
     );
 
+  const header = (
+    <>
+      <StaleBanner {...feed} />
+      <FilterBar filters={filters} emblems={emblems} tiles={tiles} onChange={changes.filterBy} />
+      <ResultsBar
+        count={found.length}
+        sort={view.sort}
+        searching={view.query.trim() !== ''}
+        onSort={changes.setSort}
+      />
+    </>
+  );
+  const empty = (
+    <EmptyState
+      mood="puzzled"
+      title={t('library.noMatch.title')}
+      message={t('library.noMatch.message')}
+      actions={[{label: t('library.noMatch.clear'), onPress: changes.clear}]}
+    />
+  );
+  return <PatternGrid cards={found} tiles={tiles} view={view} header={header} empty={empty} />;
+});
+
+function SearchAndResults({params}: {params: LibraryParams}) {
+  const {t} = useTranslation();
+  const {typed, view, changes} = useLibraryView(params);
   return (
     <>
       <View className={clsx(GRID, 'px-4 pb-2 pt-3')}>
-        <SearchField label={t('library.search')} value={query} onChangeText={library.setQuery} />
+        <SearchField label={t('library.search')} value={typed} onChangeText={changes.setQuery} />
       </View>
-      <PatternGrid
-        cards={found}
-        tiles={tiles}
-        view={library.view}
-        header={
-          <>
-            <StaleBanner {...feed} />
-            <FilterBar
-              filters={library.filters}
-              emblems={library.emblems}
-              tiles={tiles}
-              onChange={library.filterBy}
-            />
-            <ResultsBar
-              count={found.length}
-              sort={library.sort}
-              searching={query.trim() !== ''}
-              onSort={library.setSort}
-            />
-          </>
-        }
-        empty={
-          <EmptyState
-            mood="puzzled"
-            title={t('library.noMatch.title')}
-            message={t('library.noMatch.message')}
-            actions={[{label: t('library.noMatch.clear'), onPress: library.clear}]}
-          />
-        }
-      />
+      <Results view={view} changes={changes} />
     </>
   );
 }
@@ -70,7 +68,7 @@ export function LibraryScreen({route}: StaticScreenProps<LibraryParams>) {
   );
   return (
     <Screen title={t('common.tabs.Library')} actions={actions}>
-      <Browser params={route.params} />
+      <SearchAndResults params={route.params} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type {PatternCard} from '@loopling/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {GRID, GRID_WIDTH} from '@styles/layout';
 import clsx from 'clsx';
-import {useCallback, useLayoutEffect, useRef, type ReactElement} from 'react';
+import {useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {PatternTile, type Tiles} from './PatternTile';
 
@@ -16,6 +16,8 @@ interface Props {
 }
 
 const TILE = {roomy: 190, narrowest: 110};
+/** More than the largest tablet shows. */
+const SCREENFUL = 60;
 const CELL = {flexGrow: 1, padding: 6};
 const PADDING = {paddingHorizontal: 10, paddingBottom: 10};
 const FULL_WIDTH = {marginHorizontal: -10};
@@ -30,7 +32,15 @@ function columnsFor(width: number, fontScale: number) {
 export function PatternGrid({cards, tiles, header, empty, view}: Props) {
   const {width, fontScale} = useWindowDimensions();
   const list = useRef<FlashListRef<PatternCard>>(null);
-  useLayoutEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [view]);
+  // While the user types or filters, only the cards in sight are laid out and drawn.
+  const [scrolled, setScrolled] = useState<{view: unknown}>();
+  const browsing = scrolled !== undefined && scrolled.view === view;
+  const laidOut = useMemo(() => (browsing ? cards : cards.slice(0, SCREENFUL)), [browsing, cards]);
+  const offset = useRef(0);
+  useLayoutEffect(() => {
+    if (offset.current > 0) list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [view]);
+
   const renderItem = useCallback(
     ({item}: {item: PatternCard}) => (
       <View style={CELL}>
@@ -45,7 +55,12 @@ export function PatternGrid({cards, tiles, header, empty, view}: Props) {
       <FlashList
         ref={list}
         testID="pattern-grid"
-        data={cards}
+        data={laidOut}
+        drawDistance={browsing ? undefined : 0}
+        onScroll={({nativeEvent}) => {
+          offset.current = nativeEvent.contentOffset.y;
+          if (!browsing && offset.current > 0) setScrolled({view});
+        }}
         renderItem={renderItem}
         numColumns={columnsFor(width, fontScale)}
         ListHeaderComponent={header}

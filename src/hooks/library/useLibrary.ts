@@ -2,34 +2,22 @@ import {usePreferences} from '@hooks/account/usePreferences';
 import {useServices} from '@hooks/data';
 import {CATEGORIES} from '@loopling/contract';
 import {createCardSearch} from '@utils/library/cardSearch';
-import {NO_FILTERS, passes, type Filters} from '@utils/library/filters';
-import {featured, sorted, type Sort} from '@utils/library/order';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {NO_FILTERS, passes} from '@utils/library/filters';
+import {featured, sorted} from '@utils/library/order';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCards, useFeedStatus} from './useCards';
+import type {LibraryView} from './useLibraryView';
 import {useTiles} from './useTiles';
-
-/** Opens the Library on one part of it. */
-export type LibraryParams = {shelf?: 'new' | 'quick' | 'free'} | undefined;
 
 /** Long enough for the first cards to be drawn, and over before anyone types. */
 const INDEX_AFTER_MS = 300;
 
-const viewFor = (params: LibraryParams) => ({
-  params,
-  query: '',
-  chosen: {quick: params?.shelf === 'quick', free: params?.shelf === 'free'} as Partial<Filters>,
-  sort: (params?.shelf === 'new' ? 'newest' : 'featured') as Sort,
-});
-
-export function useLibrary(params: LibraryParams) {
+export function useLibrary({query, chosen, sort}: LibraryView['view']) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const [{craft, level, terms}] = usePreferences();
   const cards = useCards('patterns');
-  const [view, setView] = useState(viewFor(params));
-  if (params?.shelf && params !== view.params) setView(viewFor(params));
-  const {query, chosen, sort} = view;
 
   const filters = useMemo(() => ({...NO_FILTERS, craft, ...chosen}), [craft, chosen]);
   const mixed = useMemo(() => featured(cards, level), [cards, level]);
@@ -61,16 +49,6 @@ export function useLibrary(params: LibraryParams) {
       [mixed],
     ),
     tiles: useTiles(),
-    view,
-    query,
     filters,
-    sort,
-    setQuery: (typed: string) => setView(old => ({...old, query: typed})),
-    setSort: useCallback((picked: Sort) => setView(old => ({...old, sort: picked})), []),
-    filterBy: useCallback(
-      (change: Partial<Filters>) => setView(old => ({...old, chosen: {...old.chosen, ...change}})),
-      [],
-    ),
-    clear: useCallback(() => setView(old => ({...old, query: '', chosen: NO_FILTERS})), []),
   };
 }

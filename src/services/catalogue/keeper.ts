@@ -40,6 +40,7 @@ export async function keepPatternsInUse(
   const user = settings.get(cachedUser);
   const premium = user !== null && isPremium(user, Date.parse(store.now()));
   const inUse = patternsInUse(store);
+  if (inUse.length === 0 && settings.get(keptCards).length === 0) return;
   const aim = JSON.stringify([cache.place().revision, premium, inUse.map(Object.values)]);
   if (settings.get(keptFor) === aim) return;
 
@@ -65,7 +66,7 @@ export async function keepPatternsInUse(
     }
   }
 
-  settings.reset(keptFor);
+  settings.set(keptFor, '');
   keepOnly(
     store,
     inUse.map(({id}) => id),
