@@ -13,6 +13,8 @@ import {sweepMedia} from './media/lifetime';
 import {mediaRoutes} from './media/routes';
 import {sweepRateWindows} from './rates/queries';
 import {syncRoutes} from './sync/routes';
+import {sweepFilms} from './videos/films';
+import {videoRoutes} from './videos/routes';
 
 export const ROUTES: Routes[] = [
   healthRoutes,
@@ -20,6 +22,7 @@ export const ROUTES: Routes[] = [
   accountRoutes,
   syncRoutes,
   mediaRoutes,
+  videoRoutes,
   conversionRoutes,
   catalogueRoutes,
 ];
@@ -32,6 +35,7 @@ export const CHORES: Chore[] = [
   {everyMs: 5_000, run: recoverConversions},
   {everyMs: SWEEP_MS, run: sweepConversions},
   {everyMs: SWEEP_MS, run: sweepMedia},
+  {everyMs: SWEEP_MS, run: sweepFilms},
   {everyMs: SWEEP_MS, run: sweepSignInCodes},
   {everyMs: SWEEP_MS, run: sweepSessions},
   {everyMs: SWEEP_MS, run: sweepRateWindows},

@@ -1,12 +1,6 @@
 import {existsSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
-import {
-  cataloguePatternSchema,
-  feedQuerySchema,
-  feedSchema,
-  idSchema,
-  isPremium,
-} from '@loopling/contract';
+import {cataloguePatternSchema, feedQuerySchema, feedSchema, idSchema} from '@loopling/contract';
 import {z} from 'zod';
 import {Refusal} from '../http/refusal';
 import type {Routes} from '../http/routes';
@@ -14,6 +8,7 @@ import {createCloseUps} from './closeUps';
 import {readFeed} from './feed';
 import {cataloguePath} from './files';
 import {pictureUrl, type PatternBody} from './items';
+import {unlocked} from './locks';
 import {findReleased, findWithdrawnInUse} from './queries';
 
 const config = {access: 'public'} as const;
@@ -49,11 +44,7 @@ export const catalogueRoutes: Routes = (app, {db, mediaDir, clock}) => {
       const pattern =
         (await findReleased<PatternBody>(db, 'patterns', params.id)) ??
         (caller && (await findWithdrawnInUse(db, caller.id, params.id)));
-      if (!pattern) throw new Refusal('not_found', 'There is no such pattern.');
-      if (pattern.premium && !(caller && isPremium(caller, clock()))) {
-        throw new Refusal('premium_needed', 'This pattern is for premium users.');
-      }
-      return pattern;
+      return unlocked(pattern, caller, clock());
     },
   );
 

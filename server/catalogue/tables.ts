@@ -1,5 +1,14 @@
 import type {CatalogueKind} from '@loopling/contract';
-import {bigint, index, json, pgSequence, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  json,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {instant} from '../database/time';
 
 export const catalogueRevisions = pgSequence('catalogue_revisions');
@@ -32,6 +41,8 @@ export const catalogueItems = pgTable(
 export const catalogueEdition = pgTable('catalogue_edition', {
   /** The weekly queue counts from this day. A cursor names it, so another database's is known. */
   launchedAt: instant().primaryKey(),
+  /** Signs the addresses of videos, in every process alike. */
+  signingKey: uuid().notNull().defaultRandom(),
   /** Of the sources that were last published. */
   digest: text().notNull(),
 });

@@ -16,7 +16,7 @@ function sampleOf(union, id, name = '') {
       return (schema.prefixItems ?? [schema.items]).map(item => sampleOf(item, id));
     case 'string':
       if (name === 'email') return 'walker@loopling.test';
-      return [id, at(1e6), '123456', '1-1', 'a.webp'].find(text =>
+      return [id, at(1e6), '123456', '1-1', 'a.webp', 'a.mp4', '0'.repeat(64)].find(text =>
         new RegExp(schema.pattern ?? '').test(text),
       );
     case 'boolean':

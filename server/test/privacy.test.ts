@@ -17,9 +17,12 @@ import {operationsOf} from './operations';
 const PUBLIC = [
   'GET /catalog',
   'GET /health',
+  'GET /lessons/{id}',
   'GET /openapi.json',
   'GET /patterns/{id}',
   'GET /pictures/{name}',
+  'GET /videos/{id}',
+  'GET /videos/{id}/{name}',
   'POST /auth/code',
   'POST /auth/guest',
   'POST /auth/signin',

@@ -44,6 +44,7 @@ export function patternItem(
       abbreviations: abbreviationsOf(file),
       imageUrls: [...photoNames, coverName(file), closeUpName(file)].map(pictureUrl),
       photos: photoNames.length,
+      videoId: null,
       drawing,
     },
   };

@@ -9,8 +9,11 @@ import type {PatternFile} from './patternFile';
 
 const PHOTO_EDGE = 1280;
 
-const named = (id: string, source: string | Buffer) =>
-  `${id}.${hash('sha256', source).slice(0, 8)}.webp`;
+/** Files are served as never changing, so their names hold a hash of what makes them. */
+export const hashedName = (id: string, source: string | Buffer) =>
+  `${id}.${hash('sha256', source).slice(0, 8)}`;
+
+const named = (id: string, source: string | Buffer) => `${hashedName(id, source)}.webp`;
 
 /** It is named by all that it is drawn from, so a stale cover is simply not found. */
 export const coverName = ({id, subject}: PatternFile) => {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idSchema} from './fields';
+import {courseSchema, lessonCardSchema, videoCardSchema} from './learning';
 import {patternSchema} from './records';
 
 /** `GET /patterns/:id`. Its `imageUrls` are paths on the server, the cover first. */
@@ -9,6 +10,8 @@ export const cataloguePatternSchema = patternSchema.extend({
   keywords: z.array(z.string()),
   /** How many of the first pictures are an editor's photos. The rest are drawn from the rows. */
   photos: z.int(),
+  /** The video of every stitch of it. A large pattern has only its steps' videos. */
+  videoId: idSchema.nullable(),
 });
 export type CataloguePattern = z.infer<typeof cataloguePatternSchema>;
 
@@ -44,7 +47,13 @@ export const collectionSchema = z.object({
 export type Collection = z.infer<typeof collectionSchema>;
 
 /** The lists of the feed, by the schema of an entry. */
-export const cardSchemas = {patterns: patternCardSchema, collections: collectionSchema};
+export const cardSchemas = {
+  patterns: patternCardSchema,
+  collections: collectionSchema,
+  courses: courseSchema,
+  lessons: lessonCardSchema,
+  videos: videoCardSchema,
+};
 export type CatalogueKind = keyof typeof cardSchemas;
 export const CATALOGUE_KINDS = Object.keys(cardSchemas) as CatalogueKind[];
 

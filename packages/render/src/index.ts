@@ -2,3 +2,4 @@
 export * from './maths';
 export * from './clips/manifest';
 export * from './fabric';
+export * from './cuts';

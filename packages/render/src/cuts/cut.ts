@@ -1,0 +1,103 @@
+import type {Span} from '@loopling/craft';
+import {CLIP_FORMAT, type Clip, type ClipTake, type TakeName} from '../clips/manifest';
+import type {Scene} from './scenes';
+
+export type ClipLibrary = ReadonlyMap<string, Clip>;
+
+interface Beat {
+  t: number;
+  name: string;
+  count: number;
+  span?: Span;
+  shownAs?: string;
+}
+
+/** A video as a list of takes, with what to say and show at each moment. */
+export interface Cut {
+  runs: {clip: string; take: TakeName; times: number}[];
+  seconds: number;
+  chapters: {t: number; label: string}[];
+  cues: ClipTake['cues'];
+  legend: Clip['legend'];
+  lines: (Pick<Scene, 'text' | 'stepIndex' | 'rowsDone' | 'total'> & {t: number; beats: Beat[]})[];
+}
+
+export const clipsIn = (scenes: Scene[]) =>
+  new Set(scenes.flatMap(({moves}) => moves.flatMap(({clips}) => clips)));
+
+function createReel() {
+  const cut: Cut = {runs: [], seconds: 0, chapters: [], cues: [], legend: [], lines: []};
+  let frames = 0;
+
+  function append(clip: Clip, take: TakeName) {
+    const {cues, frames: length} = clip.takes[take]!;
+    const last = cut.runs.at(-1);
+    if (last?.clip === clip.id && last.take === take) last.times++;
+    else cut.runs.push({clip: clip.id, take, times: 1});
+    if (take === 'slow')
+      cut.cues.push(
+        ...cues.map(({start, end, text}) => ({
+          start: cut.seconds + start,
+          end: cut.seconds + end,
+          text,
+        })),
+      );
+    if (clip.legend.length > cut.legend.length) cut.legend = clip.legend;
+    frames += length;
+    cut.seconds = frames / CLIP_FORMAT.fps;
+  }
+
+  return {cut, append};
+}
+
+const ENCORES = 3;
+
+/** Techniques in turn: each slowly, then a few times at working speed. */
+export function cutTechniques(clips: Clip[]): Cut {
+  const {cut, append} = createReel();
+  for (const clip of clips) {
+    const chapter = (label: string, start = 0) =>
+      cut.chapters.push({
+        t: cut.seconds + start,
+        label: clips.length > 1 ? `${clip.title} · ${label}` : label,
+      });
+    for (const {label, start} of clip.takes.slow.chapters) chapter(label, start);
+    append(clip, 'slow');
+    if (!clip.takes.quick) continue;
+    chapter('At working speed');
+    for (let encore = 0; encore < ENCORES; encore++) append(clip, 'quick');
+  }
+  return cut;
+}
+
+/** A chapter a row. Each clip is slow the first time, unless it is `known`, and quick after that. */
+export function cutScenes(
+  scenes: Scene[],
+  library: ClipLibrary,
+  known: Iterable<string> = [],
+): Cut {
+  const {cut, append} = createReel();
+  const taught = new Set(known);
+  const hasPieces = new Set(scenes.flatMap(({piece}) => piece ?? [])).size > 1;
+
+  for (const {label, piece, moves, ...line} of scenes) {
+    const start = cut.seconds;
+    const beats = moves.flatMap(({clips, near, name, count, span}): Beat[] => {
+      const t = cut.seconds;
+      const shown = clips.map(id => library.get(id)!);
+      for (const clip of shown) {
+        append(clip, taught.has(clip.id) && clip.takes.quick ? 'quick' : 'slow');
+        taught.add(clip.id);
+      }
+      const title = shown.at(-1)?.title;
+      return title
+        ? [{t, name: name ?? title, count, span, shownAs: near ? title : undefined}]
+        : [];
+    });
+    const heading = label ?? beats.at(-1)?.name.replace(/^./, letter => letter.toUpperCase());
+    if (!heading) continue;
+    cut.chapters.push({t: start, label: hasPieces && piece ? `${piece} · ${heading}` : heading});
+    cut.lines.push({...line, t: start, beats});
+  }
+  return cut;
+}

@@ -1,0 +1,3 @@
+export * from './cut';
+export * from './scenes';
+export {techniqueOf} from './shots';

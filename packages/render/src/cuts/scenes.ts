@@ -1,0 +1,90 @@
+import {readSteps, type Instructions} from '@loopling/craft';
+import {createMover, movesInWords, type Move} from './moves';
+
+/** A row, or a line between rows, with the moves that show it. */
+export interface Scene {
+  /** Null for a line that is no row. */
+  label: string | null;
+  piece: string | undefined;
+  text: string;
+  stepIndex: number;
+  rowsDone: number;
+  total: number | null;
+  moves: Move[];
+}
+
+/** Past this many stitches, a project is split by step and a repeat is shown once. */
+export const MOST_STITCHES = 3000;
+const SHOWN_OF_A_RUN = 4;
+
+/** Each step's scenes, in working order; null for a step with a stitch that cannot be shown. */
+export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
+  const {craft, steps} = instructions;
+  const movesOf = createMover(craft);
+  let opensPiece = true;
+
+  return readSteps(instructions).map((reading, stepIndex) => {
+    const {piece} = steps[stepIndex]!;
+    opensPiece ||= piece !== undefined && piece !== steps[stepIndex - 1]?.piece;
+    const scenes: Scene[] = [];
+    let [rowsDone, linesDone, shown] = [0, 0, true];
+
+    function add(
+      text: string,
+      moves: Move[],
+      label: string | null = null,
+      total: number | null = null,
+    ) {
+      if (moves.length > 0) scenes.push({label, piece, text, stepIndex, rowsDone, total, moves});
+    }
+    function finishLinesBefore(lineIndex: number) {
+      for (const {text, verdict} of reading.lines.slice(linesDone, lineIndex)) {
+        if (!verdict || /fasten off/i.test(text)) add(text, movesInWords(text, craft));
+      }
+      linesDone = Math.max(linesDone, lineIndex);
+    }
+
+    for (const work of reading.work()) {
+      finishLinesBefore(work.lineIndex);
+      const moves = movesOf(work, opensPiece);
+      shown &&= moves !== null;
+      opensPiece &&= moves?.length === 0;
+      if (work.kind === 'setup') add(work.text, moves ?? []);
+      else {
+        add(
+          work.text,
+          moves ?? [],
+          `${work.unit === 'row' ? 'Row' : 'Round'} ${work.number ?? rowsDone + 1}`,
+          work.total,
+        );
+        rowsDone++;
+      }
+    }
+    finishLinesBefore(reading.lines.length);
+    return shown ? scenes : null;
+  });
+}
+
+export const stitchesIn = (scenes: Scene[]) =>
+  scenes.reduce((total, {moves}) => total + moves.filter(({span}) => span).length, 0);
+
+/** The first few of each run of stitches, each with the moves that lead up to it. */
+function abridged(moves: Move[]) {
+  const seen = new Map<number, number>();
+  const kept = moves.map(
+    ({span}) =>
+      span &&
+      seen.set(span.start, (seen.get(span.start) ?? 0) + 1).get(span.start)! <= SHOWN_OF_A_RUN,
+  );
+  for (let at = moves.length - 1; at >= 0; at--) kept[at] ??= kept[at + 1] ?? true;
+  return moves.filter((_, at) => kept[at]);
+}
+
+/** A long step with each of its rows once and, if that is still long, its runs cut short too. */
+export function withOnePass(scenes: Scene[]): Scene[] {
+  if (stitchesIn(scenes) <= MOST_STITCHES) return scenes;
+  const seen = new Set<string>();
+  const once = scenes.filter(({label, text}) => !label || (!seen.has(text) && seen.add(text)));
+  if (stitchesIn(once) <= MOST_STITCHES) return once;
+  return once.map(scene => ({...scene, moves: abridged(scene.moves)}));
+}

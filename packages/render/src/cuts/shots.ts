@@ -1,0 +1,125 @@
+import type {StitchForm, StitchId, WorkedStitch} from '@loopling/craft';
+
+/** The clips that show a stitch. `near` where they show a close relation and not the very stitch. */
+export interface Shots {
+  clips: string[];
+  near: boolean;
+}
+
+const exactly = (...clips: string[]): Shots => ({clips, near: false});
+const nearly = (...clips: string[]): Shots => ({clips, near: true});
+const repeated = (count: number, ...clips: string[]) =>
+  Array.from({length: count}, () => clips).flat();
+
+const SHOTS: Partial<Record<StitchId, Shots>> = {
+  ch: exactly('ch'),
+  'sl-st': exactly('sl-st'),
+  skip: exactly('skip'),
+  ring: exactly('magic-ring'),
+  puff: exactly('puff'),
+  bobble: exactly('bobble'),
+  cluster: nearly('bobble'),
+  popcorn: nearly('dc', ...repeated(4, 'dc-same')),
+  picot: exactly('ch', 'ch', 'ch', 'sl-st'),
+  k: exactly('k'),
+  p: exactly('p'),
+  slip: exactly('slip'),
+  yo: exactly('yo'),
+  k2tog: exactly('k2tog'),
+  p2tog: exactly('p2tog'),
+  ssk: exactly('ssk'),
+  ssp: nearly('slip-knitwise', 'slip-knitwise', 'p2tog'),
+  skp: exactly('slip-knitwise', 'k', 'psso'),
+  sk2p: exactly('slip-knitwise', 'k2tog', 'psso'),
+  cdd: nearly('slip-knitwise', 'slip-knitwise', 'k', 'psso', 'psso'),
+  m1: exactly('m1l'),
+  m1l: exactly('m1l'),
+  m1r: exactly('m1r'),
+  m1p: nearly('m1l'),
+  m1lp: nearly('m1l'),
+  m1rp: nearly('m1r'),
+  kfb: exactly('kfb'),
+  pfb: nearly('kfb'),
+  mb: nearly('kfb', 'kfb', 'psso', 'psso', 'psso'),
+  wrap: exactly('yarn-forward', 'slip', 'yarn-back'),
+  'cast-on': exactly('cast-on'),
+  'bind-off': exactly('bind-off'),
+  'pick-up': exactly('pick-up'),
+  hold: exactly(),
+};
+
+const HEIGHTS: Partial<Record<StitchId, string>> = {
+  sc: 'sc',
+  hdc: 'hdc',
+  dc: 'dc',
+  tr: 'tr',
+  dtr: 'tr',
+  trtr: 'tr',
+};
+
+/** Places that have a clip of their own. Elsewhere the hook goes in as it does under a V. */
+const INTO: Record<string, string> = {
+  'sc ring': 'sc-in-ring',
+  'sc chain': 'sc-in-chain',
+  'sc space': 'sc-in-space',
+  'sc between': 'sc-in-space',
+  'dc ring': 'dc-in-space',
+  'dc space': 'dc-in-space',
+  'dc between': 'dc-in-space',
+  'sc back': 'sc-blo',
+  'sc front': 'sc-flo',
+  'hdc back': 'hdc-blo',
+  'dc back': 'dc-blo',
+};
+
+export type Target = WorkedStitch['into']['kind'] | 'chain';
+
+function crochetShots(
+  {stitch, uses = 1, makes = 1, loop, post}: StitchForm,
+  base: string,
+  target: Target,
+): Shots {
+  const taller = base !== stitch;
+  if (uses > 1) {
+    const joined = base === 'tr' ? 'dc' : base;
+    return {clips: [`${joined}2tog`], near: joined !== stitch || uses > 2};
+  }
+  const again = `${base}-same`;
+  const placed = post ? `${post[0]}pdc` : INTO[`${base} ${loop ?? target}`];
+  const near = taller || (post ? base !== 'dc' : Boolean(loop) && !placed);
+  const first = placed ?? (uses === 0 && target === 'stitch' ? again : base);
+  if (first === base && makes === 2 && base !== 'tr') return {clips: [`${base}-inc`], near};
+  return {
+    clips: [
+      first,
+      ...repeated(makes - 1, target === 'stitch' || target === 'chain' || !placed ? again : first),
+    ],
+    near,
+  };
+}
+
+/** Null for a stitch that no clip shows. */
+export function shotsOf(form: StitchForm, target: Target = 'stitch'): Shots | null {
+  const {stitch, uses = 1, makes = 1, loop, cable} = form;
+  const base = HEIGHTS[stitch];
+  if (base) return crochetShots(form, base, target);
+  if (stitch === 'cable') {
+    const clips = [cable?.lean === 'right' ? 'cable-back' : 'cable-front'];
+    return {
+      clips,
+      near: cable !== undefined && (cable.purl || cable.front !== 2 || cable.back !== 2),
+    };
+  }
+  if (stitch === 'k' && loop) return exactly('k-tbl');
+
+  const shots = SHOTS[stitch];
+  if (!shots) return null;
+  if (['cast-on', 'bind-off', 'pick-up', 'skip', 'yo'].includes(stitch))
+    return exactly(...repeated(Math.max(uses, makes), ...shots.clips));
+  const varied =
+    Boolean(loop) || (uses > 2 && stitch !== 'sk2p') || makes > (stitch === 'kfb' ? 2 : 1);
+  return varied ? nearly(...shots.clips) : shots;
+}
+
+/** The clip that teaches what is new in a stitch, for a link from its abbreviation. */
+export const techniqueOf = (form: StitchForm) => shotsOf(form)?.clips.at(-1) ?? null;
