@@ -4,6 +4,7 @@ import {Navigator} from '@navigation/Navigator';
 import {CatalogueProvider} from '@providers/CatalogueProvider';
 import {ConversionsProvider} from '@providers/ConversionsProvider';
 import {NoticeProvider} from '@providers/NoticeProvider';
+import {ReceiptRetries} from '@providers/ReceiptRetries';
 import {ServicesProvider} from '@providers/ServicesProvider';
 import {ThemeProvider} from '@providers/ThemeProvider';
 import type {Services} from '@services/services';
@@ -17,6 +18,7 @@ export function createApp(services: Services) {
       <GestureHandlerRootView style={{flex: 1}}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ServicesProvider services={services}>
+            <ReceiptRetries />
             <ThemeProvider>
               <NoticeProvider>
                 <ConversionsProvider>

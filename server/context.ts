@@ -3,11 +3,14 @@ import type {Mailer} from './auth/mail';
 import type {Database} from './database/connection';
 import type {Converter} from './extraction';
 import type {Queue} from './jobs/queue';
+import type {ReceiptChecker} from './premium/receipts';
 
 /** What an entry point hands in. */
 export interface Parts {
   mailer: Mailer;
   converter: Converter;
+  /** Without one, every receipt is refused. */
+  receipts?: ReceiptChecker;
   /** The time that phones set their stamps by; the system's, unless given. */
   clock?: () => number;
 }

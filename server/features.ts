@@ -11,6 +11,7 @@ import type {Routes} from './http/routes';
 import type {Chore, Job} from './jobs/worker';
 import {sweepMedia} from './media/lifetime';
 import {mediaRoutes} from './media/routes';
+import {premiumRoutes} from './premium/routes';
 import {sweepRateWindows} from './rates/queries';
 import {syncRoutes} from './sync/routes';
 import {sweepFilms} from './videos/films';
@@ -25,6 +26,7 @@ export const ROUTES: Routes[] = [
   videoRoutes,
   conversionRoutes,
   catalogueRoutes,
+  premiumRoutes,
 ];
 
 export const JOBS: Job[] = [conversionJob];

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {text} from 'node:stream/consumers';
 import {SMTPServer} from 'smtp-server';
 import {expect, onTestFinished, test} from 'vitest';
+import {instantReceipt} from '../dev/instantPurchases';
 import {TEST_LOGIN} from '../dev/server/mailer';
 import {apiClient} from '../test/support/apiClient';
 import {settingsFor, spawnServer} from '../test/support/serverProcess';
@@ -42,7 +43,7 @@ test('it refuses to start, and names each setting that is missing or wrong', asy
   expect(server.output()).not.toContain('hidden');
 });
 
-test('it mails codes over SMTP, has no test login, logs no secret and stops cleanly', async () => {
+test('it mails codes over SMTP, has no test login or purchase, logs no secret and stops cleanly', async () => {
   const storage = await createStorage();
   onTestFinished(storage.remove);
   const {inbox, SMTP_URL} = await startMailServer();
@@ -56,6 +57,10 @@ test('it mails codes over SMTP, has no test login, logs no secret and stops clea
   const {token} = await api.signIn(email);
   expect((await api.call('GET', '/account', {token})).body.authId).toBe(email);
   expect(inbox[0].headers).toContain('From: Loopling <hello@loopling.test>');
+  const body = instantReceipt('free', Date.now() + 1e9);
+  expect((await api.call('POST', '/premium/verify', {token, body})).body.code).toBe(
+    'receipt_refused',
+  );
 
   expect(await server.stop()).toBe(0);
   expect(server.output()).not.toMatch(new RegExp(`${token}|${email}|\\b${api.codeFor(email)}\\b`));

@@ -8,6 +8,7 @@ import {CHORES, JOBS, ROUTES} from './features';
 import {createApp, serveApi, type HttpSettings} from './http/app';
 import {openQueue} from './jobs/queue';
 import {startWorker} from './jobs/worker';
+import {refuseEveryReceipt} from './premium/receipts';
 
 export interface Settings extends HttpSettings {
   databaseUrl: string;
@@ -35,7 +36,15 @@ export async function startServer(settings: Settings, parts: Parts) {
       await applyMigrations(db);
       return openQueue(db, queueNames, app.log);
     });
-    const context: Context = {clock: Date.now, ...parts, db, queue, mediaDir, log: app.log};
+    const context: Context = {
+      clock: Date.now,
+      receipts: refuseEveryReceipt,
+      ...parts,
+      db,
+      queue,
+      mediaDir,
+      log: app.log,
+    };
     opened.push(queue, startWorker(context, JOBS, CHORES, settings.workers), app);
 
     if (settings.listen) {

@@ -2,6 +2,7 @@ import {deviceServices} from '@services/device';
 import {registerRootComponent} from 'expo';
 import {Platform} from 'react-native';
 import {createApp} from '../../App';
+import {instantBilling} from './billing';
 import {browserServices} from './browser';
 import {setup} from './setup';
 
@@ -9,5 +10,6 @@ registerRootComponent(
   createApp({
     ...deviceServices({apiUrl: setup.apiUrl}),
     ...(Platform.OS === 'web' && browserServices()),
+    billing: instantBilling,
   }),
 );

@@ -1,6 +1,7 @@
 import {resolve} from 'node:path';
 import {saveSignInCode, startServer} from '@loopling/server';
 import {createConverter} from '@loopling/server/extraction';
+import {instantReceipts} from '../instantPurchases';
 import {DATABASE_URL, ensureDatabase} from './database';
 import {terminalMailer} from './mailer';
 import {GENEROUS_RATES} from './rates';
@@ -33,7 +34,7 @@ export async function startDevServer({port, host = '127.0.0.1'}: {port: number; 
       rates: GENEROUS_RATES,
       logStream,
     },
-    {mailer, converter: createConverter()},
+    {mailer, converter: createConverter(), receipts: instantReceipts},
   );
   return {...server, url: `http://127.0.0.1:${server.port}`};
 }

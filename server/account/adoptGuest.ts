@@ -4,6 +4,7 @@ import {sessions} from '../auth/tables';
 import {conversions} from '../conversion/tables';
 import type {Queryable} from '../database/connection';
 import {media} from '../media/tables';
+import {purchases} from '../premium/tables';
 import {deleteUser} from './queries';
 import {users} from './tables';
 
@@ -11,6 +12,7 @@ import {users} from './tables';
 const BELONGINGS = [
   {table: conversions, name: conversions.id},
   {table: media, name: media.key},
+  {table: purchases, name: purchases.id},
 ];
 
 /**

@@ -4,3 +4,8 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}

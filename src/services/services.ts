@@ -2,6 +2,7 @@ import type {KeyValues} from '@storage/keyValues';
 import type {Listener, Unsubscribe} from '@storage/topics';
 import type {Api} from './api/client';
 import type {Converter} from './converter/converter';
+import type {Billing} from './premium/billing';
 
 /** One secret text, kept out of ordinary storage. */
 export interface TokenStore {
@@ -61,6 +62,8 @@ export interface Services {
   files: Files;
   sharing: Sharing;
   printer: Printer;
+  /** Null where purchases are unavailable. */
+  billing: Billing | null;
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;
   newId(): string;

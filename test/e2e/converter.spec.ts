@@ -85,16 +85,18 @@ test('polling resumes after a restart', async ({page}) => {
   await expect(button(page, 'Review steps')).toBeVisible({timeout: 60_000});
 });
 
-test('the fourth conversion is refused, and its text is kept', async ({page}) => {
+test('the fourth conversion opens Premium, and a purchase returns to its text', async ({page}) => {
   for (let used = 0; used < 3; used++) {
     await reviewText(page, BALL_PATTERN);
     await button(page, 'Back').click();
   }
   await openConverter(page, 'Pasted text');
-  await field(page, 'Pattern text').fill('Row 1: knit');
+  await field(page, 'Pattern text').fill(BALL_PATTERN.join('\n'));
   await button(page, 'Convert').click();
-  await expect(page.getByRole('alert')).toHaveText('You have used your 3 free conversions.');
-  await expect(field(page, 'Pattern text')).toHaveValue('Row 1: knit');
+  await expect(shown(page, 'You have used your free conversions')).toBeVisible();
+  await button(page, /^Subscribe/).click();
+  await expect(field(page, 'Pattern text')).toHaveValue(BALL_PATTERN.join('\n'));
+  await convertAndReview(page);
 });
 
 test('offline, the converter says so, and asks before dropping pasted text', async ({

@@ -1,5 +1,6 @@
 import {startServer, type Mail, type Parts, type Settings} from '@loopling/server';
 import {createConverter} from '@loopling/server/extraction';
+import {instantReceipts} from '../../dev/instantPurchases';
 import {GENEROUS_RATES} from '../../dev/server/rates';
 import {apiClient} from './apiClient';
 import {createStorage} from './storage';
@@ -44,6 +45,7 @@ export async function startTestServer(options: Options = {}) {
     {
       mailer: {send: async mail => outbox.push(mail)},
       converter: parts.converter ?? createConverter(),
+      receipts: instantReceipts,
       ...parts,
     },
   ).catch(async error => {

@@ -44,6 +44,7 @@ export function memoryServices(overrides: Partial<Services> = {}): Services {
     files: memoryFiles(),
     sharing: {share: async () => {}},
     printer: {print: async () => {}, share: async () => {}},
+    billing: null,
     clock: systemClock,
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     newId: randomUUID,

@@ -34,6 +34,9 @@ export const ERROR_CODES = [
   'mail_failed',
   'conversions_used_up',
   'premium_needed',
+  'receipt_refused',
+  'receipt_taken',
+  'store_unavailable',
   'request_too_large',
   'server_unavailable',
 ] as const;

@@ -5,5 +5,6 @@ export * from './errors';
 export * from './fields';
 export * from './learning';
 export * from './merges';
+export * from './premium';
 export * from './records';
 export * from './sync';

@@ -19,6 +19,7 @@ interface Props {
   conversionsLeft: number;
   sync: SyncState;
   onSignIn(): void;
+  onPremium(): void;
   onSync(): void;
 }
 
@@ -36,6 +37,7 @@ export function AccountCard({
   conversionsLeft,
   sync,
   onSignIn,
+  onPremium,
   onSync,
 }: Props) {
   const {t} = useTranslation();
@@ -77,6 +79,9 @@ export function AccountCard({
           disabled={!sync.online}
           onPress={onSync}
         />
+      )}
+      {!premiumUntil && (
+        <PillButton tone="premium" icon={Crown} label={t('premium.see')} onPress={onPremium} />
       )}
     </Card>
   );

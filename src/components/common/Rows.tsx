@@ -14,7 +14,8 @@ interface Wording {
   danger?: boolean;
 }
 
-const ROW = 'min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-dye-50';
+const ROW = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
+const PRESSABLE_ROW = `${ROW} active:bg-dye-50`;
 
 function RowWording({label, detail, icon: Icon, danger}: Wording) {
   const theme = useTheme();
@@ -43,10 +44,18 @@ function RowWording({label, detail, icon: Icon, danger}: Wording) {
   );
 }
 
+export function FactRow(wording: Wording) {
+  return (
+    <View accessible className={ROW}>
+      <RowWording {...wording} />
+    </View>
+  );
+}
+
 export function LinkRow({onPress, ...wording}: Wording & {onPress(): void}) {
   const theme = useTheme();
   return (
-    <Pressable role="button" onPress={() => onPress()} className={ROW}>
+    <Pressable role="button" onPress={() => onPress()} className={PRESSABLE_ROW}>
       <RowWording {...wording} />
       <ChevronRight size={20} color={theme.outline} />
     </Pressable>
@@ -59,7 +68,11 @@ export function SwitchRow({
   ...wording
 }: Wording & {value: boolean; onChange(value: boolean): void}) {
   return (
-    <Pressable role="switch" aria-checked={value} onPress={() => onChange(!value)} className={ROW}>
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className={PRESSABLE_ROW}>
       <RowWording {...wording} />
       <View
         className={clsx(
@@ -72,7 +85,7 @@ export function SwitchRow({
   );
 }
 
-/** One card of `LinkRow`s and `SwitchRow`s. */
+/** One card of rows. */
 export function RowGroup({children}: {children: ReactNode}) {
   return (
     <View className={CARD}>

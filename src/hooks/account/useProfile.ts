@@ -25,6 +25,7 @@ export function useProfile() {
       conversionsLeft: Math.max(0, FREE_USES.convert - (account.user?.convertUsed ?? 0)),
       sync: {unsent, syncing, failed, online: useOnline()},
       onSignIn: () => navigation.navigate('SignIn'),
+      onPremium: () => navigation.navigate('Premium'),
       onSync: () => void sync.refresh(),
     },
     warnings: useDataWarnings(),

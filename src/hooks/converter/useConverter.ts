@@ -1,5 +1,6 @@
 import {useAttempt, useLeaveGuard} from '@hooks/common';
 import {useMediaUri, useOnline, useServices, useSetting, useStore} from '@hooks/data';
+import {usePremiumAtLimit} from '@hooks/premium/usePremiumAtLimit';
 import type {ConversionInput} from '@loopling/contract';
 import {useConversions} from '@providers/ConversionsProvider';
 import {CommonActions, StackActions, useNavigation} from '@react-navigation/native';
@@ -46,14 +47,18 @@ export function useConverter({input = 'pdf', conversionId}: ConverterParams = {}
 
   const picture = useMediaUri(draft?.coverKey ?? draft?.pageKeys[0] ?? null).uri;
   const tally = useMemo(() => draft && checkedOutline(draft.pattern).tally, [draft]);
+  const left = useConversionsLeft();
+  const failure = isSent ? conversion.failure : null;
+  const atLimit = failure === 'conversions_used_up';
+  usePremiumAtLimit(atLimit, 'convert');
   const canConvert = online && source !== null && !form.capture.busy;
 
   return {
     form,
     online,
-    left: useConversionsLeft(),
+    left,
     /** Why what is picked just now could not be converted. */
-    failure: isSent && conversion.failure ? t(`errors.${conversion.failure}`) : null,
+    failure: failure && !(atLimit && left === null) ? t(`errors.${failure}`) : null,
     underWay: conversion && !conversion.failure && !draft ? conversion : null,
     summary: draft && tally && {pattern: draft.pattern, tally, picture},
     canConvert,

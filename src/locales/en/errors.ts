@@ -31,6 +31,10 @@ export const errors = {
   mail_failed: 'The code could not be sent. Check the address and try again.',
   conversions_used_up: 'You have used your 3 free conversions.',
   premium_needed: 'This is part of Loopling Premium.',
+  receipt_refused: 'We could not confirm that purchase, so you are still on the free plan.',
+  receipt_taken:
+    'That subscription belongs to another Loopling account. Sign in to that one to use it.',
+  store_unavailable: 'The app store is not answering just now. Please try again later.',
   offline: 'This needs a connection. Try again when you are back online.',
   storage_full:
     "That was not saved, because your phone's storage is full. Free some space and try again.",

@@ -5,5 +5,6 @@ export {errors} from './errors';
 export {home} from './home';
 export {library} from './library';
 export {patterns} from './patterns';
-export {tracker} from './tracker';
+export {premium} from './premium';
 export {projects} from './projects';
+export {tracker} from './tracker';

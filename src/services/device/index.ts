@@ -20,6 +20,7 @@ export const deviceServices = ({apiUrl}: {apiUrl: string}): Services => ({
   files: deviceFiles,
   sharing: deviceSharing,
   printer: devicePrinter,
+  billing: null,
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),
   newId: randomUUID,

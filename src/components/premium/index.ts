@@ -1,0 +1,3 @@
+export * from './Benefits';
+export * from './Offer';
+export * from './Previews';

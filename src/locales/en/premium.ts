@@ -1,0 +1,45 @@
+export const premium = {
+  title: 'Premium',
+  see: 'See Premium',
+  headline: {
+    none: 'Make anything you like',
+    pattern: 'This is a Premium pattern',
+    video: 'This is a Premium video',
+    convert: 'You have used your free conversions',
+    identify: 'You have used your free identification',
+  },
+  active: 'You have Premium until {{date}}. Change or cancel it in your app store.',
+  benefits: {
+    patterns: {
+      title: 'Every pattern and video',
+      detail: 'Cables, lace, garments and the fanciest toys.',
+    },
+    convert: {
+      title: 'Convert without limits',
+      detail: 'Any PDF, page or photo, checked row by row.',
+    },
+    identify: {title: 'Identify any stitch', detail: 'As many photos as you like.'},
+  },
+  keep: 'If Premium ends, your own patterns and the projects you have started keep working.',
+  previews: {
+    label: 'What Premium looks like',
+    library: 'The pattern library',
+    pattern: 'A Premium pattern',
+    review: 'A converted pattern, with its counts checked',
+  },
+  plans: 'Plans',
+  plan: {month: 'Monthly', year: 'Yearly'},
+  price: {month: '{{price}} a month', year: '{{price}} a year'},
+  buy: 'Subscribe for {{price}}',
+  renews: 'It renews until you cancel it in your app store.',
+  restore: 'Restore a purchase',
+  loading: 'Asking the store for prices…',
+  failed: 'The store did not give its prices.',
+  unavailable: 'Purchases are unavailable in this version of Loopling.',
+  offline: 'Buying needs a connection.',
+  storeRefused: 'The store did not complete that, so you are still on the free plan.',
+  nothingToRestore: 'The store has no current subscription for you.',
+  unverified:
+    'Your purchase is not confirmed yet. We have kept the receipt and will try again each time you open Loopling, so there is no need to pay again.',
+  welcome: 'Welcome to Premium!',
+} as const;
