@@ -1,25 +1,36 @@
 import {Mascot} from '@components/common';
 import clsx from 'clsx';
 import {Image} from 'expo-image';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-/** A catalogue picture that fills its frame. The loopling sleeps where one cannot be fetched. */
+const RETRY_MS = 10_000;
+
+/** A catalogue picture that fills its frame. The loopling sleeps until it can be fetched. */
 export function Picture({uri, className}: {uri: string | undefined; className: string}) {
-  const [failed, setFailed] = useState<string | null | undefined>(null);
+  const [failure, setFailure] = useState<{uri: typeof uri} | null>(null);
+  const [tries, setTries] = useState(0);
+  const failed = failure !== null && failure.uri === uri;
+  useEffect(() => {
+    if (!failed) return;
+    const timer = setTimeout(() => setTries(made => made + 1), RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [failed, failure]);
+
   return (
     <View
       aria-hidden
       className={clsx('items-center justify-center overflow-hidden bg-dye-100', className)}>
-      {failed === uri && <Mascot mood="sleepy" size={48} />}
+      {failed && <Mascot mood="sleepy" size={48} />}
       <Image
+        key={tries}
         alt=""
         source={uri}
         recyclingKey={uri}
         cachePolicy="memory-disk"
-        onError={() => setFailed(uri)}
-        onLoad={() => setFailed(null)}
-        style={[StyleSheet.absoluteFill, failed === uri && {opacity: 0}]}
+        onError={() => setFailure({uri})}
+        onLoad={() => setFailure(null)}
+        style={[StyleSheet.absoluteFill, failed && {opacity: 0}]}
       />
     </View>
   );

@@ -1,9 +1,10 @@
 import {CATEGORIES, LEVELS, type Level, type PatternCard} from '@loopling/contract';
 import {scatter} from '../hash';
-import {isQuick} from './filters';
 
 export const SORTS = ['featured', 'newest', 'quickest', 'easiest', 'hardest', 'title'] as const;
 export type Sort = (typeof SORTS)[number];
+
+const SHOWPIECE_MINUTES = 240;
 
 type Cards = readonly PatternCard[];
 
@@ -33,14 +34,14 @@ function turnOf({category, craft}: PatternCard) {
 
 /**
  * A steady shuffle that spreads each category and craft evenly. It leans towards what the maker
- * can begin today: free patterns near their level, and more than a trifle.
+ * can begin today: free patterns near their level, that take an evening or two.
  */
 export function featured(cards: Cards, level: Level): Cards {
   const reserve = (card: PatternCard) =>
     scatter(card.id) +
     0.03 * Number(card.premium) +
     0.03 * Math.abs(LEVELS.indexOf(card.level) - LEVELS.indexOf(level)) +
-    0.15 * Number(isQuick(card));
+    0.1 * Math.min(Math.abs(Math.log2(card.minutes / SHOWPIECE_MINUTES)), 2);
 
   const groups: PatternCard[][] = [];
   for (const card of byKey(cards, reserve)) (groups[turnOf(card)] ??= []).push(card);

@@ -43,12 +43,12 @@ aside img { width: 100%; max-height: 420pt; margin-bottom: 10pt; object-fit: con
 aside img + img { aspect-ratio: 16 / 10; object-fit: cover; }
 main { clear: both; }
 main img { margin: 12pt auto; }
-section { margin-bottom: 11pt; }
+section { margin-bottom: 9pt; font-size: 9.5pt; line-height: 1.35; }
 section.short, section p { break-inside: avoid; }
 section p { padding-left: 10pt; text-indent: -10pt; }
-section i { font-style: normal; word-spacing: 3.4pt; color: ${dye[500]}; }
+section i { font-style: normal; word-spacing: 4pt; color: ${dye[500]}; }
 h2 { margin-bottom: 3pt; font-size: 13pt; color: ${dye[700]}; }
-main section { margin: 0; padding-top: 14pt; }
+main section { margin: 0; padding-top: 14pt; font-size: inherit; line-height: inherit; }
 main h2 { margin: 0; padding: 6pt 10pt; border-radius: 6pt; background: ${dye[100]}; color: ${dye[950]}; }
 main h2 span { font-weight: normal; color: ${dye[700]}; }
 main section p { padding: 3pt 10pt 3pt 20pt; }
