@@ -1,4 +1,9 @@
-import {createStaticNavigation, DarkTheme, DefaultTheme} from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  DefaultTheme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {useTheme} from '@styles/ThemeContext';
 import {useMemo} from 'react';
 import {CrashBoundary} from './CrashBoundary';
@@ -13,6 +18,7 @@ const linking = {prefixes: ['loopling://'], config: {initialRouteName: 'Tabs'}};
 const HOME = {routes: [{name: 'Tabs'}]};
 
 export function Navigator() {
+  const container = useNavigationContainerRef();
   const theme = useTheme();
   const {ready, initialState, remember} = useLastScreens();
   const navigationTheme = useMemo(() => {
@@ -25,10 +31,12 @@ export function Navigator() {
     <CrashBoundary>
       {crashedBefore => (
         <Navigation
+          ref={container}
           linking={linking}
           theme={navigationTheme}
           documentTitle={{enabled: false}}
           initialState={crashedBefore ? HOME : initialState}
+          onReady={() => remember(container.getRootState())}
           onStateChange={remember}
         />
       )}
