@@ -72,7 +72,7 @@ function untouched(job: Job, {bench}: Attempt): RowReading {
     kind: 'setup',
     verdict: plan.has.has('colour') && next.count === fabric.count ? AGREED : UNCHECKED,
     uses: 0,
-    makes: next.count,
+    makes: plan.has.has('remark') ? null : next.count,
     fabric: next,
     stitches: () => [],
   };
@@ -92,6 +92,10 @@ function isUnsure({fabric, printed}: Job, {bench, makes, fault, partial}: Attemp
     (partial && bench.job.knit) ||
     (fabric.doubtful && !bench.fresh)
   )
+    return true;
+  // Stitches after "to the end" qualify the row, and "30 sc x 6" on thirty asks for six rounds.
+  const {cursor, end, stoppedAt} = bench;
+  if (cursor > end && (stoppedAt === end || end === 1 || (makes === cursor && cursor % end === 0)))
     return true;
   if (fault || printed == null || !makes) return false;
   const otherUnit =
@@ -121,7 +125,15 @@ export function judge(job: Job): RowReading {
   const confirmed = printed != null && !fault;
   const mayRepeat =
     bench.open && !confirmed && (plan.repeated !== undefined || !plan.has.has('group'));
-  if (bench.lost || (tied && !fault) || (fault && isUnsure(job, best)) || (mayRepeat && !fault))
+  // Words that were passed over may hold stitches, unless the printed total shows otherwise.
+  const guessed = !confirmed && plan.order.some(node => node.kind === 'remark' && node.weighty);
+  if (
+    bench.lost ||
+    (guessed && kind === 'row') ||
+    (tied && !fault) ||
+    (fault && isUnsure(job, best)) ||
+    (mayRepeat && !fault)
+  )
     return unfollowed(job);
 
   const {choices} = bench;

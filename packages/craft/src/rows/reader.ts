@@ -5,6 +5,7 @@ import {LIMITS} from './limits';
 import {chainRulesIn} from './notes';
 import type {ReaderSettings, RowReader} from './reading';
 import {vocabularyOf} from './specials';
+import {edgeFor} from './work/chains';
 import {type Plan, planOf} from './work/plan';
 
 /** A reader for one size of one pattern: text → tokens → tree → stitches. */
@@ -32,9 +33,10 @@ export function createRowReader({
 
   return {
     read(text, fabric, {printed, unit} = {}) {
+      const plan = planFor(text);
       const job = {
-        plan: planFor(text),
-        fabric,
+        plan,
+        fabric: edgeFor(plan, fabric),
         knit,
         chainRules,
         printed,

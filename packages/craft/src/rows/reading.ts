@@ -62,6 +62,8 @@ export interface Fabric {
   doubtful: boolean;
   /** After a disagreement: the edge as the words, not the printed total, would leave it. */
   otherwise?: Fabric;
+  /** After a lone chain: the edge that it hangs from, which the next row may go on into. */
+  behind?: Fabric;
 }
 
 export type Verdict =

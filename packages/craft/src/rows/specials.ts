@@ -9,7 +9,8 @@ import {LIMITS} from './limits';
 import {flatten, gathersInOnePlace, type Node, type Term} from './tree';
 
 /** Names that designers give their own meanings to. Others, such as "sc" and "st", keep ours. */
-const REDEFINABLE = /^(@(inc|dec|cable|puff|bobble|popcorn|cluster|mb|cdd|picot)|shell|vst|in)$/;
+const REDEFINABLE =
+  /^(@(inc|dec|cable|puff|bobble|popcorn|cluster|mb|cdd|picot|special)|shell|vst|in)$/;
 
 /** Names of whole fabrics, where a number counts stitches and not repeats. */
 const FABRIC = /\b(rib|garter|seed|moss|stocki)/i;
@@ -64,7 +65,9 @@ function termOf(
   if (!knit && told.some(({key}) => LOOP_BY_LOOP.test(key)))
     return usual?.shaping ? usual : fromLoops(told, form);
   const body = parseRow(told, {knit, size: 0}).filter(
-    node => node.kind !== 'remark' && (knit || node.kind !== 'unread' || !node.idle),
+    node =>
+      (node.kind !== 'remark' || (knit && node.weighty)) &&
+      (knit || node.kind !== 'unread' || !node.idle),
   );
   const all = flatten(body);
   const readable =

@@ -119,24 +119,33 @@ export interface Chain {
   rule?: ChainRule;
 }
 
+/** Shaping that is described, not written stitch by stitch: "dec 5 sts evenly". */
+export interface Adjustment {
+  kind: 'adjust';
+  by: number;
+  to?: number;
+  every?: number;
+  /** Missing where only the maker can tell. */
+  where?: 'evenly' | 'ends';
+}
+
 export type Node =
   | Work
   | Group
   | Chain
   | {kind: 'ring'; span: Span}
   /** `stitch` closes the round in place of the last chains. */
-  | {kind: 'join'; span: Span; stitch?: StitchId}
+  | {kind: 'join'; span: Span; stitch?: StitchId; intoChain?: boolean}
   | {kind: 'attach'; target: Target; span: Span}
   /** "Leave the last 2 sts unworked". */
   | {kind: 'leave'; count: number}
   | {kind: 'colour'; colour: string}
   | {kind: 'passOver'; count: number; span: Span}
-  /** Shaping whose places the maker chooses: "dec 5 sts evenly". */
-  | {kind: 'adjust'; by: number; to?: number; every?: number}
+  | Adjustment
   | {kind: 'turn' | 'noTurn' | 'otherSide' | 'fastenOff' | 'needle'}
   | {kind: 'placeMarker' | 'slipMarker' | 'removeMarker'}
-  /** Words that were passed over, and might matter after all. */
-  | {kind: 'remark'}
+  /** Words that were passed over. `weighty` ones stand among the stitches or speak of them. */
+  | {kind: 'remark'; weighty?: boolean}
   /** Words that bear on the stitches and were not understood. `idle` ones name no stitch. */
   | {kind: 'unread'; shapes: boolean; idle?: boolean};
 

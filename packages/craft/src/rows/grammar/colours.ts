@@ -20,6 +20,8 @@ const NOT_COLOURS = keySet(
   'rs ws right wrong larger smaller large small hook needle circular double yarn new next same first last in on at to and with a an st row join work end tail long marker size this opposite ring each all pattern',
 );
 
+const nameOf = ({text}: {text: string}) => (text.length < 3 ? text.toUpperCase() : text);
+
 const digit = map(
   token(({key, glued}) => key === 'NUMBER' && glued),
   ({text}) => text,
@@ -36,6 +38,7 @@ const named = map(seq(maybe(word(SHADES)), word(NAMES)), ([shade, name]) =>
 export const colour = before(
   or(
     after('yarn|colour?', or(code, named)),
+    map(word('COLOUR'), nameOf),
     map(after('yarn|colour', unless(number, stitch)), String),
     map(left(word('main|contrast|contrasting'), word('colour|yarn')), ({key}) =>
       key === 'main' ? 'MC' : 'CC',
@@ -48,7 +51,7 @@ const anyName = map(
   token(({key, text, term}) =>
     term ? text.length === 1 : /^[a-z]+$/.test(key) && !NOT_COLOURS.has(key),
   ),
-  ({text}) => (text.length < 3 ? text.toUpperCase() : text),
+  nameOf,
 );
 
 /** After "with" or "change to", any name will do. "With a sl st" names none. */

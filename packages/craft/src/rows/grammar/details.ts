@@ -108,7 +108,15 @@ const detail = or<Detail>(
     anyOf(
       aside,
       inKnitting(seq(ahead(word('in|as|even')), inPattern)),
-      phrases('from cn', 'from left|lh hand? needle', 'as usual', 'only|even|below'),
+      phrases(
+        'from cn',
+        'from left|lh hand? needle',
+        'on needle',
+        'as usual',
+        'only|even|below|plain',
+      ),
+      onlyBefore(word('evenly'), extent),
+      onlyBefore(words('in? between'), clauseEnd),
     ),
     {},
   ),

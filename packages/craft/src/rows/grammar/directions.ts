@@ -25,10 +25,12 @@ import {
   not,
   or,
   right,
-  type Rule,
   seq,
   several,
+  token,
   when,
+  withTokens,
+  type Rule,
 } from './rule';
 import {announcedColour, colour} from './colours';
 import {place, selector} from './places';
@@ -69,35 +71,56 @@ const attachWithStitch = map(
   ([, name]) => colourNodes(name),
 );
 
+/** "Invisible join", "needle join". */
+const namedJoin = onlyBefore(
+  seq(
+    token(({key, term}) => !term && key >= 'a'),
+    word('join'),
+  ),
+  clauseEnd,
+);
 const toJoin = anyOf(words('to join|close'), words('to form|work|create a? ring|loop'));
 const join = map(
-  opening(
-    or(
-      map(
-        seq(
-          phrases('join', 'close row|ring? with'),
-          words('row|ring? with? a? NUMBER?'),
-          maybe(word('@sc|@hdc|@dc|@tr')),
-        ),
-        ([, , closer]) => closer?.term?.form.stitch,
-      ),
-      means(
-        seq(
-          words('work? a|NUMBER? @sl-st'),
-          anyOf(
-            seq(maybe(joinPlace), toJoin),
-            unless(words('to|tog'), word('end|next|last|centre|corner|@ch')),
+  withTokens(
+    opening(
+      or(
+        map(
+          seq(
+            anyOf(phrases('join', 'close row|ring? with'), namedJoin),
+            words('row|ring? with? a? NUMBER?'),
+            maybe(word('@sc|@hdc|@dc|@tr')),
           ),
+          ([, , closer]) => closer?.term?.form.stitch,
         ),
-        undefined,
-      ),
-      map(
-        seq(word('@sc|@hdc|@dc|@tr'), maybe(joinPlace), words('to join|close|form')),
-        ([closer]) => closer.term?.form.stitch,
+        means(
+          seq(
+            words('work? a|NUMBER? @sl-st'),
+            anyOf(
+              seq(maybe(joinPlace), toJoin),
+              unless(words('to|tog'), word('end|next|last|centre|corner|@ch')),
+            ),
+          ),
+          undefined,
+        ),
+        map(
+          seq(
+            word('@sc|@hdc|@dc|@tr'),
+            maybe(joinPlace),
+            phrases('to join|close', 'to form a? last? corner|@ch|space|loop'),
+          ),
+          ([closer]) => closer.term?.form.stitch,
+        ),
       ),
     ),
   ),
-  (closer, span): Node[] => [{kind: 'join', span, stitch: closer}],
+  ([closer, tokens], span): Node[] => [
+    {
+      kind: 'join',
+      span,
+      stitch: closer,
+      intoChain: tokens.some(({key}) => key === '@ch' || key === 'tch'),
+    },
+  ],
 );
 
 const ring = map(
@@ -164,7 +187,7 @@ const yarnMove = anyOf(
 /** All that a row says besides its stitches: turns, joins, yarn and markers. */
 export const directions: Rule<Node[]> = or<Node[]>(
   means(phrases('not|no|without turn|turning', 'not join or turn'), [{kind: 'noTurn'}]),
-  means(opening(words('not|no|without join|@ch|fastenOff|cut|break')), []),
+  means(opening(words('not|no|without join|@ch|chaining|fastenOff|cut|break')), []),
   inCrochet(
     means(seq(maybe(words('rotate|turn|pivot work|piece? to|and?')), otherSide), [
       {kind: 'otherSide'},

@@ -84,6 +84,7 @@ const wholeWay = anyOf(
   ),
   onlyBefore(word('across|around'), anyOf(stitch, seq(number, stitch))),
   words('for remaining of? row'),
+  words('throughout row?'),
   words('for|on|in this? row'),
   onlyBefore(
     when(word('row'), ({text}) => text === 'round'),

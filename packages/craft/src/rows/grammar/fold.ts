@@ -10,12 +10,14 @@ import {
   type Work,
 } from '../tree';
 import {gatherIntoPlaces} from './gather';
+import type {Clause} from './remarks';
 import type {Frequency, Repeat} from './repeats';
 
 /** A row as it is written: nodes, and the marks that relate them to one another. */
 export type Item =
   | Node
   | Repeat
+  | Clause
   | {kind: 'stop'}
   | {kind: 'star'; stars: number}
   | {kind: 'rule'; rule: ChainRule}
@@ -38,7 +40,11 @@ const shapes = (node: Node | undefined) =>
 function explains([first, ...others]: Node[], previous: Node | undefined): boolean {
   if (shapes(previous)) return true;
   if (others.length > 0 || first?.kind !== 'work' || previous?.kind !== 'work') return false;
-  return shapes(first) || (first.count === undefined && !first.target && !first.extent);
+  return (
+    shapes(first) ||
+    first.term.unnamed ||
+    (first.count === undefined && !first.target && !first.extent)
+  );
 }
 
 function startingAt(target: Target, node: Work | Group): Node[] {
@@ -51,7 +57,7 @@ function startingAt(target: Target, node: Work | Group): Node[] {
 
 /** Turns the marks of one level of brackets into a tree. */
 class Folder {
-  nodes: Node[] = [];
+  private nodes: Node[] = [];
   private open: {stars: number; at: number}[] = [];
   /** Starred parts by their marks: "1" for a whole one, "1-2" for "from * to **". */
   private starred = new Map<string, Node[]>();
@@ -60,13 +66,17 @@ class Folder {
   private repeats = 0;
   private place?: Target;
   private coming?: Frequency;
-  private stopped = true;
+  private comingAt = 0;
+  private previous: Item['kind'] = 'stop';
 
   constructor(private modifier?: Modifier) {}
 
   add(item: Item): void {
     switch (item.kind) {
       case 'stop':
+        break;
+      case 'clause':
+        this.clause(item);
         break;
       case 'star':
         this.star(item.stars);
@@ -82,7 +92,7 @@ class Folder {
         break;
       case 'coming':
         if (this.open.length) this.repeat({...item.frequency, kind: 'repeat', worded: true});
-        else this.coming = item.frequency;
+        else [this.coming, this.comingAt] = [item.frequency, this.nodes.length];
         break;
       case 'place':
         this.place = item.target;
@@ -100,7 +110,24 @@ class Folder {
       default:
         this.nodes.push(item);
     }
-    this.stopped = item.kind !== 'work';
+    this.previous = item.kind;
+  }
+
+  /** Words that run straight on from a stitch are part of it, whatever they seem to be about. */
+  private clause({about}: Clause) {
+    const runsOn = ['work', 'brackets'].includes(this.previous) && isWorked(this.nodes.at(-1));
+    const weighty = about === 'places' || runsOn;
+    if (weighty || about === 'unknown') this.nodes.push({kind: 'remark', weighty});
+  }
+
+  /** A repeat that was announced and never marked takes in the rest of the row. */
+  finish(): Node[] {
+    const {nodes, coming, comingAt} = this;
+    if (coming) {
+      const body = nodes.splice(comingAt, nodes.map(isWorked).lastIndexOf(true) + 1 - comingAt);
+      nodes.splice(comingAt, 0, body.length ? count({kind: 'group', body}, coming) : UNREAD);
+    }
+    return gatherIntoPlaces(nodes);
   }
 
   private worked(node: Work | Group) {
@@ -144,15 +171,18 @@ class Folder {
     this.coming = undefined;
     const plain = !target && !frequency && !this.place;
     if (plain && !inside.some(makesStitches)) {
-      for (const item of inside)
-        this.add(item.kind === 'unread' && !item.shapes ? {kind: 'remark'} : item);
+      for (const item of inside) {
+        if (item.kind === 'clause' && item.about === 'other') continue;
+        const isAside = item.kind === 'clause' || (item.kind === 'unread' && !item.shapes);
+        this.add(isAside ? {kind: 'remark'} : item);
+      }
       return;
     }
     const body = fold(inside, this.modifier);
-    const gloss = plain && !this.stopped;
+    const gloss = plain && this.previous === 'work';
     if (gloss && explains(body, this.nodes.at(-1))) return;
     if (plain && body.some(({kind}) => kind === 'unread'))
-      return void this.nodes.push({kind: 'remark'});
+      return void this.nodes.push({kind: 'remark', weighty: !this.nodes.some(isWorked)});
     const group: Group = {kind: 'group', body, target, gloss};
     if (frequency) count(group, frequency);
     this.worked(group);
@@ -251,5 +281,5 @@ function count(
 export function fold(items: Item[], modifier?: Modifier): Node[] {
   const folder = new Folder(modifier);
   for (const item of items) folder.add(item);
-  return gatherIntoPlaces(folder.nodes);
+  return folder.finish();
 }

@@ -62,7 +62,7 @@ export const simpleNoun = or<Noun>(
   means(words('post st'), {kind: 'stitch', post: true}),
   map(before(namedStitch, 'st?'), nounOf),
   means(
-    words('single|unworked|free|available|live|@k|@p|@cast-on? st|loop|double|doubles'),
+    words('single|unworked|free|available|live? @k|@p|@cast-on? st|loop|double|doubles'),
     ANY_STITCH,
   ),
 );

@@ -97,7 +97,7 @@ export const selector: Rule<Target> = or<Target>(
   means(
     seq(
       maybe(words('centre of?')),
-      words('a|an?'),
+      words('a|an? foundation|amigurumi|sliding|formed?'),
       maybe(words('@ch NUMBER?')),
       word('ring|@ring'),
     ),

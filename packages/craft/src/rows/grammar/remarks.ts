@@ -33,6 +33,14 @@ const BEARING = keySet(
   'repeat times TIMES tog chart evenly each next last holder except instead omit omitting UNSIZED psso p2sso cn shell vst yo x until twice',
 );
 
+const MULTIPLYING = keySet('repeat times TIMES x UNSIZED chart psso holder');
+const NUMBERS = keySet('NUMBER ORDINAL');
+const PARTS = keySet('eye eyes nose stuff stuffing marker tail');
+const STITCHING = keySet('st work continue');
+const PLACES = keySet('st space same across around etc');
+const LIMITING = keySet('to until before from');
+const LANDMARKS = keySet('end marker hook');
+
 const isInside = ({key}: Token) => key !== '(' && key !== ')';
 
 /** Brackets with whatever is in them. */
@@ -96,34 +104,39 @@ export const report: Rule<unknown> = anyOf(
   ),
 );
 
-function judge(tokens: Token[]): Node[] {
-  const counted = tokens.some(({key}) => key === 'NUMBER');
-  const harmless = tokens.some(({key}) => HARMLESS.has(key));
-  const aboutStitches = tokens.some(
-    ({key}) => key === 'st' || key === 'work' || key === 'continue',
+/** A clause that no rule reads, and what it seems to be about. */
+export interface Clause {
+  kind: 'clause';
+  about: 'places' | 'other' | 'unknown';
+}
+
+function judge(tokens: Token[]): (Node | Clause)[] {
+  const has = (keys: ReadonlySet<string>) => tokens.some(({key}) => keys.has(key));
+  const [counted, harmless] = [has(NUMBERS), has(HARMLESS)];
+  const runsTo = tokens.some(
+    ({key}, i) => LIMITING.has(key) && LANDMARKS.has(tokens[i + 1]?.key ?? ''),
   );
-  const aboutParts = tokens.some(({key}) => /^(eyes?|nose|stuff|stuffing|marker|tail)$/.test(key));
-  if (aboutParts && !shapes(tokens) && !tokens[0]?.term && tokens[0]?.key !== 'to') return [];
+  if (has(PARTS) && !runsTo && !shapes(tokens) && !tokens[0]?.term && tokens[0]?.key !== 'to')
+    return [];
   if (
     tokens.some(bears) ||
-    (counted && aboutStitches) ||
+    (counted && has(STITCHING)) ||
     (!harmless && (counted || tokens.length < 3))
   ) {
-    return [
-      {
-        kind: 'unread',
-        shapes: shapes(tokens),
-        idle: !tokens.some(
-          ({term, key}) => term ?? /^(repeat|times|TIMES|x|UNSIZED|chart|psso|holder)$/.test(key),
-        ),
-      },
-    ];
+    const idle = !has(MULTIPLYING) && !tokens.some(({term}) => term);
+    return [{kind: 'unread', shapes: shapes(tokens), idle}];
   }
-  return harmless && !aboutStitches && tokens.length !== 2 ? [] : [{kind: 'remark'}];
+  const about =
+    runsTo || has(PLACES)
+      ? 'places'
+      : harmless && !has(STITCHING) && tokens.length !== 2
+        ? 'other'
+        : 'unknown';
+  return [{kind: 'clause', about}];
 }
 
 /** Whatever no other rule reads. It is passed over only if it cannot bear on the stitches. */
-export const remark: Rule<Node[]> = or<Node[]>(
+export const remark = or<(Node | Clause)[]>(
   map(seq(word('or'), many(token(({key}) => !'.()*'.includes(key)))), () => [{kind: 'remark'}]),
   map(
     seq(words('picking|hiding|work up? wrap|wraps'), many(right(not(clauseEnd), token(isInside)))),
@@ -142,7 +155,7 @@ export const remark: Rule<Node[]> = or<Node[]>(
     ),
     ([, tokens]) =>
       tokens.some(({term, key}) => term ?? /^(finish|complete|partial|incomplete)$/.test(key))
-        ? [{kind: 'remark'}]
+        ? [{kind: 'remark', weighty: shapes(tokens)}]
         : [],
   ),
   map(several(chatter), judge),

@@ -48,7 +48,7 @@ const ending = or<Frequency>(
   ),
   means(seq(words(',? ending with? last'), stitch, word('in'), restOfClause), {}),
   means(words(',? ending|end|finishing last repeat with?'), {ending: true}),
-  means(words(',? ending with?'), {ending: true}),
+  means(words(',? ending row? with?'), {ending: true}),
 );
 
 const often = or<Frequency>(
@@ -67,7 +67,7 @@ export const frequency: Rule<Frequency> = or<Frequency>(
 
 const subject = many(
   anyOf(
-    word('this|that|these|it|sequence|pattern|steps|step|instructions|section|st|same|above'),
+    word('this|that|these|it|next|sequence|pattern|steps|step|instructions|section|st|same|above'),
     words('in brackets|parentheses'),
   ),
 );

@@ -19,27 +19,29 @@ import {
 } from './atoms';
 import {
   ahead,
+  end,
   inCrochet,
+  inKnitting,
   left,
   many,
   map,
   maybe,
   means,
   not,
-  type Options,
   or,
   right,
-  type Rule,
   seq,
   token,
   when,
+  type Options,
+  type Rule,
 } from './rule';
-import {modifier} from './details';
+import {modifier, times} from './details';
 import {directions} from './directions';
 import {fold, type Item} from './fold';
 import {place, selector} from './places';
 import {aside, remark, report, restOfClause} from './remarks';
-import {frequency, repeat, star} from './repeats';
+import {frequency, repeat, star, type Frequency} from './repeats';
 import {shaping} from './shaping';
 import {stitches} from './stitches';
 
@@ -70,7 +72,7 @@ const chainRuleWith = (rest: Rule<Token[]>) =>
 const chainRule = inCrochet(
   or(
     bracketed(right(chainSubject, chainRuleWith(many(token(({key}) => key !== ')'))))),
-    right(not(word('=')), after('this|which|it|these|that?', chainRuleWith(restOfClause))),
+    right(not(word('=')), after('this|which|it|these|that|we?', chainRuleWith(restOfClause))),
     map(bracketed(after('first', stitch)), ({term}): Item[] => [
       {kind: 'rule', rule: {counts: true, stitch: term!.form.stitch}},
     ]),
@@ -139,9 +141,18 @@ const item = or<Item[]>(
   map(
     onlyBefore(
       when(repeat, found => !found.stars),
-      seq(words('next|as? follows|pattern|sequence? :? (|*'), words('NUMBER?'), stitch),
+      seq(words('as? follows|pattern|sequence?'), phrases(':? (|*', ':'), words('NUMBER?'), stitch),
     ),
     found => [{kind: 'coming', frequency: found}],
+  ),
+  means(
+    onlyBefore(words('alternate|alternately|alternating between?'), seq(words('NUMBER?'), stitch)),
+    [{kind: 'coming', frequency: {}}],
+  ),
+  // "Sc, inc, 6 times" and "sc, inc, around" leave out the word "repeat".
+  map(
+    onlyBefore(or<Frequency>(times, means(word('across|around'), {})), anyOf(end, word(', .'))),
+    found => [{kind: 'repeat', worded: true, ...found}],
   ),
   map(repeat, found => [found]),
   map(
@@ -153,6 +164,8 @@ const item = or<Item[]>(
     found => [{kind: 'modifier', modifier: found}],
   ),
   means(unless(aside, frequency), []),
+  // "(dec) k2tog, k7" says what kind of row follows.
+  inKnitting(means(onlyBefore(words('( @inc|@dec )'), anyOf(stitch, word('(|:|*'))), [])),
   startAt,
   stitches,
   group,
@@ -164,6 +177,7 @@ const item = or<Item[]>(
     ),
     [],
   ),
+  means(onlyBefore(word('work'), star), []),
   remark,
 );
 

@@ -95,6 +95,12 @@ export const map = <From, To>(rule: Rule<From>, make: (value: From, span: Span) 
     inTurn(rule),
   );
 
+export const withTokens = <Value>(rule: Rule<Value>): Rule<[Value, Token[]]> =>
+  opened(
+    p.map(rule, (value, {tokens}, from, to) => [value, tokens.slice(from, to)]),
+    inTurn(rule),
+  );
+
 export const means = <const Value>(rule: Rule<unknown>, value: Value): Rule<Value> =>
   opened(
     p.map(rule, () => value),

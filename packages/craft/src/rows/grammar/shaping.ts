@@ -1,7 +1,7 @@
 import type {Span} from '../../pattern';
 import type {StitchForm} from '../../stitches/stitch';
 import type {Token} from '../lexer/token';
-import {type Node, TO_END, type Work} from '../tree';
+import {type Adjustment, type Node, TO_END, type Work} from '../tree';
 import {after, anyOf, before, keySet, number, phrases, stitch, word, words} from './atoms';
 import {inKnitting, left, many, map, maybe, means, or, type Rule, seq, when} from './rule';
 import {extent} from './extents';
@@ -27,22 +27,25 @@ const amount = left(
   after('by?', or(number, means(word('a'), 1))),
   maybe(anyOf(word('st'), stitch)),
 );
-const bothEnds = words('at|on|in? each|both end|ends|side|sides|edge|edges');
+const firstAndLast = words('in|at|on? both? first|beginning st? and in|at? last|end st?');
+const bothEnds = anyOf(words('at|on|in? each|both end|ends|side|sides|edge|edges'), firstAndLast);
 const oneEnd = phrases('at|in beginning|end|centre', 'at neck|armhole|front|side edge');
 const ofThisRow = maybe(words('of this|next? row|needle'));
-const adjust = (by: number, to?: number): Node[] => [{kind: 'adjust', by, to}];
+const adjust = (by: number, more: Partial<Adjustment> = {}): Node[] => [
+  {kind: 'adjust', by, where: 'evenly', ...more},
+];
 
 const evenly = after(
-  'except|while? work?',
+  'except|while|but? work?',
   left(
     or<Node[]>(
-      map(seq(sign, words('evenly? to'), amount, words('evenly?')), ([, , to]) => adjust(0, to)),
+      map(seq(sign, words('evenly? to'), amount, words('evenly?')), ([, , to]) => adjust(0, {to})),
       map(
         seq(
           words('@inc in?'),
           when(selector, ({which}) => which === 'alternate'),
         ),
-        ([, {count}]) => [{kind: 'adjust', by: 0, every: count}],
+        ([, {count}]) => adjust(0, {every: count}),
       ),
       map(seq(word('evenly'), sign, amount), ([, way, count]) => adjust(way * count)),
       map(
@@ -59,11 +62,21 @@ const evenly = after(
       map(seq(number, or(after('evenly', sign), before(sign, 'evenly'))), ([count, way]) =>
         adjust(way * count),
       ),
-      map(
-        seq(sign, maybe(amount), anyOf(bothEnds, words('at beginning and at? end')), ofThisRow),
-        ([way, count = 1]) => adjust(2 * way * count),
+      map(seq(sign, maybe(amount), bothEnds, ofThisRow), ([way, count = 1]) =>
+        adjust(2 * way * count, {where: 'ends'}),
       ),
-      map(seq(sign, maybe(amount), oneEnd, ofThisRow), ([way, count = 1]) => adjust(way * count)),
+      map(
+        seq(
+          when(number, count => count > 1),
+          stitch,
+          firstAndLast,
+          ofThisRow,
+        ),
+        ([count]) => adjust(2 * (count - 1), {where: count === 2 ? 'ends' : undefined}),
+      ),
+      map(seq(sign, maybe(amount), oneEnd, ofThisRow), ([way, count = 1]) =>
+        adjust(way * count, {where: undefined}),
+      ),
     ),
     maybe(anyOf(extent, words('over|throughout? row'))),
   ),

@@ -55,6 +55,9 @@ function workOf(
     extent: undefined,
   };
   for (const {modifier: variation, ...rest} of found) {
+    // "Knit twice into next st" stays in one place, where "knit in next st twice" moves on.
+    if (rest.target && work.times && work.count === undefined)
+      [work.count, work.times] = [work.times, undefined];
     Object.assign(work, rest);
     if (variation) work.term = {...work.term, form: {...work.term.form, ...variation}};
   }
@@ -200,6 +203,13 @@ const unnamed = map(
         means(words('continue? work'), false),
         maybe(onlyBefore(trailingCount, not(word('row')))),
         details,
+      ),
+      inKnitting(
+        seq(
+          p.emit(true),
+          onlyBefore(before(or(number, p.emit(1)), 'edge|selvedge|selvage st'), clauseEnd),
+          details,
+        ),
       ),
       inKnitting(seq(p.emit(true), left(number, seq(words('edge|band? st'), inPattern)), details)),
     ),

@@ -111,7 +111,18 @@ const textured = map(word('@cluster|@bobble|@popcorn|@puff'), ({term}) => term!)
 
 const crochetTerm = or<Term>(
   formed(seq(after('inv?', varied), together), ([form, uses]) => ({...form, uses})),
-  formed(seq(number, varied, word('tog')), ([uses, form]) => ({...form, uses})),
+  formed(
+    seq(after('next?', number), varied, unless(word('tog'), word('with'))),
+    ([uses, form]) => ({...form, uses}),
+  ),
+  formed(
+    seq(
+      varied,
+      token(({key, glued}) => key === 'NUMBER' && glued),
+      token(({key, glued}) => key === '@inc' && glued),
+    ),
+    ([form, {value}]) => ({...form, makes: value}),
+  ),
   right(seq(maybe(when(number, size => size > 1)), varied), textured),
   map(seq(after('inv?', varied), shaping), ([form, term]) => ({
     form: {...term.form, ...form},
@@ -175,7 +186,7 @@ const knitTerm = or<Term>(
   formed(
     seq(
       knitOrPurl,
-      words('NUMBER|TIMES? in|through? front ,|and|/? then? back|MODIFIER'),
+      words('NUMBER|TIMES? in|through? front|f ,|and|/? then? back|b|MODIFIER'),
       maybe(words('and front')),
       maybe(phrases('of next|first|last|same? st', 'of next', 'of')),
     ),
@@ -210,10 +221,13 @@ const knitTerm = or<Term>(
 );
 
 /** "Work 2 tog" names no stitch. */
-const workedTogether: Rule<Term> = p.map(after('work?', together), (uses, {options}) => ({
-  form: {stitch: options.knit ? 'k2tog' : 'sc', uses},
-  shaping: 'dec',
-}));
+const workedTogether: Rule<Term> = p.map(
+  right(anyOf(word('work'), ahead(number)), together),
+  (uses, {options}) => ({
+    form: {stitch: options.knit ? 'k2tog' : 'sc', uses},
+    shaping: 'dec',
+  }),
+);
 
 const meaning = or<Meaning>(
   map(or(inCrochet(crochetTerm), inKnitting(knitTerm), workedTogether), stitchMeaning),
@@ -229,7 +243,7 @@ const compound: Rule<Token> = p.map(meaning, (found, {tokens}, from, to) =>
 
 const opener = anyOf(
   stitch,
-  word('NUMBER MODIFIER ( inv s h d work marker c t tw cr cf cb twist cross'),
+  word('NUMBER MODIFIER ( next inv s h d work marker c t tw cr cf cb twist cross'),
 );
 
 /** Joins the tokens that name one thing: "sc 2 tog", "2/2 LC", "3 rd", a list of sizes. */

@@ -76,6 +76,24 @@ function isAbbreviationDot(tokens: Token[], i: number): boolean {
   return takesNumber && next.key === 'NUMBER' && earlier?.key !== 'NUMBER' && !later?.term;
 }
 
+/** In "k3 dusk, k5 oat, k3 dusk" every run of stitches has a name after it, so these are colours. */
+function withColourNames(tokens: Token[]): Token[] {
+  const isRun = (token: Token, i: number) =>
+    [
+      token.term ?? token.value,
+      token.term ? tokens[i - 1]?.value : token.value && tokens[i - 1]?.term,
+      token.key === token.text && token.key >= 'a',
+      isBreak(token),
+    ][i % 4];
+  if (tokens.length < 11 || !tokens.every(isRun)) return tokens;
+  const names = new Set(tokens.filter((_, i) => i % 4 === 2).map(({text}) => text));
+  return names.size < 2
+    ? tokens
+    : tokens.map((token, i) =>
+        i % 4 === 2 ? tokenOf(token, token.end, token.text, {key: 'COLOUR'}) : token,
+      );
+}
+
 export function lex(text: string, vocabulary: Vocabulary, size = 0): Token[] {
   const knit = vocabulary.craft === 'knit';
   const found = phrasesOf(text, vocabulary).filter(
@@ -86,5 +104,5 @@ export function lex(text: string, vocabulary: Vocabulary, size = 0): Token[] {
     const form = token.term ? undefined : stitchInContext(found, i, knit, shorthand);
     return form ? tokenOf(token, token.end, token.text, stitchMeaning({form})) : token;
   });
-  return tryParse(compounds, tokens, {knit, size}) ?? tokens;
+  return withColourNames(tryParse(compounds, tokens, {knit, size}) ?? tokens);
 }

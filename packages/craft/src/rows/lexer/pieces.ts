@@ -1,8 +1,10 @@
 import {type Meaning, type Token, tokenOf} from './token';
 
-const PIECE = /\d+|[a-zà-öø-ÿﬀ-ﬄ]+(?:['’‘`][a-z]+)?|(?:\\?[*＊∗])+|\((?:e?s)\)|\S/gi;
+const PIECE = /\d+|[a-zà-öø-ÿﬀ-ﬄ]+(?:['’‘`][a-z]+)?|(?:\\?[*＊∗★☆✱])+|\((?:e?s)\)|['’]s\b|\S/gi;
+/** Bars as brackets: "|sc, inc| x6". */
+const PIPED = /\|\S[^|]{1,200}\| ?[x×*]/i;
 const DASH = /[-‐‑‒–—―−~]/;
-const SILENT = /^(?:["'“”‘’„`_•·®™\u00ad\u200b-\u200d\\]|\(e?s\))$/;
+const SILENT = /^(?:["'“”‘’„`_•·®™\u00ad\u200b-\u200d\\]|\(e?s\)|['’]s)$/;
 
 /** Abbreviations that are written as one word but built from parts: "fpdc", "scblo", "togtbl". */
 const BUILT =
@@ -34,6 +36,8 @@ const MARKS = new Map(
 /** Cuts a text into words, numbers and marks. Dashes and quotes leave no piece of their own. */
 export function piecesOf(source: string): Token[] {
   const pieces: Token[] = [];
+  const piped = PIPED.test(source);
+  let pipes = 0;
   let dashed = false;
   let previousEnd = -1;
   const add = (text: string, start: number, end: number, meaning: Meaning) => {
@@ -57,8 +61,9 @@ export function piecesOf(source: string): Token[] {
           if (part) add(part, at, (at += part.length), {key: part});
     } else if (initial >= '0' && initial <= '9')
       add(text, start, end, {key: 'NUMBER', value: parseInt(text, 10)});
-    else if (text.endsWith('*') || initial === '∗')
+    else if (text.endsWith('*') || '∗★☆✱'.includes(initial))
       add(text, start, end, {key: '*', value: text.replaceAll('\\', '').length});
+    else if (text === '|' && piped) add(text, start, end, {key: pipes++ % 2 ? ')' : '('});
     else if (DASH.test(initial)) dashed = true;
     else if (!SILENT.test(text)) add(text, start, end, {key: MARKS.get(text) ?? text});
   }

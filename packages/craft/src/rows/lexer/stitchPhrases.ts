@@ -68,12 +68,17 @@ function knitPhrases(terms: Terms): Phrase[] {
   return [
     reworded(to => STITCHES['bind-off'].name[to], terms, {stitch: 'bind-off'}),
     ...spelt('binding off, casting off, bindoff, bind', {form: {stitch: 'bind-off'}}),
+    ...spelt(
+      'throw the cotton forward, throw the wool forward, wool forward, thread forward, wfwd, wrn',
+      {form: {stitch: 'yo'}},
+    ),
     ...spelt('sssk', {form: {stitch: 'ssk', uses: 3}}),
     ...spelt('sssp', {form: {stitch: 'ssp', uses: 3}}),
     ...spelt('kfbf, kyok, kpk', {form: {stitch: 'kfb', makes: 3}}),
     ...spelt('pfbf', {form: {stitch: 'pfb', makes: 3}}),
-    ...spelt('k1b, kb', {form: {stitch: 'k'}}),
-    ...spelt('p1b, pb', {form: {stitch: 'p'}}),
+    // "Knit one below" to some and "through the back" to others, so it keeps the pattern's name.
+    ...spelt('k1b, kb', {form: {stitch: 'special', special: 'k1b'}}),
+    ...spelt('p1b, pb', {form: {stitch: 'special', special: 'p1b'}}),
     ...spelt('sl1k, sl1p, s1k, s1p', {form: {stitch: 'slip'}}),
     ...spelt('ds, mds, double stitch, double st', {form: {stitch: 'slip', yarn: 'front'}}),
     ...spelt('dbl dec, double decrease, double dec', {form: {stitch: 'sk2p'}}),

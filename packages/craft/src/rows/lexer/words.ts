@@ -27,6 +27,7 @@ const SYNONYMS: Record<string, string> = {
   times: 'time',
   more: 'further, additional, another, extra',
   tog: 'together',
+  before: 'bef., bef',
   across: 'accross, along, acr, all across, all the way across',
   around: 'all around, all round, all the way around, all the way round, all the way, arnd',
   row: 'rows, round, rounds, rnd, rnds, rd',
@@ -59,7 +60,7 @@ const SYNONYMS: Record<string, string> = {
   cn: 'cable needle',
   fastenOff: 'fasten off, fo, f/o, finish off, tie off, end off',
   not: 'dont, doesnt, do not, does not, will not, wont, never, is not',
-  yarn: 'slip knot, slipknot, wool',
+  yarn: 'slip knot, slipknot, slk, wool',
   evenly: 'evenly spaced, equally, spaced evenly',
   counts: 'count, counting, counted, acts, stands, serves, replaces',
 };
@@ -129,9 +130,9 @@ const CRAFT_SYNONYMS: Record<Craft, Record<string, string>> = {
     vst: 'v st, v sts, v stitch, v stitches',
   },
   knit: {
-    marker: 'm',
+    marker: 'm, st m',
     slipMarker:
-      'sm, slm, slip marker, sl marker, slip m, sl m, slip the marker, slip stitch marker, slip st marker',
+      'sm, slm, slip marker, sl marker, slip m, sl m, slip the marker, slip stitch marker, slip st marker, sl st m, pass marker',
     removeMarker: 'rm, remove marker, remove m, remove the marker',
     psso: 'pass slipped st over, pass slipped stitch over, pass the slipped stitch over, pass sl st over, pass slip st over, pass slip stitch over, pso, p.s.s.o',
     p2sso: 'pass 2 slipped sts over, pass slipped sts over, pass slipped stitches over, psso2',

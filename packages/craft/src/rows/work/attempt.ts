@@ -6,6 +6,7 @@ import {passUnnamedChains, workTurningChain} from './chains';
 import type {Choices} from './choices';
 import {isShaping, isWorked} from './plan';
 import {workNodes} from './run';
+import {changeOf} from './spread';
 import {shareOut, tallyFor, totalOf} from './tally';
 
 /** The most chains that are joined into a ring to be worked over, not into. */
@@ -97,8 +98,20 @@ const passedAllSpaces = ({below, cursor, end, spent}: Bench) =>
   below.slice(cursor, end - spent).filter((slot, i, rest) => slot.space && !rest[i - 1]?.space)
     .length <= 1;
 
+/** Stitches gained at places of the maker's choosing, which leaves their order unknown. */
+function unplacedChange(bench: Bench): number {
+  if (bench.spread || !bench.plan.has.has('adjust')) return 0;
+  const {nodes, order} = bench.plan;
+  const adjustments = order.filter(node => node.kind === 'adjust');
+  const change = adjustments.reduce((sum, node) => sum + changeOf(node, bench.end), 0);
+  bench.lost ||= adjustments.some(node => !nodes.includes(node));
+  bench.vague ||= change !== 0 || bench.cursor < bench.end;
+  return change;
+}
+
 function finish(bench: Bench): Attempt {
   const {plan, knit, fabric} = bench.job;
+  const change = unplacedChange(bench);
   let left = bench.open
     ? 0
     : bench.cursor > bench.end
@@ -120,6 +133,7 @@ function finish(bench: Bench): Attempt {
     const stops =
       !reachesEnd &&
       (bench.turnsAfter === true ||
+        (plan.turnsFirst && bench.made.length === bench.job.printed) ||
         plan.has.has('fastenOff') ||
         bench.made.at(-1)?.stitch === 'sl-st');
     if (bench.vague || plan.works.length === 0 || onlyRemoves) bench.carry(bench.end);
@@ -135,7 +149,7 @@ function finish(bench: Bench): Attempt {
     } else partial = !meant && stops;
     if (meant || stops || bench.cursor === bench.end) left = 0;
   }
-  const makes = totalOf(bench.made, tallyFor(bench)) + bench.change;
+  const makes = totalOf(bench.made, tallyFor(bench)) + change;
   if (bench.open && (bench.vague || (knit && bench.turnsAfter))) bench.lost = true;
   if (!(makes >= 0 && makes <= LIMITS.stitches && bench.cursor <= LIMITS.stitches))
     bench.lost = true;
@@ -183,5 +197,7 @@ export function fabricAfter({bench, makes, resting}: Attempt, doubtful: boolean)
     colour: bench.colour,
     chainRules: bench.chainRules,
     doubtful,
+    behind:
+      plan.works.length === 0 && job.fabric.count ? {...job.fabric, behind: undefined} : undefined,
   };
 }

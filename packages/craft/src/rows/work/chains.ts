@@ -5,7 +5,8 @@ import {slotsOf} from '../fabric';
 import {LIMITS} from '../limits';
 import {ANY_STITCH, type Chain, type ChainRule, type Target, type Work} from '../tree';
 import type {Bench} from './bench';
-import {isWorked} from './plan';
+import type {Fabric} from '../reading';
+import {isShaping, isWorked, type Plan} from './plan';
 import {enterNext, enterStartingSpace} from './visit';
 
 /** A longer chain at the end of a row extends the row. */
@@ -47,7 +48,14 @@ function usuallyCounts(bench: Bench, length: number): boolean {
       ? others[0]
       : undefined;
   const topsUp = increase?.target !== undefined && increase.count === count + 1;
-  return length > 2 || (which === 'same' && topsUp);
+  const joins = bench.plan.nodes.filter(node => node.kind === 'join');
+  // A joined round with no other shaping is seldom meant to gain one stitch.
+  if (which === 'same' && joins.length > 0 && count * most === 1 && !others.some(isShaping))
+    return false;
+  const workedInto =
+    joins.some(join => join.intoChain) ||
+    others.some(({target}) => target?.which === 'turningChain');
+  return length > 2 || (which === 'same' && (topsUp || workedInto));
 }
 
 function countsAsStitch(bench: Bench, length: number, madeAlready: boolean): boolean {
@@ -131,6 +139,21 @@ function startsPiece({made, cursor, end, plan, job}: Bench, count: number): bool
           (target?.which === 'each' && target.noun.kind === 'stitch' && plan.works.length > 2),
       ))
   );
+}
+
+/** A lone chain starts a new piece, unless the next row works along it and on into old stitches. */
+export function edgeFor({works}: Plan, fabric: Fabric): Fabric {
+  const {behind, count, colour} = fabric;
+  if (!behind || !count || works[0]?.target?.which !== 'fromHook') return fabric;
+  const goesOn = works.some(
+    ({target, extent}, i) =>
+      target?.noun.stitch ??
+      (i > 1 &&
+        works[i - 1]!.target?.noun.kind === 'chain' &&
+        target?.noun.kind !== 'chain' &&
+        (extent ?? target?.which === 'each')),
+  );
+  return goesOn ? {...behind, colour, turningChain: count} : fabric;
 }
 
 export function workChain(bench: Bench, chain: Chain): void {

@@ -73,7 +73,9 @@ function withJoin(nodes: Node[], duties: Map<Node, Duty>): Node[] {
   if (count > 1 || times || extent || (target?.which !== 'nth' && (target?.count ?? 1) > 1))
     return nodes;
   if (target && ['first', 'turningChain', 'nth'].includes(target.which)) {
-    return nodes.map(node => (node === last ? {kind: 'join', span} : node));
+    return nodes.map(node =>
+      node === last ? {kind: 'join', span, intoChain: target.which !== 'first'} : node,
+    );
   }
   if (!target || target.which === 'next') duties.set(last, 'closing');
   return nodes;

@@ -14,6 +14,7 @@ import {attach, workJoin} from './joins';
 import {keepLoop, moveMarker, passOver} from './knitting';
 import {workRepeat} from './repeat';
 import {isLandmark} from './seek';
+import {workSpread} from './spread';
 import {meansOneStitch, settle, stitchErrand} from './stitch';
 import {type Errand, type Reserve, visit, visitAll} from './visit';
 
@@ -161,6 +162,7 @@ function workStitch(bench: Bench, work: Work, reserve: Reserve) {
     )
   )
     workNodes(bench, apart(work), reserve);
+  else if (plan.has.has('adjust') && workSpread(bench)) bench.spread = true;
   else workAtPlaces(bench, work, reserve);
   if (term.form.stitch === 'bind-off') keepLoop(bench, work);
   if (term.form.stitch === 'wrap') bench.turnsAfter = true;
@@ -208,11 +210,6 @@ export function workNodes(bench: Bench, nodes: Node[], outer: Reserve = NOTHING)
         break;
       case 'otherSide':
         crossToFarSide(bench);
-        break;
-      case 'adjust':
-        bench.change += node.to === undefined ? node.by : node.to - bench.end;
-        if (node.every) bench.change += Math.floor(bench.end / node.every);
-        bench.vague ||= bench.change !== 0 || bench.cursor < bench.end;
         break;
       case 'turn':
         if ((bench.made.length > 0 && !bench.standing) || !bench.plan.turnsFirst)

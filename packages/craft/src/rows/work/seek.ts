@@ -95,7 +95,9 @@ function survey({below, turned}: Bench, noun: Noun, whole: boolean): Spot[] {
   if (noun.kind === 'space')
     return spaces.length || noun.size ? sized(spaces, noun.size) : gapsOf(below, !turned);
   const outer = spaces.filter(space => !isInGroup(below, space));
-  return outer.length ? outer : gapsOf(below, !turned);
+  // The gap beside a lone edge stitch is not one between groups.
+  const inner = ({at}: Spot) => !turned || (at > 0 && at < below.length - 2);
+  return outer.length ? outer : gapsOf(below, !turned).filter(inner);
 }
 
 const surveys = new WeakMap<Slot[], Map<string, Spot[]>>();
@@ -143,7 +145,9 @@ export function nextStitch(bench: Bench, noun: Noun, byName: boolean): number {
   }
   const passesChains =
     here.space &&
-    (noun.stitch !== undefined || !bench.whether('chainsAsStitches', bench.chainsAreStitches));
+    (noun.stitch === undefined
+      ? !bench.whether('chainsAsStitches', bench.chainsAreStitches)
+      : !(bench.chainsAreStitches && bench.whether('chainsAsStitches')));
   const at = passesChains ? indexFrom(bench, cursor, slot => !slot.space) : cursor;
   if (!byName || !(noun.stitch ?? noun.post)) return at;
   const named = indexFrom(bench, at, slot => isNamed(slot, noun));

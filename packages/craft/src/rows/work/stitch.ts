@@ -126,21 +126,22 @@ export function settle(bench: Bench, work: Work): Settled {
       times === undefined ? {...target, which: 'each'} : {...target, count: times * usesOf(form)};
     return {form, together: count, target: spread};
   }
+  // "Sc in each st x 3" may ask for three rows.
+  bench.lost ||= target.which === 'each' && (times ?? 1) > 1 && count === 1 && !isShaping(work);
   if (usesOf(form) > 1)
     return {form, together: 1, target: {...target, count: target.count ?? count * usesOf(form)}};
   const matched =
     count > 1 &&
     count === target.count &&
     !target.each &&
-    target.which !== 'fromHook' &&
-    target.which !== 'nth';
+    !['fromHook', 'nth', 'alternate'].includes(target.which);
   const along =
     matched &&
     !bench.whether(
       'inOnePlace',
       count === 2 && !target.over && !isShaping(work) && !bench.job.knit,
     );
-  return {form, together: along ? 1 : count * (times ?? 1), target};
+  return {form, together: along ? 1 : count * (target.which === 'each' ? 1 : (times ?? 1)), target};
 }
 
 /** Slip stitches at either end of a row that has other stitches may be left out of its total. */
@@ -148,7 +149,11 @@ function travels(bench: Bench, work: Work): boolean {
   const {works, duties} = bench.plan;
   if (work.term.form.stitch !== 'sl-st') return false;
   if (duties.get(work) === 'travel') return true;
-  const stepsIn = work === works[0] && bench.plan.has.has('turn') && work.target !== undefined;
+  const stepsIn =
+    work === works[0] &&
+    bench.plan.has.has('turn') &&
+    work.target !== undefined &&
+    !work.term.form.loop;
   const atEdge = duties.has(work) || work === works[0] || work === works.at(-1);
   return atEdge && bench.plan.base !== undefined && bench.whether('slipStitches', stepsIn);
 }

@@ -139,8 +139,12 @@ function enterFirst(bench: Bench, target: Target, errand: Errand): number {
       return 1;
     case 'nth':
       if (isLandmark(noun)) bench.lost = true;
-      // "1 sc in first st, 2 sc in second st" counts the stitches as it goes.
-      if (bench.placeKind === 'stitch' && !bench.standing && !bench.made.at(-1)?.space) {
+      // "1 sc in first st, 2 sc in second st" and "skip 3, sc in 4th st" count as they go.
+      if (
+        bench.placeKind === 'none'
+          ? bench.cursor > 0 && bench.skippedAt === bench.cursor - 1
+          : bench.placeKind === 'stitch' && !bench.standing && !bench.made.at(-1)?.space
+      ) {
         bench.loose = true;
         enterNext(bench, noun, errand);
         return 1;
