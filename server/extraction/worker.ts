@@ -1,5 +1,5 @@
 import {CONVERSION_LIMITS, patternTextSchema} from '@loopling/contract';
-import {readDocument} from '@loopling/craft';
+import {forgetReadings, readDocument} from '@loopling/craft';
 import {ConversionError} from './errors';
 import {extractText} from './extractText';
 import type {LocalSource, OnProgress, Outcome} from './types';
@@ -25,6 +25,8 @@ export const findPattern = task(async (source: LocalSource) => {
   const {text, hints, recognised = false, leadImage} = await extractText(source, reportProgress);
   if (text.length > CONVERSION_LIMITS.textLength) throw new ConversionError('text_too_long');
   const found = readDocument(text, hints);
+  // The next text is someone else's.
+  forgetReadings();
   if (!found) throw new ConversionError('no_steps');
   // A draft past a pattern's limits could be reviewed but never saved.
   if (!patternTextSchema.safeParse(found.pattern).success) {

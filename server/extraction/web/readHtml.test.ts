@@ -24,6 +24,12 @@ it.each([
   ).toEqual(ROWS);
 });
 
+it('parts the cells of a row that only its style sets apart', () => {
+  const cells = ['Rnd 1', '6 sc in a ring', '6'];
+  const spans = cells.map(cell => `<span class="cell">${cell}</span>`).join('');
+  expect(linesOf(`<div>${spans}</div>`)).toEqual([cells.join('\t')]);
+});
+
 it("writes out a list's numbers", () => {
   expect(linesOf('<ol start="9"><li>Knit.</li><li>Purl.</li></ol>')).toEqual([
     '9. Knit.',

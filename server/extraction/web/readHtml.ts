@@ -2,7 +2,7 @@ import {compile} from 'html-to-text';
 import {parseHTML} from 'linkedom';
 import {ConversionError} from '../errors';
 import type {ExtractedText} from '../types';
-import {hasWord, startsRow} from '../wording';
+import {hasWord, isLabelAlone, startsRow} from '../wording';
 import {aboutPage, firstPhotoOf, titleHeadingOf} from './about';
 import {removeClutter, wordsOf} from './clutter';
 
@@ -29,7 +29,11 @@ const toText = compile({
       ['li', 'dt', 'dd', 'tr', 'td', 'th', 'caption', 'summary', 'figcaption', 'center'],
       1,
     ),
-    {selector: 'tr.cells', format: 'pre', options: {leadingLineBreaks: 1, trailingLineBreaks: 1}},
+    {
+      selector: '.loopling-cells',
+      format: 'pre',
+      options: {leadingLineBreaks: 1, trailingLineBreaks: 1},
+    },
   ],
 });
 
@@ -41,7 +45,16 @@ function joinCells(row: Element) {
   if (cells.some(holdsLines)) return;
   for (const lineEnd of row.querySelectorAll('br, p, div')) lineEnd.after(' ');
   row.textContent = cells.map(wordsOf).filter(Boolean).join('\t');
-  row.className = 'cells';
+  row.className = 'loopling-cells';
+}
+
+/** A row's label, stitches and total may be set side by side by style alone, with no space between. */
+function isStyledRow({childNodes, children}: Element) {
+  const [label, next] =
+    childNodes.length === children.length ? [...children].slice(0, 2).map(wordsOf) : [];
+  return (
+    label !== undefined && next !== undefined && isLabelAlone(label) && /^[^:.)–-]{4}/.test(next)
+  );
 }
 
 /** Blog editors make headings by setting a short paragraph in bold. */
@@ -78,6 +91,9 @@ function readPage(html: string): ExtractedText {
   removeClutter(page);
   const leadImage = image || firstPhotoOf(page);
   page.querySelectorAll('tr').forEach(joinCells);
+  for (const {parentElement: row} of page.querySelectorAll('span[class]:first-child')) {
+    if (row && isStyledRow(row)) joinCells(row);
+  }
   markHeadings(page, titleHeadingOf(page, title, siteName));
 
   const content = toText(page.innerHTML)

@@ -21,11 +21,16 @@ export function useReview(conversion: Conversion, draft: Draft) {
     category: 'other',
   };
 
-  const editor = usePatternEditor(id, {pattern, termsConfirmed: draft.termsCertain}, edited => {
-    conversions.save(id, edited);
-    navigation.dispatch(StackActions.replace('Pattern', {patternId: id}));
-    notify(t('patterns.edit.saved'));
-  });
+  const editor = usePatternEditor(
+    id,
+    {pattern, termsConfirmed: draft.termsCertain},
+    edited => {
+      conversions.save(id, edited);
+      navigation.dispatch(StackActions.replace('Pattern', {patternId: id}));
+      notify(t('patterns.edit.saved'));
+    },
+    draft.recognised,
+  );
 
   return {
     editor,

@@ -7,7 +7,7 @@ import {useEffect, useMemo, useState} from 'react';
 const PAUSE_MS = 300;
 
 /** The whole pattern, checked. It catches up at a pause in typing, so that no key waits for it. */
-export function useCheckedPattern(state: Editing) {
+export function useCheckedPattern(state: Editing, everySize: boolean) {
   const {clock} = useServices();
   const [shown, setShown] = useState(state);
   const stillTyping = state.typing !== null && state.typing.place === shown.typing?.place;
@@ -16,7 +16,7 @@ export function useCheckedPattern(state: Editing) {
 
   const checked = useMemo(() => {
     const pattern = settleTargets(shown.pattern);
-    return {pattern, ...checkedOutline(pattern)};
-  }, [shown.pattern]);
+    return {pattern, ...checkedOutline(pattern, everySize)};
+  }, [shown.pattern, everySize]);
   return {checked, checkedTyping: shown.typing};
 }

@@ -12,7 +12,12 @@ import {useKeptEdits} from './useKeptEdits';
 const settled = (pattern: Edited) => settleTargets(withoutEmptySteps(pattern));
 
 /** Edits a draft or a saved pattern. `onSave` stores the result and leaves the screen. */
-export function usePatternEditor(id: string, initial: Edits, onSave: (pattern: Editable) => void) {
+export function usePatternEditor(
+  id: string,
+  initial: Edits,
+  onSave: (pattern: Editable) => void,
+  everySize = false,
+) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const {settings} = useStore();
@@ -52,7 +57,7 @@ export function usePatternEditor(id: string, initial: Edits, onSave: (pattern: E
   return {
     pattern,
     typing,
-    ...useCheckedPattern(state),
+    ...useCheckedPattern(state, everySize),
     typedLines: useMemo(() => readTypedLines(state), [state]),
     edit,
     canUndo: state.past.length > 0 || (typing !== null && pattern !== typing.before),

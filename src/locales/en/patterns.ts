@@ -94,6 +94,7 @@ export const patterns = {
     unchecked: 'Not checked',
     row: {numbered: 'Row {{number}}', unnumbered: 'This row'},
     round: {numbered: 'Round {{number}}', unnumbered: 'This round'},
+    inSize: '{{row}} in size {{size}}',
     makes_one: '{{row}} makes {{count}} stitch; the pattern says {{printed}}.',
     makes_other: '{{row}} makes {{count}} stitches; the pattern says {{printed}}.',
     uses_one: '{{row}} works into {{count}} stitch; the one before leaves {{available}}.',

@@ -1,4 +1,10 @@
-import {readSteps, type Instructions, type LineReading, type Step} from '@loopling/craft';
+import {
+  readEverySize,
+  readSteps,
+  type Instructions,
+  type LineReading,
+  type Step,
+} from '@loopling/craft';
 
 export interface LinePlace {
   stepIndex: number;
@@ -21,12 +27,12 @@ export interface Tally {
 }
 
 /** A pattern's checked steps as one flat list, so that even a very long step is virtualised. */
-export function checkedOutline(instructions: Instructions) {
+export function checkedOutline(instructions: Instructions, everySize = false) {
   const {steps, sizes} = instructions;
-  const readings = readSteps(instructions);
+  const readings = everySize ? readEverySize(instructions) : readSteps(instructions);
   const entries: Entry[] = [];
   const tally: Tally = {pieces: 0, steps: steps.length, agreed: 0, disagreed: 0, unchecked: 0};
-  if (sizes.length > 1) tally.size = sizes[0];
+  if (sizes.length > 1 && !everySize) tally.size = sizes[0];
   let pieceCounted = false;
 
   steps.forEach((step, stepIndex) => {

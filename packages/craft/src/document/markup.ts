@@ -95,7 +95,7 @@ function withoutInlineMarkup(line: string): string {
 /** A leading star is a bullet unless the line comes back to it. */
 function bulletOf(line: string, starsAreBullets: boolean): string {
   const bullet =
-    /^(?:[-+*–] +|[•◦▪▫●○■□☐✓✔‣·►➤❖♥\uf0b7\uf0a7] *)(?:\[[ xX]\] +(?![=–:-]))?|^\[[ xX]\] +(?![=–:-])/.exec(
+    /^(?:[-+*–] +|[•◦▪▫●○■□☐✓✔‣·►➤❖♥\uf0b7\uf0a7] *)(?:\[[ xX]\] +(?![=–:-]))?|^(?:\[[ xX_]?\] ?)+ *(?![ =–:-])/.exec(
       line,
     )?.[0] ?? '';
   if (!bullet.startsWith('*') || readLabel(plain(withoutInlineMarkup(line.slice(bullet.length)))))
@@ -127,6 +127,17 @@ const hideEscapes = (text: string) =>
   text.replace(/\\([^\p{L}\d\s])/gu, (_, mark: string) => `\u0001${mark.codePointAt(0)}\u0002`);
 const showEscapes = (text: string) =>
   text.replace(/\u0001(\d+)\u0002/g, (_, code: string) => String.fromCodePoint(Number(code)));
+
+/** Markdown numbers a list itself, so its items may all be written "1.". */
+function renumbered(lines: Passage[]): Passage[] {
+  const isFirst = (line?: Passage) => line?.text.startsWith('1. ') && !line.level;
+  let number = 0;
+  return lines.map((line, index) => {
+    number = isFirst(line) ? number + 1 : 0;
+    const isLazy = number > 2 || (number === 2 && isFirst(lines[index + 1]));
+    return isLazy ? {...line, text: number + line.text.slice(1)} : line;
+  });
+}
 
 /** The lines of a plain or Markdown text, and what its front matter says. */
 export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHints} {
@@ -187,5 +198,5 @@ export function readMarkup(source: string): {lines: Passage[]; hints: DocumentHi
       });
     apart = text === '';
   }
-  return {lines, hints};
+  return {lines: renumbered(lines), hints};
 }

@@ -27,7 +27,8 @@ function asSentence([first = '', ...rest]: string[], unit: string | null): strin
   // Side by side in US and UK terms, a row is still one row.
   const isTranslation = (cell: string, i: number) =>
     /[a-z]/.test(cell) && cell === convertTerms(rest[i - 1] ?? '', 'crochet', 'us', 'uk');
-  const cells = rest
+  const countsFirst = rest.length > 1 && /^\d+$/.test(rest[0] ?? '');
+  const cells = (countsFirst ? [...rest.slice(1), ...rest.slice(0, 1)] : rest)
     .filter((cell, i) => !isTranslation(cell, i))
     .map((cell, i) => (i > 0 && /^\d+(?: ?sts?| stitches)?$/i.test(cell) ? `(${cell})` : cell));
   const label = unit && NUMBERS.test(name) ? `${unit} ${name}` : name;

@@ -17,6 +17,7 @@ const HALF_A_LABEL = /(?:\d(?:st|nd|rd|th),?(?: and| to)?|\bnext(?: \d+)?)$/;
 const HAS_LABEL = /(?:row|r(?:ou)?nd)s?(?: \d+)?:/i;
 const ENDS_SENTENCE = /[.!?:]["')\]*]*$/;
 const OPEN_BRACKET = /[([][^)\]]*$/;
+const LONE_TOTAL = /^\(\d+\)\.?$/;
 const KEY_ENTRY = /^[^=]{1,30} = [a-z[(]/;
 /** How many lines on each side show the width of the column. */
 const NEARBY = 10;
@@ -61,12 +62,14 @@ interface Paragraph {
 }
 
 /** What is known where one line ends and the next begins. */
-interface Break extends Paragraph {
+interface Break extends Omit<Paragraph, 'parts'> {
   next: Passage;
   /** The end of the last line and all of the next, in plain lower case. */
   end: string;
   words: string;
   wrapped: boolean;
+  /** A few of the lines after the next. */
+  following: Passage[];
   full: boolean;
   /** The next line begins with a small letter, in a text that uses capitals. */
   small: boolean;
@@ -100,11 +103,17 @@ function crossesGap({next, end, isRow, full, small, cased}: Break): boolean {
 }
 
 /** A row's stitches or total can stand on a further line although the first was not full. */
-function completesRow({first, next, end, words, wrapped}: Break): boolean {
+function completesRow({first, next, end, words, wrapped, following}: Break): boolean {
   const {printed, repeats} = readLine(next.text);
-  if (/^turn\.|^rep(?:eat)? from/.test(words)) return true;
+  if (
+    /^turn\.|^rep(?:eat)? from|^(?:\d+ )?(?:more )?times\b|^(?:around|across|to end)\b/.test(words)
+  )
+    return true;
   if (!isNotation(words) || repeats.length > 0) return false;
-  const endsIt = printed !== null && readLine(first.text).printed === null && worksStitches(words);
+  const endsIt =
+    (printed !== null || leadsToTotal(following)) &&
+    readLine(first.text).printed === null &&
+    worksStitches(words);
   return endsIt || /[,;:]$/.test(end) || (wrapped && !HANDIWORK.test(words) && end.length > 20);
 }
 
@@ -143,7 +152,8 @@ function continuesSentence({first, next, end, words, isRow, full, small, cased}:
     return unfinished && small && isProse && !standsAlone() && (!isRow || words.endsWith('.'));
   }
   if (unfinished) {
-    if (small || /[,;\d-]$/.test(end) || /^[([\d]/.test(words)) return true;
+    const isProse = !cased && !isRow && end.includes('. ');
+    if (small || isProse || /[,;\d-]$/.test(end) || /^(?:[([\d]|and )/.test(words)) return true;
     return !standsAlone() && readLine(next.text).repeats.length === 0;
   }
   return end.endsWith(':') ? isRow : !standsAlone();
@@ -152,7 +162,7 @@ function continuesSentence({first, next, end, words, isRow, full, small, cased}:
 function continues(at: Break): boolean {
   const {first, last, next, end, words, isRow, gathers, cased} = at;
   if (next.level) return false;
-  const label = readLabel(words);
+  const label = isRow && LONE_TOTAL.test(words) ? null : readLabel(words);
   if (gathers && last === first) return !label || (label.bare && next.bullet);
   if (last.level) return !label && headingWraps(at);
   if (gathers && !label && (next.bullet ? last.bullet : !next.apart && !last.bullet)) {
@@ -180,6 +190,18 @@ function jointOf({last, first, gathers}: Paragraph, next: Passage): string {
   return next.bullet && !/[,;.:]$/.test(last.text) ? ', ' : ' ';
 }
 
+/** Whether these lines lead straight to a total, with no new row on the way. */
+function leadsToTotal(lines: Passage[]): boolean {
+  for (const {text, apart, level, bullet} of lines) {
+    if (apart || level || bullet) return false;
+    if (LONE_TOTAL.test(text)) return true;
+    const {label, printed, repeats} = readLine(text);
+    if (label || repeats.length > 0) return false;
+    if (printed !== null) return true;
+  }
+  return false;
+}
+
 function begin(line: Passage): Paragraph {
   const label = readLabel(plain(line.text));
   const gathers =
@@ -199,12 +221,16 @@ export function unwrap(lines: Passage[], cased: boolean): Passage[] {
     const joins =
       open &&
       continues({
-        ...open,
+        first: open.first,
+        last: open.last,
+        isRow: open.isRow,
+        gathers: open.gathers,
         next,
         cased,
         end: endOf(open.last.text),
         words: plain(next.text),
         wrapped: width !== undefined,
+        following: lines.slice(index + 1, index + NEARBY),
         full: width !== undefined && fills(open.last.text, next.text, width),
         small: cased && /^[a-z][^A-Z]/.test(next.text),
       });

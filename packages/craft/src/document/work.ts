@@ -2,6 +2,7 @@
 import {asksForRows, type Line} from '../steps/line';
 import {
   BEGINNING,
+  directsStitches,
   ENDING,
   HANDIWORK,
   isNotation,
@@ -48,12 +49,14 @@ export const isAdvert = (line: Line) =>
 /** Reviews, recipes and sewing have numbered lines and craft words, but no stitches to work. */
 export function holdsPattern(lines: Line[]): boolean {
   const work = lines.filter(isWork);
-  const stitched = work.filter(
-    ({label, words}) => worksStitches(words) || (label && isNotation(words)),
-  );
+  const stitched = work.filter(({words}) => directsStitches(words));
   const rows = stitched.filter(({label}) => label);
   if (!lines.some(({words}) => UNMISTAKABLE.test(words))) return false;
-  if (rows.length >= 2 || rows.some(({words}) => isNotation(words))) return true;
+  if (rows.length >= 2 || rows.some(({label, words}) => !label?.bare && isNotation(words)))
+    return true;
   const begins = lines.some(({words}) => BEGINNING.test(words));
-  return work.length >= 2 && stitched.length >= (begins ? 1 : 4);
+  return (
+    work.length >= 2 &&
+    stitched.filter(({words}) => worksStitches(words)).length >= (begins ? 1 : 4)
+  );
 }

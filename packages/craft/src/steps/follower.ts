@@ -51,8 +51,8 @@ interface Memory {
   after: Place;
 }
 
-/** By step index, so that after an edit only the steps that it bears on are followed again. */
-const memories = new WeakMap<RowReader, Memory[]>();
+/** By size and step, so that after an edit only the steps that it bears on are followed again. */
+const memories = new WeakMap<RowReader, Memory[][]>();
 
 export const runsOf = ({work}: FollowedStep) =>
   work.filter((entry): entry is Run => 'rows' in entry);
@@ -63,7 +63,7 @@ function sideAfter(side: Side | null, rows: number, words: string): Side | null 
   return (side === 'right') === (rows % 2 === 0) ? 'right' : 'wrong';
 }
 
-/** Follows a pattern step by step as a maker would, in its first size. */
+/** Follows a pattern step by step as a maker would, in one of its sizes. */
 export class Follower {
   private reader: RowReader;
   private memory: Memory[];
@@ -72,10 +72,14 @@ export class Follower {
   private piece: string | undefined;
   private heading: string | undefined;
 
-  constructor(private instructions: Instructions) {
+  constructor(
+    private instructions: Instructions,
+    private size = 0,
+  ) {
     this.reader = cachedReader(instructions);
-    this.memory = memories.get(this.reader) ?? [];
-    memories.set(this.reader, this.memory);
+    const bySize = memories.get(this.reader) ?? [];
+    memories.set(this.reader, bySize);
+    this.memory = bySize[size] ??= [];
     this.place = {
       edge: {fabric: fabricOf(null), others: []},
       unit: 'row',
@@ -120,7 +124,7 @@ export class Follower {
 
   private followLines(texts: string[], stepIndex: number): FollowedStep {
     const {place} = this;
-    const sized = texts.map(text => this.inFirstSize(text));
+    const sized = texts.map(text => this.inOneSize(text));
     const parsed = readLines(sized.map(({text}) => text));
     const lines = texts.map((text, index): LineReading => {
       const {from = null, to = null} = parsed[index]?.label?.ranges[0] ?? {};
@@ -149,22 +153,28 @@ export class Follower {
   }
 
   /** A branch for other sizes is read in the first of those. */
-  private inFirstSize(text: string): {text: string; changesSize: boolean} {
+  private inOneSize(text: string): {text: string; changesSize: boolean} {
     const {
       place,
       instructions: {sizes},
     } = this;
     if (sizes.length < 2) return {text, changesSize: false};
     const branch = readBranch(text, sizes);
-    const changesSize = branch !== null && branch.sizes[0] !== place.branch[0];
+    const chosen = (among: number[]) => (among.includes(this.size) ? this.size : (among[0] ?? 0));
+    const changesSize = branch !== null && chosen(branch.sizes) !== chosen(place.branch);
     place.branch = branch?.sizes ?? place.branch;
     const line = blankOtherSizes(
       blank(text, {start: 0, end: branch?.end ?? 0}),
       sizes.length,
-      place.branch[0] ?? 0,
+      chosen(place.branch),
     );
     const isForAll = place.branch.length === sizes.length;
-    return {text: isForAll ? line : blankOtherSizes(line, place.branch.length, 0), changesSize};
+    return {
+      text: isForAll
+        ? line
+        : blankOtherSizes(line, place.branch.length, place.branch.indexOf(chosen(place.branch))),
+      changesSize,
+    };
   }
 
   /** Notices a new piece, a change between rows and rounds, and rows that the text leaves out. */

@@ -3,3 +3,4 @@ export * from './reading';
 export {readSteps} from './readSteps';
 export {joinSteps, retarget, splitStep} from './targets';
 export * from './views';
+export {forgetReadings} from './words';

@@ -1,5 +1,5 @@
 import type {RowUnit, Side} from './reading';
-import {isNotation, namesStitches, worksStitches} from './wording';
+import {isNotation, isStitching, namesStitches, worksStitches} from './wording';
 import {anyOf, CARDINAL, ORDINAL, re, UNIT, unitOf, valueOf} from './words';
 
 /** Row numbers, both ends included. */
@@ -25,7 +25,7 @@ export interface Label {
 
 const NAME = re`(?:${UNIT}|r)(?:\(s\))?\.? ?#? *`;
 const FIRST = re`^(${ORDINAL}|${CARDINAL})`;
-const FURTHER = re`^(?: ?\([\d ,-]+\)(?= ?-))? *(-{1,2}|~|to\b|through\b|thru\b|, ?(?:and\b|&)|,|and\b|&|\+|/) *(?:the )?${NAME}?
+const FURTHER = re`^(?: ?\([\d ,-]+\)(?= ?-)|\.(?= ?- ?\d+[.)]))? *(-{1,2}|~|to\b|through\b|thru\b|, ?(?:and\b|&)|,|and\b|&|\+|/) *(?:the |#)?${NAME}?
   (${ORDINAL}|${CARDINAL})`;
 
 /** Each way to read a list of row numbers at `start`, the longest first. */
@@ -55,9 +55,9 @@ export const rowsIn = (ranges: Range[]) =>
 const SIDE = /\b(?:([rw])s|(r)ight[ -]side|(w)rong[ -]side)\b/;
 const ASIDE = /[([][^()[\]]{0,250}[)\]]/;
 const KNOWN_ASIDE = re`[([] ?(?:${SIDE}[^()[\]]{0,30}|\d+ (?:total )?${UNIT}(?: total)?
-  |(?:[a-z-]+ ){1,2}${UNIT}|even|odd)\.? ?[)\]]`;
+  |(?:[a-z-]+ ){1,2}${UNIT}|even|odd|(?:colou?r|yarn) \w+|[mc]c)\.? ?[)\]]`;
 const MARK =
-  / *(?:[:.]-+|[:;_|)\]>]|=(?! ?[\d½¼¾. ]+(?:"|cm|in\b|inch))|\.(?!\d)|-+>|-+(?= |\D)|(?<= )-+|→)/;
+  / *(?:[:.]-+|[:;_|)\]>]|=(?! ?[\d½¼¾. ]+(?:"|cm|in\b|inch))|\.(?!\d)|-+>|-+(?= |\D)|(?<= )-+|[→›»])/;
 const CLOSED = re`^(?: *${ASIDE}){0,2} *:-*|^(?: *${KNOWN_ASIDE}){0,2}${MARK}`;
 const QUALIFIED = re`^[a-z]?,? ?(?:[a-z&,' /-]|(?<=(?:needle|step|part|side) )\d|${ASIDE}){1,60}:
   |^ (?:and|&) (?:all|every|each|alt)[a-z -]{0,40}${UNIT}(?: ${ASIDE})?(?:${MARK}|,| )
@@ -119,7 +119,7 @@ const REFERRING =
   through thru like work worked than until with see the your my a by is this that last next ending end`);
 const LEAD = re`^(?:\d{1,3}[.)] +)?[^a-z\d ]{0,3} ?((?:[a-z][a-z'/&]*[ ,-]{1,3}){0,4}?)`;
 const NAMED = re`${LEAD}(${NAME})(?=\d|${CARDINAL})`;
-const REFERS = re`\b${REFERRING} $|^(?:rep|repeat|work)\b`;
+const REFERS = re`\b${REFERRING} $|^(?:rep|repeat|work|as|see)\b`;
 
 function readNamed(text: string): Label | null {
   const [whole, lead = '', name = ''] = NAMED.exec(text) ?? [];
@@ -159,6 +159,19 @@ function readOrdinal(text: string): Label | null {
   return close ? labelTo(text, close, unitOf(unit[1]), numbers.ranges) : null;
 }
 
+const UNIT_AFTER = re`^\.? ?(${UNIT}|r)(?: ?${KNOWN_ASIDE})? ?[:.)-]`;
+
+/** "5-7 rows:" and "4. round:", as translated patterns have it. */
+function readNumberFirst(text: string): Label | null {
+  const [numbers] = /^\d/.test(text) ? readNumbers(text, 0) : [];
+  const unit = numbers && UNIT_AFTER.exec(text.slice(numbers.end, numbers.end + 60));
+  // "3 rows: knit" says how many, not which.
+  if (!unit || (unit[1]?.endsWith('s') && rowsIn(numbers.ranges) === 1)) return null;
+  const end = numbers.end + unit[0].length;
+  const isSure = unit[0].endsWith(':') || isStitching(text.slice(end, end + 40));
+  return isSure ? labelTo(text, end, unitOf(unit[1]), numbers.ranges) : null;
+}
+
 const UNNUMBERED = re`^\*{0,3} ?((?:(?:[a-z][a-z/-]*|\d+|\([a-z ]+\)) ){0,4}?)(${UNIT})\b`;
 const ROW_NAME = re`^(?:the )?${anyOf('next last final foundation set[_-]?up inc dec increase decrease')}\b`;
 const MENTIONS = re`\b${REFERRING} `;
@@ -187,10 +200,10 @@ function readUnnumbered(text: string): Label | null {
     : label;
 }
 
-const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]| - |\t| \| )`;
+const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]| - |-(?=[ (*[])|\t| \| )`;
 
 const ENDS_SIZE_LIST =
-  /^\(\d+(?:,|\) \d+ (?:\(|sts))|^\(?\d+-\d+-\d|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
+  /^\(\d+(?:,|\) \d+ (?:\(|sts))|^\(?\d+-\d+-\d|^\d+ ?: ?\d+ ?[:)\]]|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;
 
 function readBare(text: string): Label | null {
   const start = /^[(#]?(?=\d)/.exec(text)?.[0].length;
@@ -210,6 +223,11 @@ export function readLabel(line: string): Label | null {
   if (!MAY_HAVE_LABEL.test(line)) return null;
   const indent = line.length - line.trimStart().length;
   const text = line.slice(indent, indent + 700).trimEnd();
-  const label = readNamed(text) ?? readOrdinal(text) ?? readUnnumbered(text) ?? readBare(text);
+  const label =
+    readNamed(text) ??
+    readOrdinal(text) ??
+    readNumberFirst(text) ??
+    readUnnumbered(text) ??
+    readBare(text);
   return label && {...label, end: label.end + indent};
 }

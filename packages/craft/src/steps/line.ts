@@ -1,8 +1,27 @@
 import {readLabel, type Label} from './label';
 import {readRepeats, type Repeat} from './repeat';
 import {findTotal, findTotalAhead} from './total';
-import {BEGINNING, HANDIWORK, isNotation, namesStitches, RESHAPING, worksStitches} from './wording';
-import {blank, CARDINAL, plain, re, remembered, sentenceStarts, UNIT, valueOf} from './words';
+import {
+  BEGINNING,
+  directsStitches,
+  ENDING,
+  HANDIWORK,
+  isNotation,
+  namesStitches,
+  RESHAPING,
+  worksStitches,
+} from './wording';
+import {
+  anyOf,
+  blank,
+  CARDINAL,
+  plain,
+  re,
+  remembered,
+  sentenceStarts,
+  UNIT,
+  valueOf,
+} from './words';
 
 /** A line taken apart, before anything is counted. */
 export interface Line {
@@ -17,6 +36,11 @@ export interface Line {
 
 /** Longer lines are shown but not read. */
 const LONGEST_LINE = 5_000;
+
+const DIRECTS = re`${ENDING}|\b${anyOf('turn\\w* join\\w* chang\\w+ switch\\w* with using pick pm marker [bf]lo')}\b`;
+
+/** After the total, anything else is a note: "(36) eyes go here". */
+const bearsOnRow = (words: string) => namesStitches(words) || DIRECTS.test(words);
 
 function takeApart(text: string, label: Label | null, start = label?.end ?? 0): Line {
   const body = blank(text, {start: 0, end: start});
@@ -41,7 +65,16 @@ function takeApart(text: string, label: Label | null, start = label?.end ?? 0): 
   const repeats = readRepeats(words.slice(0, end))
     .filter(({subject, extent}) => label || subject.kind !== 'fabric' || extent.kind !== 'unstated')
     .map(repeat => (altered ? {...repeat, altered} : repeat));
-  return {label, instruction, words: words.trim(), printed: total.stitches, repeats};
+  const note = {start: total.spans.at(-1)?.end ?? 0, end: text.length};
+  const endsInNote =
+    total.stitches !== null && total === behind && !bearsOnRow(words.slice(note.start));
+  return {
+    label,
+    instruction: endsInNote ? blank(instruction, note) : instruction,
+    words: words.trim(),
+    printed: total.stitches,
+    repeats,
+  };
 }
 
 export const readLine = remembered(20_000, text => {
@@ -54,7 +87,11 @@ const readListItem = remembered(5_000, text => takeApart(text, null, readLine(te
 function isRowLike({words, printed, repeats}: Line): boolean {
   if (repeats.length > 0) return repeats.every(({extent}) => extent.kind === 'unstated');
   if (printed !== null) return true;
-  return !HANDIWORK.test(words) && !/\b(?:cast|pick up)\b/.test(words) && isNotation(words);
+  return (
+    !HANDIWORK.test(words) &&
+    !/\b(?:cast|pick up)\b/.test(words) &&
+    isNotation(words, directsStitches(words) ? undefined : 0.9)
+  );
 }
 
 const FORMS_PATTERN = re`\b(?:these|last) (${CARDINAL}) ${UNIT} (?:form|set|make|establish)`;

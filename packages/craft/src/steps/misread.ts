@@ -1,5 +1,6 @@
 import type {Instructions, Span} from '../pattern';
 import {readLine} from './line';
+import type {StepReading} from './reading';
 import {readSteps} from './readSteps';
 
 export interface DigitSuggestion {
@@ -13,6 +14,25 @@ const LOOK_ALIKES = ['869', '74', '73', '8529', '19', '6389', '580', '12', '3605
 /** How many later lines may bear a suggestion out. */
 const WITNESSES = 2;
 const MOST_DIGITS = 60;
+
+/** A misread digit may stand anywhere in a list of sizes, so recognised text is checked in them all. */
+export function readEverySize(instructions: Instructions): Pick<StepReading, 'lines'>[] {
+  const others = instructions.sizes
+    .slice(1)
+    .map((size, index) => ({size, steps: readSteps(instructions, index + 1)}));
+  return readSteps(instructions).map((first, stepIndex) => ({
+    get lines() {
+      return first.lines.map((line, lineIndex) => {
+        if (line.verdict?.kind !== 'agreed') return line;
+        for (const {size, steps} of others) {
+          const {verdict} = steps[stepIndex]?.lines[lineIndex] ?? {};
+          if (verdict?.kind === 'disagreed') return {...line, verdict, size};
+        }
+        return line;
+      });
+    },
+  }));
+}
 
 /** For a disagreed line of recognised text: the look-alike digit that would make it agree. */
 export function suggestDigit(
@@ -29,7 +49,7 @@ export function suggestDigit(
       ...step,
       text: lines.map((other, i) => (i === lineIndex ? line : other)).join('\n'),
     };
-    const readings = readSteps({
+    const readings = readEverySize({
       ...instructions,
       steps: [...instructions.steps.slice(0, stepIndex), edited],
     });

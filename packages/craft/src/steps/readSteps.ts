@@ -35,11 +35,11 @@ function indexRuns(step: FollowedStep) {
 }
 
 /**
- * Reads a pattern's steps in its first size. A step is followed only when it is first asked about,
+ * Reads a pattern's steps in one size. A step is followed only when it is first asked about,
  * and rows that were read before, on the same stitches, are not read again.
  */
-export function readSteps(instructions: Instructions): StepReading[] {
-  const follower = new Follower(instructions);
+export function readSteps(instructions: Instructions, size = 0): StepReading[] {
+  const follower = new Follower(instructions, size);
   const followed: ReturnType<typeof indexRuns>[] = [];
   return instructions.steps.map((step, stepIndex) => {
     const read = () => {

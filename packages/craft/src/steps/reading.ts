@@ -14,6 +14,8 @@ export interface LineReading {
   stitches: number | null;
   /** Null for a line that is no row, such as "Stuff firmly". */
   verdict: Verdict | null;
+  /** The size that disagrees, where the first does not. */
+  size?: string;
 }
 
 /** One row as it is worked: ranges, repeats and references are spread out. */

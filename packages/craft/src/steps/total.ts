@@ -14,10 +14,10 @@ const STITCHES = /sts?|stitch(?:es)?|stiches|s/;
 const AFTERWORD = re`(?: +${anyOf(`in_total total in_all each rem remain remains remaining left around
   across now made altogether (?:on|per|in|for|each|at|after)_(?:(?:the|your|each|every|this|all|end|of|last|\\d+\\w*)_)*(?:needles?|hook|r[ownud]+s?)(?:_\\d+)?`)})*`;
 const COUNT = re`^(?:(?:for )?a )?(?:(?:total|count|(?:stitch|st) count|total (?:sts|stitches)|sts|stitches)(?: of| is)?[ :=-]*|= *)?
-  (\d{1,6})${SIZES}(?:total )?(${STITCHES}|${CROCHET_STITCH}(?: crochets?)?(?: ${STITCHES})?)?\.?${AFTERWORD}$`;
+  (\d{1,6})${SIZES}(?:total )?(${STITCHES}|${CROCHET_STITCH}(?:'s| crochets?)?(?: ${STITCHES})?)?\.?${AFTERWORD}$`;
 const ROWS_OF = re`^\d+ ${UNIT} (?:of|x|at|with) `;
 const CHANGE = re`^(?:[+-] ?\d+ ?${STITCHES}?|\d+${SIZES}(?:${STITCHES} )?(?:inc|dec)[a-z']*\.?
-  |(?:inc|dec)[a-z']* (?:of |by )?\d+ ?${STITCHES}?)$`;
+  |(?:inc|dec)[a-z']* (?:of |by )?\d+ ?${STITCHES}?)(?: (?:in |on )?this ${UNIT})?$`;
 const ROWS = re`^(?:for |total (?:of )?)?\d+${SIZES}(?:total )?${UNIT}${AFTERWORD}$`;
 const REMARK = /^(?:incl|including|not counting|counting|excluding|plus|not including)\b/;
 const PART = re`^\d+${SIZES}[a-z][a-z\d' -]{0,40}$`;
@@ -68,11 +68,11 @@ const SENTENCE = everywhere(
   re`(?<=[.;,)\]*] {1,40})(?=\(?\d|total|for a total|st(?:itch)? count)(${WORDS})${STOP}`,
 );
 const ANNOUNCED =
-  everywhere(re`\b(?:you(?:'ll| will| should)?(?: now)? (?:have|end with|be left with)|there (?:are|will be|should be)
-  |(?:st|stitch) count:?|total(?: of|:| sts:| stitches:))(?: now)?(?: a total of)? (\d{1,6}${SIZES}(?:${STITCHES}\b|${CROCHET_STITCH}\b|$))
-  ${AFTERWORD}${STOP}`);
+  everywhere(re`\b(?:you(?:'ll| will| should)?(?: now)? (?:have|end with|be left with)|there (?:are|will be|should be)|(?:making|giving you|to give)(?= \d+ st)
+  |(?:st|stitch) count:?|(?:for (?:a )?)?total(?: of|:| sts:| stitches:)?)(?: now)?(?: a total of)? (\d{1,6}${SIZES}(?:${STITCHES}\b|${CROCHET_STITCH}\b|$))
+  ${AFTERWORD}(?: incl[^.,;()]{1,24})?${STOP}`);
 const AFTER_WHOLE_ROW = everywhere(
-  re`(?<=\b(?:around|across|to end))(?:[:…]|\.{3}| …| //|(?<=around),?) (\d+(?: ${STITCHES}|(?<=\d\d) ${CROCHET_STITCH})?)(?=\.? *$)`,
+  re`(?:(?<=\b(?:around|across|to end)):|(?<=around),?|(?<=\bx ?\d+)(?= \d+ st)| ?…| ?\.{3}| //?(?= ?\d)) ?(?<![a-z,:\d])(\d+(?: ${STITCHES}|(?<=\d\d) ${CROCHET_STITCH})?)(?=\.? *$)`,
 );
 /** "Round 5 (30 sts):" or "Round 5: (30) ...". */
 const AHEAD = /[([](\d{1,6}) (?:sts|stitches)[)\]] ?:? *$|: *\((\d{1,6})\)$/;

@@ -47,6 +47,14 @@ export function isNotation(text: string, share = 0.66): boolean {
 
 export const isStitching = (text: string) => worksStitches(text) && isNotation(text);
 
+const STITCH = re`${CROCHET_STITCH}|${KNIT_STITCH}|(?:inv)?(?:inc|dec)(?:rease)?s?|ch|chain|cast on|co|[xv]`;
+const DIRECTION = re`(?:${CARDINAL} ?(?:x )?|(?:rows?|rounds?|rnds?) (?:of|in) )${STITCH}(?![a-z])
+  |(?<![a-z])${STITCH}[.)*\]]*(?: st\w*)? ?(?:x? ?${CARDINAL}|, ?${STITCH}\b|${anyOf('in(?:to)?_(?:the_|a_)?(?:\\d\\w*|each|every|all|next|first|second|last|same|ring|magic|m[rc]|[bf]lo?|back|front) across around all every each to_(?:the_)?(?:end|last) until even plain')}\b)
+  |^\W*(?:knit|purl|[kp]|sc|h?dc|inc|dec)\W*$`;
+
+/** Whether it says how many of a stitch to work, or where, and does not merely name one. */
+export const directsStitches = (text: string) => DIRECTION.test(text);
+
 /** Makes the first loops of a piece. */
 export const BEGINNING = re`\bcast(?:ing)?[ -]on\b|\bco ?\d|\b(?:magic|adjustable) (?:ring|circle)\b
   |\bmr\b|\bin(?:to)? (?:a |the )?(?:magic loop|ring\b|mc\b(?!,))|\bslip ?knot\b|\bf(?:sc|h?dc) ?\d

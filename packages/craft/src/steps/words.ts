@@ -73,9 +73,17 @@ export const sentenceStarts = (text: string) =>
     match => spanOf(match).end,
   );
 
+const memories: Map<string, unknown>[] = [];
+
+/** Lets go of every line and row that was kept to make the next reading quick. */
+export function forgetReadings() {
+  for (const answers of memories) answers.clear();
+}
+
 /** Keeps the answers of a function of text, and forgets them all when there are too many. */
 export function remembered<Answer>(limit: number, work: (text: string) => Answer) {
   const answers = new Map<string, Answer>();
+  memories.push(answers);
   return (text: string): Answer => {
     if (answers.has(text)) return answers.get(text) as Answer;
     if (answers.size >= limit) answers.clear();
