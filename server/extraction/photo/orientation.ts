@@ -31,6 +31,9 @@ async function orientAlong(lit: Grey, tilt: number) {
     /** The quarter turns that it took, in degrees clockwise. */
     turn: (isInverted ? 180 : 0) - 90 * Math.round(tilt / 90),
     confidence: Math.max(upright, inverted),
+    /** Sideways print reads as badly one way up as the other. */
+    isClear:
+      Math.max(upright, inverted) >= SURELY_PRINT || Math.abs(upright - inverted) > 2 * CLEAR_LEAD,
   };
 }
 
@@ -39,7 +42,7 @@ export async function orient(picture: Sharp) {
   const lit = await evenLight(picture);
   const [likely, other] = tiltsOf(lit);
   const first = await orientAlong(lit, likely);
-  const second = first.confidence < SURELY_PRINT ? await orientAlong(lit, other) : first;
+  const second = first.isClear ? first : await orientAlong(lit, other);
   const {page, turn, confidence} =
     second.confidence > first.confidence + CLEAR_LEAD ? second : first;
   return {page, turn, showsPrint: confidence >= SURELY_PRINT};

@@ -10,9 +10,11 @@ type Box = Tesseract.Bbox;
 /** Out of 100. */
 const DOUBTFUL = 60;
 const SURE = 80;
-/** In letters. A page with more takes too long to read twice. */
+/** In letters. An area with more takes too long to read twice. */
 const FULL_PAGE = 1000;
 const INK = 128;
+/** In pixels. */
+const MARGIN = 4;
 /** In its own heights. Anything flatter is a ruled line. */
 const WIDEST_LONE_WORD = 8;
 const MOST_SECOND_LOOKS = 6;
@@ -63,46 +65,69 @@ async function readLoneWord(part: Grey): Promise<Line[]> {
   }));
 }
 
+/** A part of a page, and the way back for the lines that are read in it. */
+async function cutOut(page: Grey, area: Box) {
+  const [left, top] = [Math.max(0, area.x0), Math.max(0, area.y0)];
+  const width = Math.min(page.width, area.x1) - left;
+  const height = Math.min(page.height, area.y1) - top;
+  const moved = ({x0, y0, x1, y1}: Box) => ({
+    x0: x0 + left,
+    y0: y0 + top,
+    x1: x1 + left,
+    y1: y1 + top,
+  });
+  return {
+    part: await toGrey(fromGrey(page).extract({left, top, width, height})),
+    onPage: (lines: Line[]) =>
+      lines.map(line => ({
+        ...line,
+        bbox: moved(line.bbox),
+        baseline: moved(line.baseline),
+        words: line.words.map(word => ({...word, bbox: moved(word.bbox)})),
+      })),
+  };
+}
+
 /** Reads a few small areas of a page again, each by itself. */
 function secondLooksAt(page: Grey, lineHeight: number) {
   let looks = 0;
   return async function lookAt(area: Box): Promise<Line[]> {
-    const [left, top] = [Math.max(0, area.x0), Math.max(0, area.y0)];
-    const width = Math.min(page.width, area.x1) - left;
-    const height = Math.min(page.height, area.y1) - top;
+    const [width, height] = [area.x1 - area.x0, area.y1 - area.y0];
     const fitsLines =
       width > 5 * lineHeight && height > lineHeight && height < TALLEST_SECOND_LOOK * lineHeight;
     if (!fitsLines || looks === MOST_SECOND_LOOKS) return [];
-    const part = await toGrey(fromGrey(page).extract({left, top, width, height}));
+    const {part, onPage} = await cutOut(page, area);
     const ink = part.pixels.reduce((count, tone) => (tone < INK ? count + 1 : count), 0);
     if (ink < lineHeight ** 2 / 5) return [];
-
     looks++;
-    const onPage = ({x0, y0, x1, y1}: Box) => ({
-      x0: x0 + left,
-      y0: y0 + top,
-      x1: x1 + left,
-      y1: y1 + top,
-    });
     const lines = await readLines(part);
-    return (lines.length > 0 ? lines : await readLoneWord(part)).map(line => ({
-      ...line,
-      bbox: onPage(line.bbox),
-      baseline: onPage(line.baseline),
-      words: line.words.map(word => ({...word, bbox: onPage(word.bbox)})),
-    }));
+    return onPage(lines.length > 0 ? lines : await readLoneWord(part));
   };
+}
+
+/** Labels stacked one under another can be taken for a word that runs down the page. */
+async function levelled(page: Grey, lines: Line[]): Promise<Line[]> {
+  const level = lines.filter(line => !runsDown(line));
+  const isBeside = ({bbox: stack}: Line, {bbox}: Line) => {
+    const height = bbox.y1 - bbox.y0;
+    return stack.x1 - stack.x0 < 4 * height && overlap(stack, {...bbox, x0: bbox.x0 - 4 * height});
+  };
+  const stacks = lines.filter(line => runsDown(line) && level.some(other => isBeside(line, other)));
+  if (stacks.length === 0) return level;
+  const rows = level.filter(line => stacks.some(stack => isBeside(stack, line)));
+  const area = boxAround([...stacks, ...rows], MARGIN);
+  const isWithin = ({bbox: {x0, x1, y0, y1}}: Line) =>
+    overlap(area, {x0, x1, y0: (y0 + y1) / 2, y1: (y0 + y1) / 2});
+  const within = level.filter(isWithin);
+  if (sureLettersIn(within) > FULL_PAGE) return level;
+  const {part, onPage} = await cutOut(page, area);
+  const again = surerOf(within, onPage(await readLines(part)));
+  return level.flatMap(line => (line === within[0] ? again : isWithin(line) ? [] : line));
 }
 
 /** The lines of a page of any layout. */
 export async function readPage(page: Grey) {
-  let lines = await readColumns(page);
-  // Labels stacked one under another can be taken for a word that runs down the page.
-  if (lines.some(runsDown) && sureLettersIn(lines) < FULL_PAGE) {
-    const level = lines.filter(line => !runsDown(line));
-    lines = surerOf(level, await readLines(page));
-  }
-
+  const lines = await levelled(page, await readColumns(page));
   const lineHeight = median(lines.map(line => line.rowAttributes.rowHeight));
   const border = Math.ceil(lineHeight / 8);
   const lookAt = secondLooksAt(page, lineHeight);
