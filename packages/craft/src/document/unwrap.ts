@@ -111,9 +111,8 @@ function completesRow({first, next, end, words, wrapped, following}: Break): boo
     return true;
   if (!isNotation(words) || repeats.length > 0) return false;
   const endsIt =
-    (printed !== null || leadsToTotal(following)) &&
     readLine(first.text).printed === null &&
-    worksStitches(words);
+    (printed === null ? !HANDIWORK.test(words) && leadsToTotal(following) : worksStitches(words));
   return endsIt || /[,;:]$/.test(end) || (wrapped && !HANDIWORK.test(words) && end.length > 20);
 }
 

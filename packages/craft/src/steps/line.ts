@@ -42,6 +42,10 @@ const DIRECTS = re`${ENDING}|\b${anyOf('turn\\w* join\\w* chang\\w+ switch\\w* w
 /** After the total, anything else is a note: "(36) eyes go here". */
 const bearsOnRow = (words: string) => namesStitches(words) || DIRECTS.test(words);
 
+// Many rows differ only in their label.
+const totalIn = remembered(5_000, findTotal);
+const repeatsIn = remembered(5_000, readRepeats);
+
 function takeApart(text: string, label: Label | null, start = label?.end ?? 0): Line {
   const body = blank(text, {start: 0, end: start});
   if (text.length > LONGEST_LINE) {
@@ -53,7 +57,7 @@ function takeApart(text: string, label: Label | null, start = label?.end ?? 0): 
       repeats: [],
     };
   }
-  const behind = findTotal(plain(body));
+  const behind = totalIn(plain(body));
   const total =
     (label && behind.spans.length === 0 && findTotalAhead(plain(text), start)) || behind;
   const instruction = total.spans.reduce(blank, body);
@@ -62,7 +66,7 @@ function takeApart(text: string, label: Label | null, start = label?.end ?? 0): 
   const afterwards = end === undefined ? '' : words.slice(end);
   const altered =
     worksStitches(afterwards) && (isNotation(afterwards) || RESHAPING.test(afterwards));
-  const repeats = readRepeats(words.slice(0, end))
+  const repeats = repeatsIn(words.slice(0, end))
     .filter(({subject, extent}) => label || subject.kind !== 'fabric' || extent.kind !== 'unstated')
     .map(repeat => (altered ? {...repeat, altered} : repeat));
   const note = {start: total.spans.at(-1)?.end ?? 0, end: text.length};

@@ -11,7 +11,8 @@ function plainForm(character: string): string {
 }
 
 /** Lower case with plain dashes, quotes and spaces. Offsets into it hold for the original. */
-export const plain = (text: string) => text.replace(FANCY, plainForm).toLowerCase();
+export const plain = (text: string) =>
+  (/[^ -~]/.test(text) ? text.replace(FANCY, plainForm) : text).toLowerCase();
 
 /** Hides a part of a text without moving the rest. */
 export const blank = (text: string, {start, end}: Span) =>
@@ -85,7 +86,8 @@ export function remembered<Answer>(limit: number, work: (text: string) => Answer
   const answers = new Map<string, Answer>();
   memories.push(answers);
   return (text: string): Answer => {
-    if (answers.has(text)) return answers.get(text) as Answer;
+    const known = answers.get(text);
+    if (known !== undefined) return known;
     if (answers.size >= limit) answers.clear();
     const answer = work(text);
     answers.set(text, answer);
