@@ -3,6 +3,7 @@ import {
   DarkTheme,
   DefaultTheme,
   useNavigationContainerRef,
+  type ParamListBase,
 } from '@react-navigation/native';
 import {useTheme} from '@styles/ThemeContext';
 import {useMemo} from 'react';
@@ -18,7 +19,7 @@ const linking = {prefixes: ['loopling://'], config: {initialRouteName: 'Tabs'}};
 const HOME = {routes: [{name: 'Tabs'}]};
 
 export function Navigator() {
-  const container = useNavigationContainerRef();
+  const container = useNavigationContainerRef<ParamListBase>();
   const theme = useTheme();
   const {ready, initialState, remember} = useLastScreens();
   const navigationTheme = useMemo(() => {
