@@ -17,7 +17,7 @@ export type Row = Extract<Work, {kind: 'row'}>;
 export const rowsOf = (work: readonly Work[]) => work.filter(entry => entry.kind === 'row');
 
 const MOST_ROWS = 2000;
-const LENGTH = /\b(until|for)\b[^.]*?(\d+(?:\.\d+)?) ?(cm|in\b|inch|")([^.]*)/i;
+const LENGTH = /\b(until|for)\b[^.]*?(\d+(?:\.\d+)?)(?: \([\d., ]+\))? ?(cm|in\b|inch|")([^.]*)/i;
 const FROM_MIDWAY = /\bfrom (?!(the )?(cast|beg|start|found|cent|crown|top|lower|bottom))/i;
 
 /** The rows that an open-ended step needs in all, after `before` rows of its piece. */
