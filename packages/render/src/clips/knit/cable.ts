@@ -1,7 +1,7 @@
-import {COLOURS, glide, handOver, through, tween} from '../stage';
+import {COLOURS, glide, handOver, lead, through, tween} from '../stage';
 import {expectOn} from './checks';
 import {type Entry, KNITWISE, PURLWISE, inserted} from './entries';
-import {gripLegs, lead} from './grips';
+import {gripLegs} from './grips';
 import {choose, insert, sag} from './insert';
 import {Needle, type Stitch, doublePointed} from './needle';
 import {YARN_BEHIND, leftReaching} from './places';
@@ -50,7 +50,7 @@ export function cable(work: Knitting, side: 1 | -1, lesson: CableLesson) {
     const legs = [...gripLegs(each, 2), ...gripLegs(each, 4)];
     const {layer} = each.columns[0]!;
     const apart = legs.map((grip, index) =>
-      lead([grip], () => (index % 2 ? [2.5, -10, 1 + layer] : [-3.5, -10, 2 * layer - 1])),
+      lead(grip, index % 2 ? [2.5, -10, 1 + layer] : [-3.5, -10, 2 * layer - 1]),
     );
     work.play(0.3, ...apart);
     choose(work);

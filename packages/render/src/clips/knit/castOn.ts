@@ -1,9 +1,9 @@
 import type {Vector} from '../../maths';
-import {type Ring, during, through} from '../stage';
+import {type Ring, during, lead, through} from '../stage';
 import {expectDrawn} from './checks';
 import {KNITWISE} from './entries';
 import {choose, insert, sag} from './insert';
-import {gripLegs, lead} from './grips';
+import {gripLegs} from './grips';
 import {YARN_LOW, towards} from './places';
 import {type Lesson, drawThrough, dye, moveOn, seat} from './stitches';
 import {layOnNeedle} from './swatch';
@@ -64,7 +64,7 @@ export function castOn(work: Knitting, lesson: Lesson & {on?: Step} = {}) {
     take(work, work.left),
     sag([old], 0),
     column.hangFrom(made.loop),
-    lead(gripLegs(made, 3), () => column.place(0, [-1.5, -0.5, 1])),
+    ...gripLegs(made, 3).map(grip => lead(grip, () => column.place(0, [-1.5, -0.5, 1]))),
   );
 
   work.tell(lesson.on);

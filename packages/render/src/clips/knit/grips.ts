@@ -1,5 +1,3 @@
-import {type Vector, ease, lerp} from '../../maths';
-import type {Grip, Track} from '../stage';
 import type {Stitch} from './needle';
 
 /** Holds both legs of a stitch some way below its head, where friction would keep real yarn. */
@@ -7,10 +5,3 @@ export const gripLegs = ({strand, loop: {head}}: Stitch, below: number) =>
   [strand.beads.walk(head[0]!, -below), strand.beads.walk(head.at(-1)!, below)].map(bead =>
     strand.grip(bead),
   );
-
-export function lead(grips: Grip[], to: () => Vector): Track {
-  const starts = grips.map(grip => ({grip, from: grip.place()}));
-  return time => {
-    for (const {grip, from} of starts) grip.place = () => lerp(from, to(), ease(time));
-  };
-}

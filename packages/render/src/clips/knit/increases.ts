@@ -1,9 +1,9 @@
 import type {Vector} from '../../maths';
-import {type Ring, during, handOver, through} from '../stage';
+import {type Ring, during, handOver, lead, through} from '../stage';
 import {makeRoom, part} from './carrying';
 import {expectDrawn, expectOn} from './checks';
 import {BACK_LOOP, KNITWISE} from './entries';
-import {gripLegs, lead} from './grips';
+import {gripLegs} from './grips';
 import {choose, insert, light} from './insert';
 import type {Stitch} from './needle';
 import {UP, YARN_BEHIND, YARN_LOW, towards} from './places';
@@ -28,7 +28,7 @@ export function knitFrontAndBack(work: Knitting, front: Lesson, back: Lesson) {
     0.5,
     seat(work, first),
     carry(work, YARN_LOW),
-    lead(legs, () => [1, -9.5, 5]),
+    ...legs.map(grip => lead(grip, [1, -9.5, 5])),
   );
 
   work.tell(back.insert);

@@ -1,4 +1,4 @@
-import {type Vector, add, distance, ease, lerp, mix, sin} from '../../maths';
+import {type Vector, add, ease, lerp, mix, sin} from '../../maths';
 import {type Bead, type Track, along, around, during, handOver} from '../stage';
 import type {Face} from './column';
 import type {Stitch} from './needle';
@@ -23,10 +23,7 @@ const beside = ({right: {pose}}: Knitting, at: number, angle: number, away: numb
 
 function nearestWorkingBead({beads, yarn}: Knitting, point: Vector, before: Bead) {
   const from = beads.walk(yarn.loops.at(-1)?.head.at(-1) ?? yarn.start.bead, 6);
-  const away = (bead: Bead) => distance(beads.at(bead), point);
-  return beads
-    .list({from, to: beads.walk(before, -3)})
-    .reduce((best, bead) => (away(bead) < away(best) ? bead : best));
+  return beads.nearest({from, to: beads.walk(before, -3)}, point);
 }
 
 /** Makes a stitch of the working yarn where it lies on the right needle. */

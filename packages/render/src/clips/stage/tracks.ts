@@ -34,12 +34,11 @@ export function glide<Key extends string>(
   };
 }
 
-/** Takes a grip straight to a new place. */
-export function lead(grip: Grip, to: Vector): Track {
+/** Takes a grip straight to a new place, which may itself be moving. */
+export function lead(grip: Grip, to: Vector | (() => Vector)): Track {
   const from = grip.place();
   return time => {
-    const point = lerp(from, to, ease(time));
-    grip.place = () => point;
+    grip.place = () => lerp(from, typeof to === 'function' ? to() : to, ease(time));
   };
 }
 

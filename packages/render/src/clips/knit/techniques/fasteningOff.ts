@@ -1,9 +1,10 @@
-import {ease, resample} from '../../../maths';
-import {during, handOver, threading, through, tween} from '../../stage';
+import {add, ease, resample} from '../../../maths';
+import {snip} from '../../basics/scissors';
+import {COLOURS, during, glide, handOver, threading, lead, through, tween} from '../../stage';
 import type {Technique} from '../../technique';
-import {lead} from '../grips';
 import {startRow} from '../swatch';
 import {Knitting} from '../work';
+import {carry} from '../wrap';
 import {KNIT_CAMERAS, knitting} from './shared';
 
 function filmFastenOff() {
@@ -15,18 +16,19 @@ function filmFastenOff() {
   const {yarn} = work;
   const {loop, columns} = right.stitches.pop()!;
   const link = yarn.loops.at(-2)!;
+  work.sweep(0.6, carry(work, [-30, -2, -10], [0, -6, -10]), columns[0]!.letGo());
+  work.sweep(0.4);
   return work.film(() => {
     work.expect('the last loop', threading(yarn, link, loop), [-1, 1]);
     work.tell([
       'Cut',
-      'When one stitch remains, cut the yarn, leaving a tail as long as your hand.',
+      'When one stitch remains, cut the yarn. Leave more than you see here: 15 cm (6 in).',
     ]);
-    work.play(1.5, tween(loop, 'glow', 1), columns[0]!.letGo());
-    yarn.leadsToBall = false;
-    work.sweep(
-      0.8,
-      lead([yarn.end], () => [-14, -6, -8]),
-    );
+    work.play(0.6, tween(loop, 'glow', 1));
+    const {rest, putDown} = snip(work, yarn, beads.walk(yarn.end.bead, -16));
+    const ballEnd = rest.guide(rest.whole);
+    const away = ballEnd.line().map(point => add(point, [-45, -6, -10]));
+    work.play(0.9, putDown, ballEnd.moveTo(away), glide(loop, 'colour', COLOURS.working));
 
     work.tell([
       'Pull through',
@@ -37,14 +39,10 @@ function filmFastenOff() {
     work.sweep(2.6, right.moveTo(through([2, 17, 1], loop.at, 20, -10)), time => {
       yarn.end.place = () => path[Math.round(ease(time) * (path.length - 1))]!;
     });
-    work.sweep(
-      0.5,
-      lead([yarn.end], () => [0, 9, -4]),
-    );
-    const {ring} = loop;
-    const lifted = ring();
+    work.sweep(0.5, lead(yarn.end, [0, 9, -4]));
+    const lifted = loop.ring();
     loop.ring = () => lifted;
-    work.play(0.8, right.moveTo(through([2, 17, 1], -45, 20, -10)));
+    work.play(0.8, right.moveTo(through([2, 17, 1], -80, 20, -10)));
 
     work.tell([
       'Tighten',
@@ -55,7 +53,7 @@ function filmFastenOff() {
       1.4,
       during(0, 0.3, tween(loop, 'firmness', 0)),
       tween(loop, 'glow', 0),
-      lead([yarn.end], () => [-14, 14, 0]),
+      lead(yarn.end, [-14, 14, 0]),
       handOver(link, () => ({...lying(), radius: 2.1})),
     );
     work.play(0.4);
@@ -78,9 +76,9 @@ export const FASTENING_OFF: Record<string, Technique> = {
       target: 'Last stitch',
     },
     cameras: {
-      front: {...KNIT_CAMERAS.front, target: [5, 1, 3], span: 66},
-      side: {...KNIT_CAMERAS.side, target: [4, 3, 0], elevation: 22, span: 60},
-      close: {...KNIT_CAMERAS.close, target: [4, 4, 1], elevation: 34, span: 48},
+      front: {...KNIT_CAMERAS.front, target: [2, 1, 3], azimuth: -16, span: 68},
+      side: {...KNIT_CAMERAS.side, target: [4, 3, 0], azimuth: -80, elevation: 22, span: 60},
+      close: {...KNIT_CAMERAS.close, target: [4, 4, 1], azimuth: -38, elevation: 30, span: 48},
     },
     perform: filmFastenOff,
   },

@@ -1,10 +1,9 @@
 import {type Vector, add, ease, rotate, sin} from '../../../maths';
-import {COLOURS, mixPose, through, tween} from '../../stage';
+import {COLOURS, mixPose, lead, through, tween} from '../../stage';
 import {STITCH_LEGEND, type Technique, camerasOn} from '../../technique';
 import {part} from '../carrying';
 import {expectMounts, expectTwist} from '../checks';
 import {KNITWISE} from '../entries';
-import {lead} from '../grips';
 import {choose, insert} from '../insert';
 import {LEFT_AT_REST, RIGHT_AT_REST, UP, YARN_BEHIND} from '../places';
 import {Round} from '../round';
@@ -62,7 +61,7 @@ function filmColourChange() {
       ]);
       work.sweep(
         0.8,
-        lead([old.end], () => edge.place(-4, [8, -4, 0])),
+        lead(old.end, () => edge.place(-4, [8, -4, 0])),
       );
       work.faster(1.4, () => [choose(work), insert(work, KNITWISE)]);
 
@@ -81,8 +80,8 @@ function filmColourChange() {
       work.sweep(
         1.4,
         carry(work, YARN_BEHIND),
-        lead([yarn.grip(bend)], pinched),
-        lead([yarn.start], tail),
+        lead(yarn.grip(bend), pinched),
+        lead(yarn.start, tail),
       );
       work.faster(1.3, () =>
         complete(work, KNITWISE, {
