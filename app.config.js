@@ -25,6 +25,7 @@ module.exports = {
     'expo-asset',
     'expo-image',
     'expo-sharing',
+    'expo-video',
     ['expo-secure-store', {faceIDPermission: false}],
     [
       'expo-splash-screen',
