@@ -16,7 +16,7 @@ import {
 } from '../stage';
 
 const OPEN_RADIUS = 15;
-const SHUT_RADIUS = 3.8;
+const SHUT_RADIUS = 3.2;
 const MIDDLE: Vector = [0, -OPEN_RADIUS, 0];
 /** How much of the ring a stitch takes up, in degrees. */
 const OPEN_PITCH = degrees(WIDTH / (OPEN_RADIUS + HEIGHT.sc));
@@ -39,7 +39,7 @@ export class MagicRing extends Crochet {
 
   /** A place on the stage, from one in the row as it would lie if it were straight. */
   onRing([x, y, z]: Vector): Vector {
-    return this.polar(this.angleOf(x), y * mix(1, 0.94, this.shut), z);
+    return this.polar(this.angleOf(x), y, z);
   }
 
   override resting(ring: Ring) {

@@ -147,7 +147,7 @@ function pullShut({work, hand, feet}: ReturnType<typeof ringWith>) {
     work.play(0.7, during(0, 0.3, tween(top, 'amount', 1)));
     top.amount = 0;
   }
-  work.say('The next round begins in the first of them.');
+  work.say('The last one you counted is the first you made. Round two begins there.');
   work.play(0.4, tween(tops[0]!, 'amount', 1));
 }
 
