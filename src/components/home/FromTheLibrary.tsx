@@ -3,25 +3,33 @@ import {PatternTile, type Tiles} from '@components/library';
 import type {Shelves} from '@hooks/home/useShelves';
 import type {PatternCard} from '@loopling/contract';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 import {CollectionCard} from './CollectionCard';
 
-const TILE_WIDTH = 160;
+/** There is room for a two-line title, so the shelf does not grow as one comes into view. */
+const TILE = {width: 160, words: 80};
+const PADDING = {paddingHorizontal: 10};
 
 function Shelf({cards, tiles}: {cards: readonly PatternCard[]; tiles: Tiles}) {
-  const width = TILE_WIDTH * Math.sqrt(Math.max(useWindowDimensions().fontScale, 1));
+  const scale = Math.max(useWindowDimensions().fontScale, 1);
+  const width = TILE.width * Math.sqrt(scale);
+  const size = {width, minHeight: width + TILE.words * scale};
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4"
-      contentContainerClassName="gap-3 px-4">
-      {cards.map(card => (
-        <View key={card.id} style={{width}}>
-          <PatternTile card={card} tiles={tiles} />
-        </View>
-      ))}
-    </ScrollView>
+    <View className="-mx-4">
+      <FlatList
+        horizontal
+        data={cards}
+        initialNumToRender={3}
+        windowSize={2}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={PADDING}
+        renderItem={({item}) => (
+          <View className="mx-1.5" style={size}>
+            <PatternTile card={item} tiles={tiles} />
+          </View>
+        )}
+      />
+    </View>
   );
 }
 
