@@ -69,15 +69,25 @@ export function effortOf({header, subject: {picture}}: PatternFile, size: Sized)
     metres.set(letter, (metres.get(letter) ?? 0) + SPARE_YARN * length);
   let stitching = 0;
 
-  for (const {work, copies} of size.pieces) {
-    const stitches = work.flatMap(stitchesOf);
-    for (const stitch of stitches) {
-      const [minutes, widths] = several(copies, costOf(stitch));
-      stitching += minutes;
-      spend(stitch.colour ?? 'A', widths / (10 * header.gauge.stitches));
+  for (const {name, work, copies} of size.pieces) {
+    const eachCopy = new Map<string, number>();
+    for (const stitch of work.flatMap(stitchesOf)) {
+      const [minutes, widths] = costOf(stitch);
+      const letter = stitch.colour ?? 'A';
+      const length = widths / (10 * header.gauge.stitches);
+      stitching += copies * minutes;
+      eachCopy.set(letter, (eachCopy.get(letter) ?? TAIL_METRES) + length);
     }
-    for (const letter of new Set(stitches.map(({colour}) => colour ?? 'A')))
-      spend(letter, copies * TAIL_METRES);
+    const [first = 'A'] = eachCopy.keys();
+    // The copies of a set start with the picture's colours in turn.
+    const dealt = (picture.parts ?? [])
+      .filter(({piece}) => [piece].flat().includes(name))
+      .flatMap(({colour = first}) => colour)
+      .filter(letter => metres.has(letter));
+    for (let copy = 0; copy < copies; copy++) {
+      for (const [letter, length] of eachCopy)
+        spend(letter === first ? (dealt[copy % dealt.length] ?? first) : letter, length);
+    }
   }
   for (const {trim, size: length, colour = 'A', at, pair, ring = 1} of picture.trims ?? []) {
     const places = Array.isArray(at) && typeof at[0] !== 'number' ? at.length : 1;

@@ -80,6 +80,16 @@ test('time, size, yarn and abbreviations follow from the stitches', () => {
   expect(body.steps).toMatchObject([{piece: 'Coaster', targetRows: 5, targetStitches: 30}]);
 });
 
+test('a set in several colours shares its yarn between them', () => {
+  const set = COASTER.replace("'#88aa88']", "'#88aa88'], B: [rose, '#cc8888']")
+    .replace('## Coaster', '## Coaster (make 2)\nMake one in A and one in B.')
+    .replace('piece: Coaster', 'piece: Coaster, colour: [A, B]');
+  expect(patternItem(checked(set).file).body.materials.slice(0, 2)).toEqual([
+    'Yarn A: 8 m or 8 g of bulky cotton in sage',
+    'Yarn B: 8 m or 8 g of bulky cotton in rose',
+  ]);
+});
+
 test('a chain of ten or more starts a piece', () => {
   const square = COASTER.replace('span', 'width').replace(
     /Rnd 1[^]*\(30\)/,
