@@ -1,4 +1,4 @@
-import {startsRow} from '../wording';
+import {isInstruction} from '../wording';
 
 const withClass = (names: string) => names.split(' ').map(name => `.${name}`);
 
@@ -27,7 +27,7 @@ const holdsPattern = (element: Element) =>
   element.matches('main, article') ||
   element.querySelector('main, .entry-content, .post-body') !== null ||
   [...element.querySelectorAll('p, li, td, b, strong')].some(
-    part => startsRow(wordsOf(part)) && wordsOf(part) !== wordsOf(part.querySelector('a')),
+    part => isInstruction(wordsOf(part)) && wordsOf(part) !== wordsOf(part.querySelector('a')),
   );
 
 /** Removes by name what is known to be clutter: article extractors silently lose rows. */

@@ -24,6 +24,11 @@ it.each([
   ).toEqual(ROWS);
 });
 
+it('keeps a numbered pattern that a theme has put beside the page', () => {
+  const list = '<ol><li>6 sc in a ring</li></ol>';
+  expect(linesOf(`<div class="sidebar">${list}</div>`)).toEqual(['1. 6 sc in a ring']);
+});
+
 it('parts the cells of a row that only its style sets apart', () => {
   const cells = ['Rnd 1', '6 sc in a ring', '6'];
   const spans = cells.map(cell => `<span class="cell">${cell}</span>`).join('');

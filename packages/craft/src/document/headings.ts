@@ -51,7 +51,8 @@ export function couldBeHeading(text: string, cased: boolean): boolean {
   if (text.length > 70 || !/^[^\p{L}\d([*]{0,4}(?:\d{1,2}[.)] )?\p{L}[\p{L}-]/u.test(text))
     return false;
   const small = cased && /^[a-z][^A-Z].*[^:]$/.test(text);
-  if (topicOf(text)) return !small && !/[a-z]\.$/.test(text);
+  if (topicOf(text))
+    return !small && !/[a-z\d][.,]$/.test(text) && readLine(text).label?.bare !== false;
   const {name, copies} = readPieceTitle(text);
   const words = plain(name).replace(/ ?\([^()]*\)$/, '');
   const mostWords = /^(?:shape|divide) /.test(words) ? 9 : 6;

@@ -51,6 +51,16 @@ it.each([
   expect(patternOf(lines)).toBeUndefined();
 });
 
+it('takes a pattern that is all prose', () => {
+  const lines = ['Cast on 34 stitches.', 'Work in garter stitch for 150 cm.', 'Bind off.'];
+  expect(patternOf(lines).steps[0].text).toBe(lines.join('\n'));
+});
+
+it('keeps rows that mention a chart', () => {
+  const lines = ['Cast on 34 sts.', 'Row 1: knit', 'Row 2: k2, Chart A, k2', 'Row 3: knit'];
+  expect(patternOf(lines).steps[0].text).toBe(lines.join('\n'));
+});
+
 it('finds a misread digit in any size', () => {
   const pattern = patternOf([
     'Sizes: S (M, L)',

@@ -51,7 +51,9 @@ function withoutEmphasis(line: string): string {
       const named = refers && text.slice(refers.index).match(/\*+/g)?.includes(stars);
       const wholeLine = at === 0 && whole.length === text.length;
       const marksRepeat =
-        stars === '*' && isNotation(words) && !(wholeLine && / [a-z]{4,} /.test(words));
+        stars === '*' &&
+        (words === 'to' || isNotation(words)) &&
+        !(wholeLine && / [a-z]{4,} /.test(words));
       return named || marksRepeat ? whole : inner;
     });
   const text = line

@@ -31,7 +31,8 @@ const NAMES: Record<Topic, string> = {
   instructions: `instructions? directions pattern(?:_begins)? method steps let's_(?:begin|start|get_started)`,
   finishing: `finishing(?:_touches|_up|_off)? finish assembly assembl(?:e|ing)(?:_[a-z]+){0,3} making_up
     (?:to_)?make_up to_(?:finish|complete) putting_(?:it_)?(?:all_)?together sewing(?:_up|_together)? blocking`,
-  chart: '(?!.*written).*\\b(?:charts?|symbols)\\b.*',
+  chart:
+    '(?!.*\\b(?:written|work|continue|according|next|sts|use)\\b).*\\b(?:charts?|symbols)\\b.*',
   aside: `(?:skill_|difficulty_)?level difficulty errata source tags categories advertisement
     (?:table_of_)?contents shop_kit buy_yarn`,
   comments: `(?:\\d+_|no_)?(?:comments?|responses?|replies|thoughts_on)(?:_.*)? leave_a_(?:reply|comment).*

@@ -179,7 +179,12 @@ function continues(at: Break): boolean {
   if (isOpenRow && completesRow(at)) return true;
   if (last.broken || next.tabular) return false;
   if (dangles(end) || (OPEN_BRACKET.test(end) && /^[^([]*(?:[)\]]|$)/.test(words))) return true;
-  if (totalled && !isNotation(words) && !/^(?:times|sts|more)/.test(words)) return false;
+  if (
+    totalled &&
+    (!isNotation(words) || /^(?:inc|dec|cast|bind)\w* /.test(words)) &&
+    !/^(?:times|sts|more)/.test(words)
+  )
+    return false;
   return continuesSentence(at);
 }
 

@@ -23,6 +23,7 @@ const CRAFT_TALK = re`\b${anyOf(`yarn sts? stitch(?:es)? sew(?:ing|n)? stuff(?:i
   tassels? as_for same_as`)}\b`;
 const UNMISTAKABLE =
   /(?<![a-z])(?:sc|h?dc|htr|tr|ch|mr|inc|sts?|stitch(?:es)?|knit|purl|crochets?|trebles?|doubles|k)(?![a-z])/;
+const LINES_TO_AN_INSTRUCTION = 8;
 const CASTS_ON = /^[^.]{0,60}\b(?:cast on|co) \d/;
 
 /** Whether a line surely tells the maker to work stitches. */
@@ -48,15 +49,19 @@ export const isAdvert = (line: Line) =>
 
 /** Reviews, recipes and sewing have numbered lines and craft words, but no stitches to work. */
 export function holdsPattern(lines: Line[]): boolean {
-  const work = lines.filter(isWork);
-  const stitched = work.filter(({words}) => directsStitches(words));
-  const rows = stitched.filter(({label}) => label);
   if (!lines.some(({words}) => UNMISTAKABLE.test(words))) return false;
-  if (rows.length >= 2 || rows.some(({label, words}) => !label?.bare && isNotation(words)))
-    return true;
-  const begins = lines.some(({words}) => BEGINNING.test(words));
+  const work = lines.filter(line => isWork(line) || isNotation(line.words));
+  const directed = work.filter(
+    ({words, repeats}) => directsStitches(words) || (repeats.length > 0 && worksStitches(words)),
+  );
+  const rows = directed.filter(({label}) => label);
+  if (rows.length >= 2) return true;
+  // An article about a pattern quotes it here and there.
+  if (work.length * LINES_TO_AN_INSTRUCTION < lines.length) return false;
+  if (rows.some(({label, words}) => !label?.bare && isNotation(words))) return true;
+  const begins = lines.some(({words}) => BEGINNING.test(words) && /\d/.test(words));
   return (
     work.length >= 2 &&
-    stitched.filter(({words}) => worksStitches(words)).length >= (begins ? 1 : 4)
+    directed.filter(({words}) => worksStitches(words)).length >= (begins ? 1 : 4)
   );
 }
