@@ -89,6 +89,7 @@ function isUnsure({fabric, printed}: Job, {bench, makes, fault, partial}: Attemp
   if (
     bench.loose ||
     bench.sought ||
+    (bench.asked.includes('missingComma') && bench.plan.works.length === 1) ||
     (partial && bench.job.knit) ||
     (fabric.doubtful && !bench.fresh)
   )
@@ -159,6 +160,7 @@ export function judge(job: Job): RowReading {
     !confirmed &&
     (inherited ||
       partial ||
+      bench.open ||
       bench.loose ||
       addsToPiece(job) ||
       (assumed && makes !== fabric.count));

@@ -135,7 +135,7 @@ export type Node =
   | Chain
   | {kind: 'ring'; span: Span}
   /** `stitch` closes the round in place of the last chains. */
-  | {kind: 'join'; span: Span; stitch?: StitchId; intoChain?: boolean}
+  | {kind: 'join'; span: Span; stitch?: StitchId; into?: 'chain' | 'stitch'}
   | {kind: 'attach'; target: Target; span: Span}
   /** "Leave the last 2 sts unworked". */
   | {kind: 'leave'; count: number}

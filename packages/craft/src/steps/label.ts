@@ -200,7 +200,7 @@ function readUnnumbered(text: string): Label | null {
     : label;
 }
 
-const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]| - |-(?=[ (*[])|\t| \| )`;
+const BARE_MARK = re`^(?: ?${KNOWN_ASIDE})?(?:\.\)|\.-*(?!\d)| ?[):]|> | - |-(?=[ (*[])|\t| \| )`;
 
 const ENDS_SIZE_LIST =
   /^\(\d+(?:,|\) \d+ (?:\(|sts))|^\(?\d+-\d+-\d|^\d+ ?: ?\d+ ?[:)\]]|^[\d(, -]+\) ?(?:[.,;"]|$|(?:[a-z]-)?(?:sts|stitches|times?|more|cm|rows|r(?:ou)?nds)\b)/;

@@ -88,16 +88,13 @@ export class Passes {
     return workRow(this.reader, edge, this.sourceAt(rows - 1), this.printed);
   }
 
-  /** The first fault in so many rows; else agreed if all of them are. */
+  /** That of the first of so many rows that is not agreed. */
   verdict(rows: number, last: Outcome): Verdict {
-    const verdicts = [...this.rows.slice(0, rows - 1), last].map(({reading}) => reading?.verdict);
-    const followed = this.loop > 0 || this.rows.length >= rows - 1;
-    const agreed = followed && verdicts.every(verdict => verdict?.kind === 'agreed');
-    return (
-      verdicts.find(verdict => verdict?.kind === 'disagreed') ?? {
-        kind: agreed ? 'agreed' : 'unchecked',
-      }
+    const other = [...this.rows.slice(0, rows - 1), last].find(
+      ({reading}) => reading?.verdict.kind !== 'agreed',
     );
+    const followed = this.loop > 0 || this.rows.length >= rows - 1;
+    return other?.reading?.verdict ?? {kind: followed && !other ? 'agreed' : 'unchecked'};
   }
 
   /** How many rows it takes to reach a count, finishing the pass if the count holds; null if never. */

@@ -69,8 +69,8 @@ const SENTENCE = everywhere(
 );
 const ANNOUNCED =
   everywhere(re`\b(?:you(?:'ll| will| should)?(?: now)? (?:have|end with|be left with)|there (?:are|will be|should be)|(?:making|giving you|to give)(?= \d+ st)
-  |(?:st|stitch) count:?|(?:for (?:a )?)?total(?: of|:| sts:| stitches:)?)(?: now)?(?: a total of)? (\d{1,6}${SIZES}(?:${STITCHES}\b|${CROCHET_STITCH}\b|$))
-  ${AFTERWORD}(?: incl[^.,;()]{1,24})?${STOP}`);
+  |(?:st|stitch) count:?|(?:for (?:a )?)?total(?: of|:| sts:| stitches:)?)(?: now)?(?: a total of)? (\d{1,6}${SIZES}(?:${STITCHES}\b|${CROCHET_STITCH}(?: crochets?)?\b|$))
+  ${AFTERWORD}(?:,? incl[^.,;()]{1,80})?(?:${STOP}|(?=\)))`);
 const AFTER_WHOLE_ROW = everywhere(
   re`(?:(?<=\b(?:around|across|to end)):|(?<=around),?|(?<=\bx ?\d+)(?= \d+ st)| ?…| ?\.{3}| //?(?= ?\d)) ?(?<![a-z,:\d])(\d+(?: ${STITCHES}|(?<=\d\d) ${CROCHET_STITCH})?)(?=\.? *$)`,
 );
@@ -132,7 +132,9 @@ export function findTotal(text: string): Total {
       if (/\([^)]*$/.test(before)) return false;
       if (!/\. +$/.test(before)) return plainly && stitches !== null;
       return (
-        plainly || /sts/.test(match[0]) || /\b(?:turn|join|end|around|across|rep|in)\b/.test(before)
+        plainly ||
+        /sts/.test(match[0]) ||
+        /\b(?:turn|join|end|around|across|rep|in|times|twice)\b/.test(before)
       );
     });
   }

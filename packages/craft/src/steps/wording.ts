@@ -12,7 +12,7 @@ const WORKING = re`^(?:${CROCHET_STITCH}|${KNIT_STITCH}|(?:inv)?(?:inc|dec)(?:re
 const MINOR = re`^${anyOf('chs? chains? sl slst slk ss slip knot sts? stitch(?:es)? yo mr co bo sk skip miss')}$`;
 const LINKING = re`^(?:${CARDINAL}|${ORDINAL}|${anyOf(`[a-e] across all along and around as at back beg
   between bind blo both cast draw each end every flo from front hook in into join last loops? magic
-  make marker more nd next of off on once only over plain pm rd rem rep repeat ring rnds? rounds? rows?
+  make marker more nd next of off on once only over plain pm r rd rem rep repeat ring rnds? rounds? rows?
   same sm sps? spaces? th the then through times to tog together top turn twice until up with work x
   yarn`)})$`;
 

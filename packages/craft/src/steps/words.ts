@@ -70,9 +70,11 @@ export const unitOf = (word = '') =>
 
 /** The offsets at which the sentences after the first begin. */
 export const sentenceStarts = (text: string) =>
-  [...text.matchAll(/(?<!\b(?:approx|incl|e\.g|i\.e|rep|no))[.!][)\]]? +(?=\S)/gi)].map(
-    match => spanOf(match).end,
-  );
+  [
+    ...text.matchAll(
+      /(?<!\b(?:approx|incl|e\.g|i\.e|rep|no))(?!(?<=\d(?:st|nd|rd|th))\. r[on])[.!][)\]]? +(?=\S)/gi,
+    ),
+  ].map(match => spanOf(match).end);
 
 const memories: Map<string, unknown>[] = [];
 

@@ -1,5 +1,6 @@
 import * as p from 'peberminta';
 
+import type {Token} from '../lexer/token';
 import type {Node} from '../tree';
 import {
   after,
@@ -79,6 +80,11 @@ const namedJoin = onlyBefore(
   ),
   clauseEnd,
 );
+function joinedInto(tokens: Token[]) {
+  if (tokens.some(({key}) => key === '@ch' || key === 'tch')) return 'chain';
+  return tokens.some(({key}) => key === 'first') ? 'stitch' : undefined;
+}
+
 const toJoin = anyOf(words('to join|close'), words('to form|work|create a? ring|loop'));
 const join = map(
   withTokens(
@@ -118,7 +124,7 @@ const join = map(
       kind: 'join',
       span,
       stitch: closer,
-      intoChain: tokens.some(({key}) => key === '@ch' || key === 'tch'),
+      into: joinedInto(tokens),
     },
   ],
 );
@@ -146,7 +152,10 @@ const ring = map(
 
 const changeColour = map(
   or(
-    opening(after('change back? yarn|colour? to', announcedColour)),
+    left(
+      after('change back? yarn|colour? to', announcedColour),
+      anyOf(ahead(seq(words('NUMBER?'), stitch)), restOfClause),
+    ),
     after('continue|beginning? with|use', announcedColour),
     onlyBefore(after('continue? in', colour), anyOf(clauseEnd, stitch)),
     right(phrases('@pick-up', 'pick up'), onlyBefore(colour, clauseEnd)),
@@ -187,7 +196,7 @@ const yarnMove = anyOf(
 /** All that a row says besides its stitches: turns, joins, yarn and markers. */
 export const directions: Rule<Node[]> = or<Node[]>(
   means(phrases('not|no|without turn|turning', 'not join or turn'), [{kind: 'noTurn'}]),
-  means(opening(words('not|no|without join|@ch|chaining|fastenOff|cut|break')), []),
+  means(opening(words('not|no|without join|@ch|chaining|@inc|@dec|fastenOff|cut|break')), []),
   inCrochet(
     means(seq(maybe(words('rotate|turn|pivot work|piece? to|and?')), otherSide), [
       {kind: 'otherSide'},

@@ -127,6 +127,8 @@ class Folder {
       const body = nodes.splice(comingAt, nodes.map(isWorked).lastIndexOf(true) + 1 - comingAt);
       nodes.splice(comingAt, 0, body.length ? count({kind: 'group', body}, coming) : UNREAD);
     }
+    // A star that nothing comes back to has lost its repeat.
+    if (this.open.length > 0) nodes.push({kind: 'remark'});
     return gatherIntoPlaces(nodes);
   }
 

@@ -19,7 +19,7 @@ import {ahead, many, map, not, or, right, type Rule, seq, several, token, when} 
 const OPENERS =
   word(`you we i this these that there it its they which note notes tip see known have should be so if as because
   stuff stuffing fill sew weave pull tighten close fold pin embroider mark marking move moving carry carrying keeping holding being taking ensuring
-  picking hiding forming creating rs ws right wrong facing cut break pulling remember here total forms makes creates completes photo pic fig from for`);
+  picking hiding forming creating rs ws right wrong facing cut break pulling remember here total forms makes creates completes proceed photo pic fig from for`);
 
 /** Words that show a clause to be about something other than stitches. */
 const HARMLESS =
@@ -71,6 +71,7 @@ const change = phrases(
   'NUMBER st? increased|decreased|added|incd|decd',
   'NUMBER st @inc|@dec',
   '@inc|@dec row|made',
+  '@inc|@dec NUMBER st in|on? this row',
 );
 const made = when(
   restOfClause,
@@ -155,7 +156,12 @@ export const remark = or<(Node | Clause)[]>(
     ),
     ([, tokens]) =>
       tokens.some(({term, key}) => term ?? /^(finish|complete|partial|incomplete)$/.test(key))
-        ? [{kind: 'remark', weighty: shapes(tokens)}]
+        ? [
+            {
+              kind: 'remark',
+              weighty: shapes(tokens) && tokens.some(({key}) => NUMBERS.has(key) || key === 'each'),
+            },
+          ]
         : [],
   ),
   map(several(chatter), judge),

@@ -178,6 +178,7 @@ const item = or<Item[]>(
     [],
   ),
   means(onlyBefore(word('work'), star), []),
+  means(onlyBefore(words('work? NUMBER|a row of|in'), stitch), []),
   remark,
 );
 

@@ -78,20 +78,18 @@ function isAbbreviationDot(tokens: Token[], i: number): boolean {
 
 /** In "k3 dusk, k5 oat, k3 dusk" every run of stitches has a name after it, so these are colours. */
 function withColourNames(tokens: Token[]): Token[] {
-  const isRun = (token: Token, i: number) =>
-    [
-      token.term ?? token.value,
-      token.term ? tokens[i - 1]?.value : token.value && tokens[i - 1]?.term,
-      token.key === token.text && token.key >= 'a',
-      isBreak(token),
-    ][i % 4];
-  if (tokens.length < 11 || !tokens.every(isRun)) return tokens;
-  const names = new Set(tokens.filter((_, i) => i % 4 === 2).map(({text}) => text));
-  return names.size < 2
-    ? tokens
-    : tokens.map((token, i) =>
-        i % 4 === 2 ? tokenOf(token, token.end, token.text, {key: 'COLOUR'}) : token,
-      );
+  const isName = (i: number) => i % 4 === 2;
+  const fits = (token: Token, i: number) => {
+    if (!isName(i)) return true;
+    const [first, second] = [tokens[i - 2]!, tokens[i - 1]!];
+    const isRun = (first.term && second.value) || (first.value && second.term);
+    return isRun && /^[a-z]+$/.test(token.key) && isBreak(tokens[i + 1]);
+  };
+  if (tokens.length < 11 || !tokens.every(fits)) return tokens;
+  if (tokens.every(({text}, i) => !isName(i) || text === tokens[2]!.text)) return tokens;
+  return tokens.map((token, i) =>
+    isName(i) ? tokenOf(token, token.end, token.text, {key: 'COLOUR'}) : token,
+  );
 }
 
 export function lex(text: string, vocabulary: Vocabulary, size = 0): Token[] {

@@ -1,6 +1,6 @@
 import type {Span} from '../../pattern';
 import type {StitchId} from '../../stitches/stitch';
-import {PLAIN_CROCHET, STITCHES} from '../../stitches/table';
+import {makesOf, PLAIN_CROCHET, STITCHES} from '../../stitches/table';
 import {slotsOf} from '../fabric';
 import {LIMITS} from '../limits';
 import {ANY_STITCH, type Chain, type ChainRule, type Target, type Work} from '../tree';
@@ -21,41 +21,37 @@ export function baseStitch({plan, below}: Bench): StitchId {
 const firstTarget = ({plan}: Bench): Target | undefined =>
   plan.nodes.filter(isWorked).find(node => !plan.duties.has(node))?.target;
 
-/** Ch 3 usually counts and ch 2 does not, unless the row's own increases show otherwise. */
-function usuallyCounts(bench: Bench, length: number): boolean {
-  const [first, ...others] = bench.plan.works;
+/** The stitch that the row's first one stands for: its twin in the repeat that follows, if any. */
+function modelOf({works: [, ...others], nodes}: Plan): Work | undefined {
+  const body = nodes.find(node => node.kind === 'group')?.body;
+  // "Dc in same st, dc in next 2, *2 dc in next, dc in next 2*" opens with a pass of its repeat.
+  if (body && others[body.length - 1] === body[0]) return others[body.length - 1];
+  return others[0]?.target?.which === 'each' ? others[0] : undefined;
+}
+
+/** Ch 3 usually counts and ch 2 does not, unless the row's increases or its join show otherwise. */
+function usuallyCounts({plan, placeKind}: Bench, length: number): boolean {
+  const [first, ...others] = plan.works;
   const count = first?.count ?? first?.times ?? 1;
-  if (bench.placeKind === 'ring' && others.length === 0)
-    return length > 2 ? count % 2 === 1 : count % 4 === 3;
-  const which = first?.target?.which;
+  const join = plan.nodes.filter(node => node.kind === 'join').at(-1);
+  if (placeKind === 'ring' && others.length === 0) {
+    if (length > 2 || join?.into === 'chain') return count % 2 === 1;
+    return join?.into !== 'stitch' && count % 4 === 3;
+  }
+  const {which, noun} = first?.target ?? {};
+  const atFoot = (which === 'first' || which === 'same') && first?.term.form.stitch !== 'skip';
   const most = others.reduce(
     (found, work) => Math.max(found, work.target ? (work.count ?? 1) : 1),
     1,
   );
-  if (
-    count > 1 &&
-    first?.target?.noun.kind === 'stitch' &&
-    (which === 'each' || ((which === 'first' || which === 'same') && most === count))
-  )
+  if (count > 1 && noun?.kind === 'stitch' && (which === 'each' || (atFoot && most === count)))
     return false;
-  const repeat = bench.plan.nodes.find(node => node.kind === 'group');
-  // "Dc in same st, dc in next 2, *2 dc in next, dc in next 2*" opens with a pass of its repeat.
-  const opensAlike =
-    repeat && others.findIndex(work => work === repeat.body[0]) === repeat.body.length - 1;
-  const increase = opensAlike
-    ? others[repeat.body.length - 1]
-    : others[0]?.target?.which === 'each'
-      ? others[0]
-      : undefined;
-  const topsUp = increase?.target !== undefined && increase.count === count + 1;
-  const joins = bench.plan.nodes.filter(node => node.kind === 'join');
-  // A joined round with no other shaping is seldom meant to gain one stitch.
-  if (which === 'same' && joins.length > 0 && count * most === 1 && !others.some(isShaping))
-    return false;
+  const model = modelOf(plan);
+  const wanted = model?.target && (model.count ?? 1) * makesOf(model.term.form);
+  if (atFoot && join && wanted === count) return false;
   const workedInto =
-    joins.some(join => join.intoChain) ||
-    others.some(({target}) => target?.which === 'turningChain');
-  return length > 2 || (which === 'same' && (topsUp || workedInto));
+    join?.into === 'chain' || others.some(({target}) => target?.which === 'turningChain');
+  return length > 2 || (which === 'same' && (wanted === count + 1 || workedInto));
 }
 
 function countsAsStitch(bench: Bench, length: number, madeAlready: boolean): boolean {

@@ -74,7 +74,9 @@ function withJoin(nodes: Node[], duties: Map<Node, Duty>): Node[] {
     return nodes;
   if (target && ['first', 'turningChain', 'nth'].includes(target.which)) {
     return nodes.map(node =>
-      node === last ? {kind: 'join', span, intoChain: target.which !== 'first'} : node,
+      node === last
+        ? {kind: 'join', span, into: target.which === 'first' ? 'stitch' : 'chain'}
+        : node,
     );
   }
   if (!target || target.which === 'next') duties.set(last, 'closing');

@@ -1,4 +1,5 @@
-import {makesOf, PLAIN_CROCHET, usesOf, type StitchForm} from '../../stitches';
+import type {StitchForm} from '../../stitches/stitch';
+import {makesOf, PLAIN_CROCHET, usesOf} from '../../stitches/table';
 import {ANY_STITCH, type Adjustment} from '../tree';
 import type {Bench} from './bench';
 import {isWorked} from './plan';
