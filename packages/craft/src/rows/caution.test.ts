@@ -13,6 +13,7 @@ const ROWS = [
   [crochet, 14, 16, 'Hdc across, working 2 hdc in first and last st'],
   [crochet, 14, 14, 'Ch 3, dc in same st and in each st around, join'],
   [crochet, 14, 28, 'Ch 3, dc in same st, 2 dc in each st to end'],
+  [crochet, 14, 28, '(Inc) ch 1, 2 dc in each st'],
   [british, 14, 21, '(1dc, dc2inc) 7 times'],
   [british, 14, 16, '2ch, 1htr in same place, 1htr in each st to last st, 2htr in top of 2ch'],
   [knit, 14, 21, '(k1, knit twice into next st) to end'],

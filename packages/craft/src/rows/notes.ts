@@ -2,7 +2,7 @@ import * as p from 'peberminta';
 
 import {after, before, number, words} from './grammar/atoms';
 import {many, map, maybe, means, or, seq} from './grammar/rule';
-import {countsAs} from './grammar/row';
+import {countsAs} from './grammar/chainRules';
 import {lex} from './lexer/lex';
 import type {Vocabulary} from './lexer/vocabulary';
 import {LIMITS} from './limits';

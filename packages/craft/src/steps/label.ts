@@ -23,7 +23,7 @@ export interface Label {
   bare: boolean;
 }
 
-const NAME = re`(?:${UNIT}|r)(?:\(s\))?\.? ?#? *`;
+const NAME = re`(?:${UNIT}|r)(?:\(s\))?(?:\.|:(?=\d+ ))? ?#? *`;
 const FIRST = re`^(${ORDINAL}|${CARDINAL})`;
 const FURTHER = re`^(?: ?\([\d ,-]+\)(?= ?-)|\.(?= ?- ?\d+[.)]))? *(-{1,2}|~|to\b|through\b|thru\b|, ?(?:and\b|&)|,|and\b|&|\+|/) *(?:the |#)?${NAME}?
   (${ORDINAL}|${CARDINAL})`;

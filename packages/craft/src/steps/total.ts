@@ -19,7 +19,8 @@ const ROWS_OF = re`^\d+ ${UNIT} (?:of|x|at|with) `;
 const CHANGE = re`^(?:[+-] ?\d+ ?${STITCHES}?|\d+${SIZES}(?:${STITCHES} )?(?:inc|dec)[a-z']*\.?
   |(?:inc|dec)[a-z']* (?:of |by )?\d+ ?${STITCHES}?)(?: (?:in |on )?this ${UNIT})?$`;
 const ROWS = re`^(?:for |total (?:of )?)?\d+${SIZES}(?:total )?${UNIT}${AFTERWORD}$`;
-const REMARK = /^(?:incl|including|not counting|counting|excluding|plus|not including)\b/;
+const REMARK =
+  /^(?:incl|including|not counting|counting|excluding|plus|not including)\b|(?:each|per) needle$/;
 const PART = re`^\d+${SIZES}[a-z][a-z\d' -]{0,40}$`;
 const INSTRUCTS = re`\b${anyOf(`times? more x next in(?!_(?:total|all|pat)) into to over along evenly
   (?<!sts_)(?:across|around) tog together cm mm inch(?:es)? turn unworked`)}\b`;

@@ -81,7 +81,7 @@ const detail = or<Detail>(
   map(seq(modifier, maybe(placeAfterOf)), ([found, target]) =>
     target ? {modifier: found, target} : {modifier: found},
   ),
-  map(times, found => ({times: found.times + (found.sense === 'more' ? 1 : 0)})),
+  map(times, found => ({times: found.times})),
   map(extent, found => ({extent: found})),
   map(
     or(

@@ -1,8 +1,8 @@
 import * as p from 'peberminta';
 
-import type {Token} from '../lexer/token';
+import type {Token} from '../lexer/';
 import {LIMITS} from '../limits';
-import type {ChainRule, Node} from '../tree';
+import type {Node} from '../tree';
 import {
   after,
   anyOf,
@@ -17,17 +17,15 @@ import {
   word,
   words,
 } from './atoms';
+import {chainRule} from './chainRules';
 import {
   ahead,
   end,
-  inCrochet,
-  inKnitting,
   left,
   many,
   map,
   maybe,
   means,
-  not,
   or,
   right,
   seq,
@@ -44,40 +42,6 @@ import {aside, remark, report, restOfClause} from './remarks';
 import {frequency, repeat, star, type Frequency} from './repeats';
 import {shaping} from './shaping';
 import {stitches} from './stitches';
-
-const chainSubject = words(
-  'this|which|it|these|that? first|beginning|skipped? NUMBER? skipped? @ch|tch? NUMBER? will|always|does?',
-);
-const extraChains = after(',|.? and|plus? a?', or(after('@ch', number), before(number, '@ch')));
-
-/** "counts as dc and ch 2", "does not count as a stitch". */
-export const countsAs = or<ChainRule>(
-  means(words('not counts'), {counts: false}),
-  map(
-    seq(
-      phrases('to? counts as|for?', '=', 'as|for first'),
-      words('a|an|first|NUMBER?'),
-      or(stitch, word('st')),
-      maybe(extraChains),
-    ),
-    ([, , {term}, extra]) => ({counts: true, stitch: term?.form.stitch, extra}),
-  ),
-);
-
-const chainRuleWith = (rest: Rule<Token[]>) =>
-  map(seq(countsAs, rest), ([rule, tokens]): Item[] => [
-    {kind: 'rule', rule: {...rule, throughout: tokens.some(({key}) => key === 'throughout')}},
-  ]);
-
-const chainRule = inCrochet(
-  or(
-    bracketed(right(chainSubject, chainRuleWith(many(token(({key}) => key !== ')'))))),
-    right(not(word('=')), after('this|which|it|these|that|we?', chainRuleWith(restOfClause))),
-    map(bracketed(after('first', stitch)), ({term}): Item[] => [
-      {kind: 'rule', rule: {counts: true, stitch: term!.form.stitch}},
-    ]),
-  ),
-);
 
 const items: Rule<Item[]> = p.recursive(() => itemList);
 
@@ -134,7 +98,7 @@ const starMark = map(
 const item = or<Item[]>(
   means(word(', . : then and /'), [{kind: 'stop'}]),
   starMark,
-  chainRule,
+  map(chainRule, rule => [{kind: 'rule', rule}]),
   means(report, []),
   shaping,
   directions,
@@ -165,7 +129,7 @@ const item = or<Item[]>(
   ),
   means(unless(aside, frequency), []),
   // "(dec) k2tog, k7" says what kind of row follows.
-  inKnitting(means(onlyBefore(words('( @inc|@dec )'), anyOf(stitch, word('(|:|*'))), [])),
+  means(onlyBefore(words('( @inc|@dec )'), anyOf(stitch, word('(|:'), words('* @k|@p'))), []),
   startAt,
   stitches,
   group,

@@ -16,6 +16,7 @@ import {
   word,
   words,
 } from './atoms';
+import {chainRule} from './chainRules';
 import {
   ahead,
   inCrochet,
@@ -138,10 +139,13 @@ const oneStitch = map(
   },
 );
 
-const worked = map(seq(oneStitch, many(morePlaces)), ([first, others]): Node[] => [
-  first,
-  ...others.map(({found, span}) => workOf(first.term, found, span, first.count)),
-]);
+const worked = map(
+  seq(oneStitch, maybe(onlyBefore(chainRule, morePlaces)), many(morePlaces)),
+  ([first, rule, others]): Node[] => [
+    rule ? {...first, rule} : first,
+    ...others.map(({found, span}) => workOf(first.term, found, span, first.count)),
+  ],
+);
 
 const SKIP: Term = {form: {stitch: 'skip'}};
 const skip = or<Node[]>(

@@ -24,7 +24,7 @@ const SYNONYMS: Record<string, string> = {
   bor: 'bor marker, bor m, eor',
   repeat:
     'reperat, repet, repeate, repat, rep, rpt, repeating, repeated, reps, repeats, rept, do this',
-  times: 'time',
+  times: 'time, xs',
   more: 'further, additional, another, extra',
   tog: 'together',
   before: 'bef., bef',

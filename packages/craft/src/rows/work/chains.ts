@@ -6,7 +6,7 @@ import {LIMITS} from '../limits';
 import {ANY_STITCH, type Chain, type ChainRule, type Target, type Work} from '../tree';
 import type {Bench} from './bench';
 import type {Fabric} from '../reading';
-import {isShaping, isWorked, type Plan} from './plan';
+import {isWorked, type Plan} from './plan';
 import {enterNext, enterStartingSpace} from './visit';
 
 /** A longer chain at the end of a row extends the row. */

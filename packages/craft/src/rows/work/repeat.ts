@@ -30,11 +30,13 @@ function workToLimit(bench: Bench, group: Group, limit: number, reserve: Reserve
   const [start, madeBefore] = [bench.cursor, bench.made.length];
   if (tail.length > 0) work(bench, head, reserve);
   const pass = [...tail, ...head];
+  let width = 0;
   while (bench.cursor < limit && bench.proceeds()) {
     const from = bench.cursor;
     const undo = bench.checkpoint();
     work(bench, pass, reserve);
-    if (bench.cursor === from || bench.vague) bench.lost = true;
+    width = bench.cursor - from;
+    if (width === 0 || bench.vague) bench.lost = true;
     if (bench.cursor > limit) {
       undo();
       break;
@@ -55,6 +57,8 @@ function workToLimit(bench: Bench, group: Group, limit: number, reserve: Reserve
       bench.cutAt = Infinity;
       bench.brokenOff = true;
     } else bench.leftOver ||= left;
+    // The stitch that opens a joined round is often meant as part of a repeat that fits the round.
+    bench.loose ||= start === 1 && bench.plan.has.has('join') && bench.end % width === 0;
   }
   bench.stoppedAt = bench.cursor;
 }
