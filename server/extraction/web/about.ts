@@ -1,6 +1,8 @@
 import {greatest} from '../layout/lists';
 import {wordsOf} from './clutter';
 
+const MOST_FOOTERS = 20;
+
 const LONGEST_NOTICE = 200;
 
 const metaOf = (page: Element, name: string) =>
@@ -11,7 +13,10 @@ const metaOf = (page: Element, name: string) =>
 
 /** What a page says of itself, outside its content. */
 export function aboutPage(page: Element) {
-  const notices = [...page.querySelectorAll('footer, footer *, .footer, .footer *, .copyright')]
+  // "footer *" would climb from every element, which is slow on a deeply nested page.
+  const notices = [...page.querySelectorAll('footer, .footer, .copyright')]
+    .slice(-MOST_FOOTERS)
+    .flatMap(footer => [footer, ...footer.querySelectorAll('*')])
     .map(wordsOf)
     .filter(
       words => /©|\bcopyright\b/i.test(words) && words.length > 10 && words.length < LONGEST_NOTICE,

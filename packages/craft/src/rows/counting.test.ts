@@ -17,6 +17,7 @@ describe('crochet', () => {
     [0, 14, 'Ch 5, sl st to form ring, ch 3, 13 dc in ring, join'],
     [0, 14, 'Ch 15, turn, starting in 2nd ch from hook, sc across'],
     [0, 22, 'fsc 22'],
+    [0, 7, '7 sc in a magic ring. Or (if you prefer) ch 2, 7 sc in 2nd ch from hook.'],
     [0, 10, 'Ch 12, dc in 4th ch from hook (the skipped chains count as dc) and in each ch across'],
     [0, 9, 'Ch 12, dc in 4th ch from hook (skipped chains do not count as a st) and in each ch'],
     [7, 14, 'Work two single crochets into every stitch of the previous round'],

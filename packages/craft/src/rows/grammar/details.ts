@@ -39,7 +39,7 @@ const bareTimes = map(
       ),
     ),
     or<[number, unknown]>(
-      seq(valueOf('TIMES'), maybe(word('more|again'))),
+      seq(after('x?', valueOf('TIMES')), maybe(word('more|again'))),
       seq(after('for?', number), before(maybe(word('more')), 'times')),
       seq(unless(before(number, 'x'), anyOf(stitch, number)), p.emit(undefined)),
       seq(before(after('x', number), 'times?'), p.emit(undefined)),

@@ -13,7 +13,20 @@ import {
   word,
   words,
 } from './atoms';
-import {ahead, many, map, not, or, right, type Rule, seq, several, token, when} from './rule';
+import {
+  ahead,
+  many,
+  map,
+  means,
+  not,
+  or,
+  right,
+  seq,
+  several,
+  token,
+  when,
+  type Rule,
+} from './rule';
 
 /** Words that open advice or description, never stitches to work. */
 const OPENERS =
@@ -103,6 +116,20 @@ export const report: Rule<unknown> = anyOf(
     word('last|first|ORDINAL'),
     when(restOfClause, rest => !shapes(rest)),
   ),
+);
+
+/** A sentence that offers another way to the same end: "Or chain 4 and join". */
+export const alternative: Rule<Node[]> = means(
+  seq(
+    words('. or'),
+    many(
+      anyOf(
+        brackets,
+        token(one => isInside(one) && one.key !== '.'),
+      ),
+    ),
+  ),
+  [{kind: 'remark'}],
 );
 
 /** A clause that no rule reads, and what it seems to be about. */

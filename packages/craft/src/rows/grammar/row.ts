@@ -1,6 +1,6 @@
 import * as p from 'peberminta';
 
-import type {Token} from '../lexer/';
+import type {Token} from '../lexer/token';
 import {LIMITS} from '../limits';
 import type {Node} from '../tree';
 import {
@@ -29,7 +29,6 @@ import {
   or,
   right,
   seq,
-  token,
   when,
   type Options,
   type Rule,
@@ -38,7 +37,7 @@ import {modifier, times} from './details';
 import {directions} from './directions';
 import {fold, type Item} from './fold';
 import {place, selector} from './places';
-import {aside, remark, report, restOfClause} from './remarks';
+import {alternative, aside, remark, report, restOfClause} from './remarks';
 import {frequency, repeat, star, type Frequency} from './repeats';
 import {shaping} from './shaping';
 import {stitches} from './stitches';
@@ -96,6 +95,7 @@ const starMark = map(
 );
 
 const item = or<Item[]>(
+  alternative,
   means(word(', . : then and /'), [{kind: 'stop'}]),
   starMark,
   map(chainRule, rule => [{kind: 'rule', rule}]),

@@ -23,7 +23,7 @@ const SYNONYMS: Record<string, string> = {
   remaining: 'rem, remain, remains, remainder, rest',
   bor: 'bor marker, bor m, eor',
   repeat:
-    'reperat, repet, repeate, repat, rep, rpt, repeating, repeated, reps, repeats, rept, do this',
+    'reperat, repet, repeate, repat, rep, rpt, repeating, repeated, reps, repeats, rept, do this, work in this way, continue in this way',
   times: 'time, xs',
   more: 'further, additional, another, extra',
   tog: 'together',
@@ -147,8 +147,14 @@ const CRAFT_SYNONYMS: Record<Craft, Record<string, string>> = {
 
 const MODIFIERS: Record<Craft, [Modifier, string][]> = {
   crochet: [
-    [{loop: 'back'}, 'blo, bl, tbl, blp, bk lp, back loop, back loops, back lp, back lps'],
-    [{loop: 'front'}, 'flo, fl, tfl, flp, front loop, front loops, front lp, front lps'],
+    [
+      {loop: 'back'},
+      'backloop, backloops, blo, bl, tbl, blp, bk lp, back loop, back loops, back lp, back lps',
+    ],
+    [
+      {loop: 'front'},
+      'frontloop, frontloops, flo, fl, tfl, flp, front loop, front loops, front lp, front lps',
+    ],
     [{loop: 'third'}, 'hb, third loop, third loops, 3rd loop, 3rd loops, horizontal bar, back bar'],
     [{post: 'front'}, 'fp, front post'],
     [{post: 'back'}, 'bp, back post'],
