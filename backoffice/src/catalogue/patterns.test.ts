@@ -132,6 +132,17 @@ test.each([
   expect(checked(COASTER.replace(before, after)).problems[0]).toContain(problem);
 });
 
+test('filet is lace, though no stitch goes into a space', () => {
+  const rows = `Ch 12.
+Row 1: Sc in 2nd ch from hook and in each ch across, turn. (11)
+Row 2: Ch 3 (counts as dc), [ch 1, skip 1 st, dc in next st] 5 times, turn. (6)
+`;
+  const filet = COASTER.replace(/(Rnd.*\n)+/, rows)
+    .replace('span', 'width')
+    .replace('beginner', 'intermediate');
+  expect(checked(filet).problems).toEqual([]);
+});
+
 test('every size is checked and measured', () => {
   const {file, problems} = checked(COWL);
   expect(problems).toEqual([]);

@@ -9,8 +9,12 @@ const ADVANCED = {differentRows: 10, patternedRows: 4, pieces: 7};
 const isStranded = (row: WorkedStitch[]) =>
   row.filter(({colour}, at) => at > 0 && colour !== row[at - 1]!.colour).length > 3;
 
+const isOpenwork = (row: WorkedStitch[]) =>
+  row.filter(({stitch}, at) => stitch === 'skip' && row[at - 1]?.stitch === 'ch').length > 3;
+
 const isPatterned = (row: WorkedStitch[]) =>
   isStranded(row) ||
+  isOpenwork(row) ||
   row.some(
     ({stitch, post, into}) =>
       post || into.kind === 'space' || ['cable', 'yo', 'wrap', 'popcorn'].includes(stitch),
