@@ -1,7 +1,9 @@
-import type {RecordKind, RecordOf} from './records';
+import {withViewing, type RecordKind, type RecordOf} from './records';
 
 /** Carries into the later of two versions whatever of the earlier must not be lost. */
 export type Merge<Record> = (later: Record, earlier: Record) => Record;
 
 /** A kind without an entry keeps its later version whole. A merge is pure and repeatable. */
-export const recordMerges: {[Kind in RecordKind]?: Merge<RecordOf<Kind>>} = {};
+export const recordMerges: {[Kind in RecordKind]?: Merge<RecordOf<Kind>>} = {
+  lessonProgress: withViewing,
+};

@@ -1,14 +1,21 @@
 import type {z} from 'zod';
+import {lessonRecords} from './lesson';
 import {patternRecords} from './pattern';
 import {profileRecords} from './profile';
 import {projectRecords} from './project';
 
+export * from './lesson';
 export * from './pattern';
 export * from './profile';
 export * from './project';
 
 /** Every kind of record that a user owns, stores on the phone and syncs. */
-export const recordSchemas = {...profileRecords, ...patternRecords, ...projectRecords};
+export const recordSchemas = {
+  ...profileRecords,
+  ...patternRecords,
+  ...projectRecords,
+  ...lessonRecords,
+};
 
 export type RecordKind = keyof typeof recordSchemas;
 export type RecordOf<Kind extends RecordKind> = z.infer<(typeof recordSchemas)[Kind]>;

@@ -11,6 +11,8 @@ export const profileSchema = stampedSchema.extend({
   level: z.enum(LEVELS),
   /** The terms that patterns are shown in; null shows each as it was written. */
   terms: z.enum(TERMS).nullable(),
+  /** Mirrors the videos. */
+  leftHanded: z.boolean().optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
