@@ -3,6 +3,7 @@ import './src/styles/global.css';
 import {Navigator} from '@navigation/Navigator';
 import {CatalogueProvider} from '@providers/CatalogueProvider';
 import {ConversionsProvider} from '@providers/ConversionsProvider';
+import {DownloadsProvider} from '@providers/DownloadsProvider';
 import {NoticeProvider} from '@providers/NoticeProvider';
 import {ReceiptRetries} from '@providers/ReceiptRetries';
 import {ServicesProvider} from '@providers/ServicesProvider';
@@ -23,7 +24,9 @@ export function createApp(services: Services) {
               <NoticeProvider>
                 <ConversionsProvider>
                   <CatalogueProvider>
-                    <Navigator />
+                    <DownloadsProvider>
+                      <Navigator />
+                    </DownloadsProvider>
                   </CatalogueProvider>
                 </ConversionsProvider>
               </NoticeProvider>

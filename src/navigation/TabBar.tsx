@@ -4,13 +4,20 @@ import {COLUMN} from '@styles/layout';
 import {useTheme} from '@styles/ThemeContext';
 import clsx from 'clsx';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Spool from 'lucide-react-native/icons/spool';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-const ICONS = {Home: House, Library: BookOpen, Projects: Spool, Create: PencilRuler};
+const ICONS = {
+  Home: House,
+  Learn: GraduationCap,
+  Library: BookOpen,
+  Projects: Spool,
+  Create: PencilRuler,
+};
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();

@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@screens/SignInScreen';
 import {WelcomeScreen} from '@screens/WelcomeScreen';
 import {accountScreens} from './areas/account';
+import {learnScreens} from './areas/learn';
 import {libraryScreens} from './areas/library';
 import {patternScreens} from './areas/patterns';
 import {projectScreens} from './areas/projects';
@@ -22,6 +23,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...accountScreens,
+        ...learnScreens,
         ...libraryScreens,
         ...patternScreens,
         ...projectScreens,

@@ -1,6 +1,7 @@
 import {DataWarnings} from '@components/account';
 import {Page, Screen} from '@components/common';
 import {FromTheLibrary, Greeting, InProgress} from '@components/home';
+import {YourCourse} from '@components/learn';
 import {useHome} from '@hooks/home/useHome';
 import {ProfileButton} from '@navigation/ProfileButton';
 import {useTranslation} from 'react-i18next';
@@ -15,6 +16,7 @@ export function HomeScreen() {
         <DataWarnings {...home.warnings} />
         <Greeting {...home.greeting} />
         {home.greeting.underWay && projects}
+        <YourCourse courses={home.courses} />
         <FromTheLibrary {...home.shelves} />
         {!home.greeting.underWay && projects}
       </Page>

@@ -1,8 +1,10 @@
 import {
   Card,
   HeaderButton,
+  LinkRow,
   Page,
   PillButton,
+  RowGroup,
   Screen,
   Section,
   type Action,
@@ -30,6 +32,7 @@ import type {Pattern, PatternCard} from '@loopling/contract';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {isFromCatalogue} from '@utils/pattern/provenance';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -88,6 +91,16 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
       ) : (
         <PatternIntro pattern={pattern} cover={detail.cover} onOpenOriginal={openOriginal} />
       )}
+      {detail.watchProject && (
+        <RowGroup>
+          <LinkRow
+            icon={CirclePlay}
+            label={t('learn.watch.project')}
+            detail={t('learn.watch.projectDetail')}
+            onPress={detail.watchProject}
+          />
+        </RowGroup>
+      )}
       {detail.projects.length > 0 && (
         <Section title={t('patterns.detail.projects')}>
           {detail.projects.map(project => (
@@ -133,6 +146,7 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
       <PatternSteps
         instructions={shown}
         entries={outline.entries}
+        videos={detail.videos}
         header={header}
         footer={<PatternCredits pattern={pattern} />}
       />

@@ -1,9 +1,21 @@
 import {AccountCard, CraftChoices, DataWarnings, LeaveDialog} from '@components/account';
-import {Card, Choices, LinkRow, Page, RowGroup, Screen, Section} from '@components/common';
+import {
+  Card,
+  Choices,
+  LinkRow,
+  Page,
+  RowGroup,
+  Screen,
+  Section,
+  SwitchRow,
+} from '@components/common';
 import {LookSection, RestoreDialog} from '@components/settings';
 import {useProfile} from '@hooks/account/useProfile';
 import {TERMS} from '@loopling/craft';
+import {formatSize} from '@utils/learn/wording';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
+import Hand from 'lucide-react-native/icons/hand';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Save from 'lucide-react-native/icons/save';
 import Tally5 from 'lucide-react-native/icons/tally-5';
@@ -13,6 +25,7 @@ import {useTranslation} from 'react-i18next';
 export function ProfileScreen() {
   const {t} = useTranslation();
   const profile = useProfile();
+  const {count, bytes} = profile.downloads;
   return (
     <Screen title={t('account.profile.title')} onBack={profile.back}>
       <Page>
@@ -36,6 +49,13 @@ export function ProfileScreen() {
             />
           </Card>
           <RowGroup>
+            <SwitchRow
+              icon={Hand}
+              label={t('player.leftHanded')}
+              detail={t('player.leftHandedDetail')}
+              value={profile.preferences.leftHanded ?? false}
+              onChange={leftHanded => profile.changePreferences({leftHanded})}
+            />
             <LinkRow
               icon={Tally5}
               label={t('account.profile.counter')}
@@ -47,6 +67,16 @@ export function ProfileScreen() {
         <LookSection {...profile.look} />
         <Section title={t('account.profile.data')}>
           <RowGroup>
+            <LinkRow
+              icon={Download}
+              label={t('player.downloads.title')}
+              detail={
+                count > 0
+                  ? t('player.downloads.total', {count, size: formatSize(bytes)})
+                  : t('player.downloads.none')
+              }
+              onPress={profile.openDownloads}
+            />
             <LinkRow
               icon={Save}
               label={t('account.backup.save')}

@@ -28,9 +28,18 @@ export interface Files {
   find(folder: string, name: string): Promise<string | null>;
   /** All or nothing. Gives the file's URI. */
   write(folder: string, name: string, content: Bytes): Promise<string>;
+  /** All or nothing. Throws a StorageFullError where it would not fit. `share` is from 0 to 1. */
+  download(
+    folder: string,
+    name: string,
+    url: string,
+    watch: {signal: AbortSignal; onProgress(share: number): void},
+  ): Promise<void>;
   /** Takes a URI from `find`, `write` or a picker. */
   read(uri: string): Promise<Bytes>;
   list(folder: string): Promise<string[]>;
+  /** In bytes. */
+  sizeOf(folder: string): Promise<number>;
   /** Without a name, the whole folder. What is not there is left so. */
   remove(folder: string, name?: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {clockWords} from './trackerWords';
 
 export const formatDay = (instant: string) =>
   new Date(instant).toLocaleDateString(undefined, {
@@ -20,6 +21,9 @@ export function formatMinutes(total: number) {
   if (parts.hours === 0) return t('common.duration.minutes', parts);
   return t(parts.minutes === 0 ? 'common.duration.hours' : 'common.duration.both', parts);
 }
+
+/** A place in a video, as `0:07` or `1:02:30`. */
+export const formatClock = (seconds: number) => clockWords(seconds).replace(/^0:0?/, '');
 
 /** No more exact than an estimate can be, and never split over two lines. */
 export function formatEstimate(minutes: number) {

@@ -23,6 +23,15 @@ jest.mock('expo-audio', () => ({
     release() {},
   })),
 }));
+jest.mock('expo-speech', () => ({speak: jest.fn(), stop: jest.fn(async () => {})}));
+jest.mock('expo-video', () => {
+  const {useState} = jest.requireActual('react');
+  const {ScriptedPlayer} = jest.requireActual('../support/scriptedPlayer');
+  return {
+    VideoView: 'VideoView',
+    useVideoPlayer: uri => useState(() => new ScriptedPlayer(uri))[0],
+  };
+});
 jest.mock('expo-speech-recognition', () => {
   const events = new (jest.requireActual('node:events').EventEmitter)();
   return {

@@ -11,7 +11,12 @@ export const memoryKeyValues = (values = new Map<string, string>()): KeyValues =
   getAllKeys: () => [...values.keys()],
 });
 
-export function memoryFiles(contents = new Map<string, Bytes>()): Files {
+const noConnection = () => Promise.reject(new TypeError('Network request failed'));
+
+export function memoryFiles(
+  contents = new Map<string, Bytes>(),
+  fetch: Services['fetch'] = noConnection,
+): Files {
   const uriOf = (folder: string, name = '') => `memory:${folder}/${name}`;
   const namesIn = (folder: string) =>
     [...contents.keys()]
@@ -23,8 +28,16 @@ export function memoryFiles(contents = new Map<string, Bytes>()): Files {
       contents.set(uriOf(folder, name), content);
       return uriOf(folder, name);
     },
+    async download(folder, name, url, {signal, onProgress}) {
+      const reply = await fetch(url, {signal});
+      if (!reply.ok) throw new Error(`${url} was refused.`);
+      contents.set(uriOf(folder, name), new Uint8Array(await reply.arrayBuffer()));
+      onProgress(1);
+    },
     read: async uri => contents.get(uri) ?? Promise.reject(new Error(`No file at ${uri}`)),
     list: async folder => namesIn(folder),
+    sizeOf: async folder =>
+      namesIn(folder).reduce((sum, name) => sum + contents.get(uriOf(folder, name))!.length, 0),
     async remove(folder, name) {
       for (const each of name ? [name] : namesIn(folder)) contents.delete(uriOf(folder, each));
     },
@@ -46,7 +59,7 @@ export function memoryServices(overrides: Partial<Services> = {}): Services {
     printer: {print: async () => {}, share: async () => {}},
     billing: null,
     clock: systemClock,
-    fetch: () => Promise.reject(new TypeError('Network request failed')),
+    fetch: noConnection,
     newId: randomUUID,
     converter: restConverter,
     ...overrides,

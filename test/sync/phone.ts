@@ -140,7 +140,7 @@ export class Phone {
         read: async () => this.keychain,
         write: async secret => life.write(() => (this.keychain = secret)),
       },
-      files: memoryFiles(this.files),
+      files: memoryFiles(this.files, (url, init) => this.send(life, url, init)),
       network: {
         isOnline: () => this.online,
         subscribe: listener => listen(life.networkListeners, listener),

@@ -1,4 +1,5 @@
 import type {Files} from '@services/services';
+import {StorageFullError} from '@storage/keyValues';
 
 const addressOf = (name: string) => `/${encodeURIComponent(name)}`;
 
@@ -23,10 +24,32 @@ export function browserFiles(): Files {
       uris.delete(`${folder}/${name}`);
       return uriOf(folder, name, new Blob([content]));
     },
+    async download(folder, name, url, {signal, onProgress}) {
+      const {ok, body, headers} = await fetch(url, {signal, cache: 'no-store'});
+      if (!ok || !body) throw new Error(`${url} was refused.`);
+      let received = 0;
+      const counter = new TransformStream<Uint8Array>({
+        transform(chunk, onward) {
+          received += chunk.length;
+          onProgress(received / Number(headers.get('content-length') ?? Infinity));
+          onward.enqueue(chunk);
+        },
+      });
+      const content = await new Response(body.pipeThrough(counter), {headers}).blob();
+      await (
+        await caches.open(folder)
+      )
+        .put(addressOf(name), new Response(content))
+        .catch((cause: unknown) => Promise.reject(new StorageFullError(cause)));
+    },
     read: async uri => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     async list(folder) {
       const requests = await (await caches.open(folder)).keys();
       return requests.map(({url}) => decodeURIComponent(new URL(url).pathname.slice(1)));
+    },
+    async sizeOf(folder) {
+      const kept = await (await caches.open(folder)).matchAll();
+      return new Blob(await Promise.all(kept.map(file => file.blob()))).size;
     },
     async remove(folder, name) {
       if (name === undefined) await caches.delete(folder);

@@ -1,12 +1,13 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {COLUMN, LIST_PADDING} from '@styles/layout';
 import clsx from 'clsx';
+import type {Ref} from 'react';
 import {View} from 'react-native';
 
 const Gap = () => <View className="h-3" />;
 
 /** A virtualised column of cards. */
-export function CardList<Item>(props: FlashListProps<Item>) {
+export function CardList<Item>(props: FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}) {
   return (
     <View className={clsx(COLUMN, 'flex-1')}>
       <FlashList

@@ -16,6 +16,7 @@ interface Props {
   finished?: boolean;
   /** Set while several cards are being picked. */
   selected?: boolean;
+  leading?: ReactNode;
   /** A button of its own at the right edge. */
   trailing?: ReactNode;
   onPress(): void;
@@ -30,6 +31,7 @@ export function ProgressCard({
   progress,
   finished,
   selected,
+  leading,
   trailing,
   onPress,
   onLongPress,
@@ -50,6 +52,7 @@ export function ProgressCard({
           !trailing && 'pr-4',
         )}>
         {selected !== undefined && <TickMark ticked={selected} />}
+        {leading}
         <View className="flex-1">
           <AppText variant="caption" colour={finished ? 'onDye' : 'muted'} numberOfLines={2}>
             {caption}

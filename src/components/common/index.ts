@@ -12,6 +12,7 @@ export * from './FormField';
 export * from './HeaderButton';
 export * from './LoadingState';
 export * from './Mascot';
+export * from './MenuChip';
 export * from './Page';
 export * from './PillButton';
 export * from './PillTabs';

@@ -59,6 +59,7 @@ export function StepCard({tracker, size}: Props) {
             spelledOut={switches.spellOut}
             onFlip={tracker.flip}
             onVisit={visit}
+            onWatch={tracker.watchRow}
           />
           {lines}
           <Fade />

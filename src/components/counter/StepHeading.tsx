@@ -5,6 +5,7 @@ import {legHeading, legTitle} from '@utils/trackerWords';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import WholeWord from 'lucide-react-native/icons/whole-word';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -40,12 +41,14 @@ interface Props extends TurnProps {
   spelledOut: boolean;
   onFlip(name: 'spellOut'): void;
   onVisit(screen: 'Outline'): void;
+  onWatch(): void;
 }
 
 export const StepHeading = memo(function StepHeading({
   spelledOut,
   onFlip,
   onVisit,
+  onWatch,
   ...turning
 }: Props) {
   const {t} = useTranslation();
@@ -78,6 +81,9 @@ export const StepHeading = memo(function StepHeading({
           </AppText>
         )}
       </Pressable>
+      {leg.step.videoId !== null && (
+        <HeaderButton icon={CirclePlay} label={t('learn.watch.row')} onPress={onWatch} />
+      )}
       <HeaderButton
         icon={WholeWord}
         label={t('tracker.step.spellOut')}

@@ -1,4 +1,5 @@
 import {AppText, Dialog} from '@components/common';
+import type {VideoLinks} from '@hooks/learn/useVideoLinks';
 import {capitalised} from '@utils/trackerWords';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,18 +8,31 @@ import {StitchMark} from './StitchMark';
 
 export function TermDialog({
   term: {name, meaning, form, written},
+  videos,
   onClose,
 }: {
   term: Term;
+  videos: VideoLinks;
   onClose(): void;
 }) {
   const {t} = useTranslation();
+  const openVideo = form && videos.techniqueLink(form);
+  const watch = {
+    label: t('learn.watch.stitch'),
+    onPress() {
+      onClose();
+      openVideo?.();
+    },
+  };
   return (
     <Dialog
       title={capitalised(name)}
       message={meaning || t('tracker.glossary.written', {written})}
       onClose={onClose}
-      actions={[{label: t('common.close'), tone: 'soft', onPress: onClose}]}>
+      actions={[
+        {label: t('common.close'), tone: 'soft', onPress: onClose},
+        ...(openVideo ? [watch] : []),
+      ]}>
       {form && (
         <View className="items-center gap-2 rounded-xl bg-dye-100 p-4">
           <View

@@ -1,42 +1,13 @@
-import {AppText, Chip, MenuDialog, type Option} from '@components/common';
+import {AppText, Chip, MenuChip} from '@components/common';
 import {LEVELS, type PatternCard} from '@loopling/contract';
 import {CRAFTS} from '@loopling/craft';
 import type {Filters} from '@utils/library/filters';
 import clsx from 'clsx';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
 import type {Tiles} from './PatternTile';
 import {Picture} from './Picture';
-
-interface MenuChipProps<Value> {
-  label: string;
-  /** The first one lets everything through. */
-  options: Option<Value>[];
-  value: Value;
-  onChange(value: Value): void;
-}
-
-function MenuChip<Value>({label, options, value, onChange}: MenuChipProps<Value>) {
-  const [open, setOpen] = useState(false);
-  const narrowing = options.slice(1).find(option => option.value === value);
-  const items = options.map(option => ({
-    label: option.label,
-    selected: option.value === value,
-    onPress: () => onChange(option.value),
-  }));
-  return (
-    <>
-      <Chip
-        role="button"
-        label={narrowing?.label ?? label}
-        selected={narrowing !== undefined}
-        onPress={() => setOpen(true)}
-      />
-      {open && <MenuDialog title={label} items={items} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
 
 interface CategoryProps {
   card: PatternCard;

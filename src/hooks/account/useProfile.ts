@@ -1,5 +1,6 @@
 import {useTask} from '@hooks/common';
 import {useAccount, useOnline, useSync, useSyncStatus} from '@hooks/data';
+import {useDownloadTotal} from '@hooks/learn/useDownloads';
 import {FREE_USES} from '@loopling/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
@@ -46,6 +47,8 @@ export function useProfile() {
         setLeaving(null);
       },
     },
+    downloads: useDownloadTotal(),
+    openDownloads: () => navigation.navigate('Downloads'),
     openCounterSettings: () => navigation.navigate('CounterSettings'),
     back: navigation.goBack,
   };

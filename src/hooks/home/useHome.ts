@@ -1,5 +1,6 @@
 import {useDataWarnings} from '@hooks/account/useDataWarnings';
 import {useRecords, useServices, useSetting} from '@hooks/data';
+import {useCourses} from '@hooks/learn/useCourses';
 import {useProjectStarts} from '@hooks/projects/useProjectStarts';
 import {useNavigation} from '@react-navigation/native';
 import {seasonalSetting} from '@storage/appearance';
@@ -34,6 +35,7 @@ export function useHome() {
       season: seasonal && !reducedMotion ? seasonOf(now, timeZone) : null,
       underWay: inProgress.length > 0,
     } as const,
+    courses: useCourses(),
     shelves: useShelves(),
     inProgress: {
       projects: inProgress,

@@ -1,6 +1,7 @@
 import {usePreferences} from '@hooks/account/usePreferences';
 import {useAttempt} from '@hooks/common';
 import {useRecords, useServices, useStore} from '@hooks/data';
+import {useVideoLinks} from '@hooks/learn/useVideoLinks';
 import type {Pattern} from '@loopling/contract';
 import {inSize, inTerms} from '@loopling/craft';
 import {useNavigation} from '@react-navigation/native';
@@ -25,6 +26,8 @@ export function usePatternDetail(pattern: Pattern) {
   const [terms, setTerms] = useState(isFromCatalogue(pattern) ? preferences.terms : null);
   const [size, setSize] = useState<number | null>(null);
   const [askingSize, setAskingSize] = useState(false);
+  const videos = useVideoLinks();
+  const videoId = isFromCatalogue(pattern) ? pattern.videoId : null;
   const deletion = useDeletePatterns(() => navigation.goBack());
   // The pages are asked for too, so that a second device has them before it goes offline.
   const pictures = usePictures(mediaKeysOf(pattern));
@@ -52,6 +55,8 @@ export function usePatternDetail(pattern: Pattern) {
     cover: pictures[coverKeysOf(pattern)[0] ?? ''],
     projects: useRecords('project').filter(project => project.patternId === pattern.id),
     openProject,
+    videos,
+    watchProject: videoId ? () => videos.openVideo({videoId}, pattern) : undefined,
     setTerms,
     size,
     setSize,

@@ -1,7 +1,8 @@
 import {useAttempt} from '@hooks/common';
 import {useRecord, useStore} from '@hooks/data';
+import {useVideoLinks} from '@hooks/learn/useVideoLinks';
 import {useOpenOriginal} from '@hooks/patterns/useOpenOriginal';
-import {standingAt} from '@loopling/craft';
+import {standingAt, whereabouts} from '@loopling/craft';
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import type {VoiceProblem} from '@services/voice';
 import {finishProject, reopenProject, setTargets, turnPiece, type Targets} from '@storage/projects';
@@ -44,6 +45,7 @@ export function useTracker(open: OpenProject) {
   const {switches, flip} = useSwitches();
   const {paused, working, stopwatch, togglePause} = useSitting(project, switches);
   const offers = useOffers(open);
+  const videos = useVideoLinks();
 
   const [asked, show] = useState<TrackerDialog | null>(null);
   // Another device may settle an offer while its dialog is open here.
@@ -66,13 +68,20 @@ export function useTracker(open: OpenProject) {
       visit: (screen: 'Outline' | 'Reminders' | 'CounterSettings' | 'ProjectDetails') =>
         navigation.dispatch(CommonActions.navigate(screen, {projectId})),
       seePattern: () => patternId && navigation.navigate('Pattern', {patternId}),
+      watchRow() {
+        const latest = store.get('project', projectId);
+        if (!latest) return;
+        const {leg, rows} = whereabouts(guide, latest);
+        const {videoId} = leg.step;
+        if (videoId) videos.openVideo({videoId, stepIndex: leg.stepIndex, rowsDone: rows});
+      },
       turnSide: () => attempt(() => turnPiece(store, projectId, guide)),
       finish: () => attempt(() => finishProject(store, projectId)),
       reopen: () => attempt(() => reopenProject(store, projectId)),
       setTargets: (stepIndex: number, targets: Targets) =>
         attempt(() => setTargets(store, projectId, stepIndex, targets)),
     }),
-    [attempt, navigation, store, projectId, patternId, guide],
+    [attempt, navigation, store, projectId, patternId, guide, videos],
   );
 
   const standing = useMemo(() => standingAt(guide, project), [guide, project]);
@@ -96,6 +105,7 @@ export function useTracker(open: OpenProject) {
     flip,
     voice,
     offers,
+    videos,
     dialog,
     show,
   };

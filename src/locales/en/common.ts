@@ -19,7 +19,7 @@ export const common = {
     other: 'Other',
   },
   terms: {us: 'US terms', uk: 'UK terms'},
-  tabs: {Home: 'Home', Library: 'Library', Projects: 'Projects', Create: 'Create'},
+  tabs: {Home: 'Home', Learn: 'Learn', Library: 'Library', Projects: 'Projects', Create: 'Create'},
   duration: {minutes: '{{minutes}} min', hours: '{{hours}} h', both: '{{hours}} h {{minutes}} min'},
   selection: {
     start: 'Select',

@@ -1,6 +1,7 @@
 import {guestSyncReplySchema, idSchema} from '@loopling/contract';
 import {deviceMark, pullCursor} from '@storage/bookkeeping';
 import {adoptConversions} from '@storage/conversions';
+import {adoptDownloads} from '@storage/downloads';
 import type {Entry} from '@storage/entries';
 import {defineSetting} from '@storage/settings';
 import type {Store} from '@storage/store';
@@ -61,6 +62,7 @@ export function inheritFromGuest(guest: Store, account: Store) {
     ownSettings.reset(guestOnly);
   }
   adoptConversions(guest.settings, account.settings);
+  adoptDownloads(guest.settings, account.settings);
   ownSettings.moveTo(account.replica.ownSettings);
 }
 

@@ -18,7 +18,7 @@ export interface Owner {
 /** What the kept patterns were last in step with, so that most starts read none of them. */
 const keptFor = defineSetting({name: 'keptFor', scope: 'account', schema: z.string(), initial: ''});
 
-export const fetchPattern = (api: Api, id: string, signal: AbortSignal) =>
+export const fetchPattern = (api: Api, id: string, signal?: AbortSignal) =>
   api.request({
     method: 'GET',
     path: `/patterns/${encodeURIComponent(id)}`,

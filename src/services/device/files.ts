@@ -1,7 +1,21 @@
+import {StorageFullError} from '@storage/keyValues';
 import {Directory, File, Paths} from 'expo-file-system';
 import type {Files} from '../services';
 
 const directoryOf = (folder: string) => new Directory(Paths.document, folder);
+
+/** A download leaves this much free, so that counts can still be saved. */
+const SPARE_BYTES = 50e6;
+
+/** A file is made elsewhere first, so that one which exists is always whole. */
+const partialOf = (name: string) => new File(Paths.cache, `${name}.partial`);
+
+async function putInPlace(partial: File, folder: string, name: string) {
+  directoryOf(folder).create({idempotent: true});
+  const file = new File(directoryOf(folder), name);
+  await partial.move(file, {overwrite: true});
+  return file.uri;
+}
 
 export const deviceFiles: Files = {
   async find(folder, name) {
@@ -9,20 +23,42 @@ export const deviceFiles: Files = {
     return file.exists ? file.uri : null;
   },
   async write(folder, name, content) {
-    // Written elsewhere first, so that a file which exists is always whole.
-    const partial = new File(Paths.cache, `${name}.partial`);
+    const partial = partialOf(name);
     partial.create({overwrite: true});
     partial.write(content);
-    directoryOf(folder).create({idempotent: true});
-    const file = new File(directoryOf(folder), name);
-    await partial.move(file, {overwrite: true});
-    return file.uri;
+    return putInPlace(partial, folder, name);
+  },
+  async download(folder, name, url, {signal, onProgress}) {
+    const partial = partialOf(name);
+    const transfer = new AbortController();
+    const stop = () => transfer.abort();
+    let fits = Paths.availableDiskSpace > SPARE_BYTES;
+    signal.addEventListener('abort', stop);
+    if (signal.aborted || !fits) stop();
+    try {
+      await File.downloadFileAsync(url, partial, {
+        idempotent: true,
+        signal: transfer.signal,
+        onProgress({bytesWritten, totalBytes}) {
+          fits &&= Paths.availableDiskSpace > SPARE_BYTES + Math.max(0, totalBytes - bytesWritten);
+          if (!fits) stop();
+          else if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
+        },
+      });
+    } catch (error) {
+      if (partial.exists) partial.delete();
+      throw fits ? error : new StorageFullError(error);
+    } finally {
+      signal.removeEventListener('abort', stop);
+    }
+    await putInPlace(partial, folder, name);
   },
   read: async uri => new File(uri).bytes(),
   async list(folder) {
     const directory = directoryOf(folder);
     return directory.exists ? directory.list().map(file => file.name) : [];
   },
+  sizeOf: async folder => directoryOf(folder).size ?? 0,
   async remove(folder, name) {
     const target = name === undefined ? directoryOf(folder) : new File(directoryOf(folder), name);
     if (target.exists) target.delete();

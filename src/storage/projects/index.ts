@@ -10,6 +10,7 @@ export {
   reopenProject,
   saveDetails,
   startPlainCounter,
+  startPractice,
   startProject,
 } from './lifecycle';
 export * from './otherPlaces';

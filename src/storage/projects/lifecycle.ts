@@ -89,6 +89,11 @@ export function startProject(
 export const startPlainCounter = (store: Store, {id, name}: {id: string; name: string}): Project =>
   begin(store, {id, name, patternId: null}, NO_PATTERN);
 
+export const startPractice = (
+  store: Store,
+  {id, name, instructions}: {id: string; name: string; instructions: Instructions},
+): Project => begin(store, {id, name, patternId: null}, instructions);
+
 export function duplicateProject(store: Store, projectId: string, id: string): Project | undefined {
   const project = store.get('project', projectId);
   if (!project) return undefined;

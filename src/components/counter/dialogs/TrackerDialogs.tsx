@@ -59,7 +59,7 @@ export function TrackerDialogs({tracker, layout}: {tracker: Tracker; layout: Tra
         )
       );
     case 'term':
-      return <TermDialog term={dialog.term} onClose={onClose} />;
+      return <TermDialog term={dialog.term} videos={tracker.videos} onClose={onClose} />;
     case 'reset':
       return (
         <ConfirmDialog

@@ -5,6 +5,7 @@ import type {TrackerLayout} from '@utils/trackerLayout';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
@@ -48,7 +49,13 @@ export function TrackerMenu({tracker, layout, onClose}: Props) {
         icon: Help,
         onPress: () => show({kind: 'wrongCount'}),
       },
-    tracker.project.patternId !== null && {
+    standing.leg.step.videoId !== null &&
+      layout.step === 'slim' && {
+        label: t('learn.watch.row'),
+        icon: CirclePlay,
+        onPress: tracker.watchRow,
+      },
+    guide.legs.some(({step}) => step.text !== '') && {
       label: t('tracker.outline.title'),
       icon: List,
       onPress: () => visit('Outline'),

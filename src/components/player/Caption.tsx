@@ -1,0 +1,53 @@
+import {AppText, Choices, Dialog, HeaderButton, RowGroup, SwitchRow} from '@components/common';
+import type {Player} from '@hooks/learn/usePlayer';
+import {TERMS} from '@loopling/craft';
+import {captionAt, captionText} from '@utils/player/timeline';
+import {capitalised} from '@utils/trackerWords';
+import Captions from 'lucide-react-native/icons/captions';
+import Volume from 'lucide-react-native/icons/volume-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {usePlayState} from './usePlayState';
+
+/** Under the picture, where it hides no stitch. */
+export function Caption({player}: {player: Player}) {
+  const {t} = useTranslation();
+  const {video, playback, say} = player;
+  const caption = usePlayState(playback, ({time}) => captionAt(video, time));
+  const [choosing, setChoosing] = useState(false);
+  const close = () => setChoosing(false);
+  if (video.cues.length + video.lines.length === 0) return null;
+  return (
+    <View className="min-h-16 flex-row items-center gap-1 border-b border-line bg-surface py-1.5 pl-4 pr-2">
+      <AppText testID="caption" variant="strong" maxFontSizeMultiplier={1.5} className="flex-1">
+        {caption && capitalised(say(captionText(caption)))}
+      </AppText>
+      <HeaderButton
+        icon={player.readAloud ? Volume : Captions}
+        label={t('player.captions')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Dialog
+          title={t('player.captions')}
+          actions={[{label: t('common.done'), onPress: close}]}
+          onClose={close}>
+          <RowGroup>
+            <SwitchRow
+              label={t('player.readAloud')}
+              value={player.readAloud}
+              onChange={player.setReadAloud}
+            />
+          </RowGroup>
+          <Choices
+            label={t('player.terms')}
+            options={TERMS.map(value => ({value, label: t(`common.terms.${value}`)}))}
+            value={player.terms}
+            onChange={player.setTerms}
+          />
+        </Dialog>
+      )}
+    </View>
+  );
+}

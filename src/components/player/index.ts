@@ -1,0 +1,4 @@
+export * from './Chapters';
+export * from './DownloadCard';
+export * from './NoVideo';
+export * from './Theatre';
