@@ -15,22 +15,31 @@ program
   .description('count the stitches of rows given as JSON lines on standard input')
   .action(async () => (await import('./verbs/count')).count());
 
-program
+const render = program
   .command('render')
-  .description('Render clips or covers into content/.')
-  .addCommand(renderClipsCommand)
-  .command('covers')
-  .description('Draw the covers that are missing or stale, and print a line of JSON for each.')
-  .argument('[files...]', 'pattern files; all of them if none is named')
-  .option('--draft', 'draw them small and quickly, outside content/')
-  .option('--sheet <file>', 'also lay them out on a contact sheet, as a JPEG')
-  .action(async (files: string[], options) =>
-    (await import('./verbs/renderCovers')).renderCovers(files, options),
-  );
+  .description('Render clips, covers or swatches into content/.')
+  .addCommand(renderClipsCommand);
+
+for (const [pictures, source] of [
+  ['covers', 'pattern'],
+  ['swatches', 'tutorial'],
+] as const) {
+  render
+    .command(pictures)
+    .description(
+      `Draw the ${pictures} that are missing or stale, and print a line of JSON for each.`,
+    )
+    .argument('[files...]', `${source} files; all of them if none is named`)
+    .option('--draft', 'draw them small and quickly, outside content/')
+    .option('--sheet <file>', 'also lay them out on a contact sheet, as a JPEG')
+    .action(async (files: string[], options) =>
+      (await import('./verbs/renderPictures')).renderPictures(pictures, files, options),
+    );
+}
 
 program
   .command('check')
-  .description('Check pattern files, or with none named, the whole catalogue.')
+  .description('Check pattern or tutorial files, or with none named, the whole catalogue.')
   .argument('[files...]')
   .action(async (files: string[]) => (await import('./verbs/check')).check(files));
 

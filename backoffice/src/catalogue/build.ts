@@ -2,6 +2,7 @@ import type {Catalogue, PatternBody} from '@loopling/server/catalogue/items';
 import {patternIdOf, patternVideos, type Library} from '@loopling/server/videos';
 import {addFilmed} from '../videos/filmed';
 import {readTechniques} from '../videos/techniques';
+import {addTutorials} from '../videos/tutorials';
 import {checkContent} from './checks/catalogue';
 import {collectionItems} from './collections';
 import {patternItem} from './patternItem';
@@ -24,6 +25,7 @@ export async function buildCatalogue(
 
   const {library, ...catalogue} = readTechniques(content);
   catalogue.items.push(...collectionItems(seasons.value, files, new Date()));
+  if (!paths) addTutorials(catalogue, content, library);
   const patterns = new Map<string | undefined, PatternBody>();
   for (const file of files) {
     const photos = await preparePhotos(file).catch((error: Error) => {

@@ -16,4 +16,4 @@ export function filesIn(folder: string, ending: RegExp) {
 }
 
 export const patternPaths = (content: string) => filesIn(join(content, 'patterns'), /\.md$/);
-export const coverPaths = (content: string) => filesIn(join(content, 'covers'), /\.webp$/);
+export const tutorialPaths = (content: string) => filesIn(join(content, 'tutorials'), /\.md$/);

@@ -1,142 +1,25 @@
 import {basename, dirname} from 'node:path';
-import {CATEGORIES, idSchema} from '@loopling/contract';
-import {composeSteps, inSize, type Instructions, type Stretch} from '@loopling/craft';
-import {pictureSchema, piecesOf, type Subject} from '@loopling/render/pictures';
+import {CATEGORIES} from '@loopling/contract';
+import type {Subject} from '@loopling/render/pictures';
 import {headerSchema} from './header';
-import {readLines, readYaml, Unreadable} from './source';
+import {fail, readWrittenFile} from './writtenFile';
 
-interface Section {
-  level: number;
-  title: string;
-  line: number;
-  entries: {text: string; line: number}[];
-}
-
-const NOTES = 'Notes';
-const SPECIAL_STITCHES = 'Special stitches';
-/** Headings whose steps belong to no piece. */
-const MAKING_UP = ['Assembly', 'Finishing'];
-
-function fail(line: number, cause: string): never {
-  throw new Unreadable([{line, cause}]);
-}
-
-function sectionsOf(lines: string[], firstLine: number) {
-  const sections: Section[] = [];
-  lines.forEach((typed, at) => {
-    const [text, line] = [typed.trim(), firstLine + at];
-    const [, marks, title] = /^(#{1,3}) +(.+)/.exec(text) ?? [];
-    if (marks && title) sections.push({level: marks.length, title, line, entries: []});
-    else if (text)
-      (sections.at(-1) ?? fail(line, 'Begin with "# Title".')).entries.push({text, line});
-  });
-  return sections;
-}
-
-const textsOf = (section?: Section) => section?.entries.map(({text}) => text) ?? [];
-
-function stretchesOf(sections: Section[]): Stretch[] {
-  let within: Pick<Stretch, 'piece' | 'copies'> = {};
-  return sections.flatMap(section => {
-    const opensPiece = section.level < 3 && !MAKING_UP.includes(section.title);
-    const [, piece, copies] = /^(.+?)(?: \(make (\d+)\))?$/i.exec(section.title)!;
-    if (section.level < 3) within = opensPiece ? {piece, copies: Number(copies ?? 0)} : {};
-    const lines = textsOf(section);
-    return lines.length ? {...within, heading: opensPiece ? '' : section.title, lines} : [];
-  });
-}
-
-function definitionOf({text, line}: Section['entries'][number]) {
-  const [, term, meaning] = /^(.+?) = (.+)/.exec(text) ?? [];
-  return term && meaning
-    ? {term, meaning}
-    : fail(line, 'Write a special stitch as "name = how to work it".');
-}
-
-function blocksOf(lines: string[]) {
-  const headerEnd = lines.indexOf('---', 1);
-  if (lines[0] !== '---' || headerEnd < 0)
-    fail(1, 'Begin with a header between two lines of "---".');
-  const fence = lines.indexOf('```yaml');
-  const bodyEnd = fence < 0 ? lines.length : fence;
-  const last = lines.findLastIndex(Boolean);
-  if (fence >= 0 && lines[last] !== '```') fail(last + 1, 'The picture block must end the file.');
-  return {
-    header: readYaml(lines.slice(1, headerEnd), 2, headerSchema),
-    sections: sectionsOf(lines.slice(headerEnd + 1, bodyEnd), headerEnd + 2),
-    picture: readYaml(
-      lines.slice(bodyEnd + 1, last),
-      Math.min(bodyEnd + 2, last + 1),
-      pictureSchema,
-    ),
-  };
-}
-
-/** Reads a header, written instructions and a picture block. Throws `Unreadable`. */
+/** Throws `Unreadable`. */
 export function readPatternFile(path: string) {
-  const id =
-    idSchema.safeParse(basename(path, '.md')).data ??
-    fail(1, "The file's name may hold only letters, digits and hyphens.");
   const category =
     CATEGORIES.find(name => name === basename(dirname(path))) ??
     fail(1, `Its folder must be one of: ${CATEGORIES.join(', ')}.`);
-  const blocks = blocksOf(readLines(path));
-  const header = blocks.header.value;
-  const [opening, ...sections] = blocks.sections;
-  if (opening?.level !== 1) fail(opening?.line ?? 1, 'Begin with "# Title".');
-
-  const under = (title: string) => sections.filter(section => section.title === title);
-  const worked = sections.filter(({title}) => title !== NOTES && title !== SPECIAL_STITCHES);
-  const wording: Omit<Instructions, 'steps'> = {
-    craft: header.craft,
-    terms: 'us',
-    sizes: header.sizes,
-    abbreviations: under(SPECIAL_STITCHES).flatMap(({entries}) => entries.map(definitionOf)),
-    notes: under(NOTES).flatMap(textsOf).join('\n'),
-  };
-  const instructions: Instructions = {
-    ...wording,
-    steps: composeSteps(stretchesOf(worked), wording),
-  };
-  const versions = header.sizes.length
-    ? header.sizes.map((_, at) => inSize(instructions, at))
-    : [instructions];
-  const sized = versions.map((own, at) => ({
-    name: header.sizes[at],
-    instructions: own,
-    pieces: piecesOf(own, header.gauge),
-  }));
-  if (sized.some(({pieces}) => pieces.length === 0))
-    fail(opening.line, 'There are no stitches under any "## Piece" heading.');
-
+  const file = readWrittenFile(path, headerSchema);
+  const {header, instructions, picture} = file;
   const subject: Subject = {
     instructions,
     colours: Object.fromEntries(
       Object.entries(header.colours).map(([letter, [, hex]]) => [letter, hex]),
     ),
     gauge: {stitches: header.gauge.stitches, rows: header.gauge.rows},
-    picture: blocks.picture.value,
+    picture,
   };
-  const lineNumbers = worked.flatMap(({entries}) => entries.map(({line}) => line));
-  return {
-    path,
-    id,
-    category,
-    header,
-    title: opening.title,
-    description: textsOf(opening).join(' '),
-    subject,
-    sized,
-    /** Where things stand in the file. */
-    lineOf: {
-      header: blocks.header.lineOf,
-      picture: blocks.picture.lineOf,
-      title: opening.line,
-      steps: instructions.steps.map(step => lineNumbers.splice(0, step.text.split('\n').length)),
-      piece: (name: string) =>
-        worked.find(({title}) => title.replace(/ \(.*/, '') === name)?.line ?? opening.line,
-    },
-  };
+  return {...file, category, subject};
 }
 
 export type PatternFile = ReturnType<typeof readPatternFile>;

@@ -16,7 +16,7 @@ export const hashedName = (id: string, source: string | Buffer) =>
 const named = (id: string, source: string | Buffer) => `${hashedName(id, source)}.webp`;
 
 /** It is named by all that it is drawn from, so a stale cover is simply not found. */
-export const coverName = ({id, subject}: PatternFile) => {
+export const coverName = ({id, subject}: Pick<PatternFile, 'id' | 'subject'>) => {
   const {instructions, ...drawing} = subject;
   const text = instructions.steps.map(step => step.text).join('\n');
   return named(id, JSON.stringify([PICTURE_VERSION, drawing, text, instructions.abbreviations]));

@@ -19,6 +19,22 @@ export class Unreadable extends Error {
   }
 }
 
+/** Reads and checks a file. Each problem names the file, the line and the cause. */
+export function checkFile<File>(
+  path: string,
+  read: (path: string) => File,
+  problemsOf: (file: File) => Problem[],
+): {file: File | null; problems: string[]} {
+  const worded = (problems: Problem[]) => problems.map(problem => describe(path, problem));
+  try {
+    const file = read(path);
+    return {file, problems: worded(problemsOf(file))};
+  } catch (error) {
+    if (error instanceof Unreadable) return {file: null, problems: worded(error.problems)};
+    throw error;
+  }
+}
+
 /** The decoder drops the byte-order mark that some editors write. */
 export const readLines = (path: string) =>
   new TextDecoder()

@@ -1,44 +1,14 @@
 import {existsSync} from 'node:fs';
-import {basename} from 'node:path';
 import {membersOf, readSeasons, seasonsPath} from '../collections';
 import {patternPaths} from '../folders';
 import type {PatternFile} from '../patternFile';
 import {coverPath} from '../pictures';
 import {describe, Unreadable, type Problem} from '../source';
-import {rowsIn} from '../stitches';
 import {checkPattern} from './pattern';
+import {checkTwins} from './twins';
 
 const FEWEST_IN_A_COLLECTION = 8;
 const WEEKLY = {fewest: 3, most: 20};
-
-/** Rows without their colours: a change of colour makes no new design. */
-const designOf = ({sized}: PatternFile) =>
-  sized[0]!.pieces
-    .flatMap(rowsIn)
-    .map(({text, total}) => `${text.replace(/\b(with )?[A-H]\b,? ?/g, '')} ${total}`)
-    .join();
-
-const SAMENESS = {
-  name: ({id}: PatternFile) => id,
-  title: ({title}: PatternFile) => title.toLowerCase(),
-  rows: designOf,
-};
-
-function* checkTwins(files: PatternFile[]) {
-  for (const [what, keyOf] of Object.entries(SAMENESS)) {
-    const seen = new Map<string, PatternFile>();
-    for (const file of files) {
-      const key = keyOf(file);
-      const twin = key && seen.get(key);
-      if (twin)
-        yield describe(file.path, {
-          line: file.lineOf.title,
-          cause: `It has the same ${what} as ${twin.category}/${basename(twin.path)}.`,
-        });
-      seen.set(key, file);
-    }
-  }
-}
 
 type SeasonsFile = ReturnType<typeof readSeasons>;
 

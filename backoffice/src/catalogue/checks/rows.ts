@@ -1,7 +1,7 @@
 import {readSteps, type Verdict} from '@loopling/craft';
-import type {PatternFile} from '../patternFile';
 import type {Problem} from '../source';
 import {rowsIn} from '../stitches';
+import type {WrittenFile} from '../writtenFile';
 
 function faultOf(verdict: Verdict | null) {
   if (!verdict || verdict.kind === 'agreed') return null;
@@ -17,7 +17,7 @@ function faultOf(verdict: Verdict | null) {
 }
 
 /** Every row of every size is read, and agrees. A line is reported for the first size at fault. */
-export function checkRows({sized, lineOf}: PatternFile): Problem[] {
+export function checkRows({sized, lineOf}: WrittenFile): Problem[] {
   const problems = new Map<number, string>();
   for (const {name, instructions} of sized) {
     readSteps(instructions).forEach((reading, step) => {
@@ -37,7 +37,7 @@ export function checkRows({sized, lineOf}: PatternFile): Problem[] {
 }
 
 /** No number is left out or given twice. */
-export function* checkNumbering({sized, lineOf}: PatternFile): Iterable<Problem> {
+export function* checkNumbering({sized, lineOf}: WrittenFile): Iterable<Problem> {
   for (const piece of sized[0]!.pieces) {
     const rows = rowsIn(piece);
     const slip = rows.find(
@@ -58,11 +58,7 @@ const REFERENCE =
   /\b(?:row|round|rnd)s? (\d+)(?:(?: and | to |-)(\d+))?(?: of (?:the|each) ([\w -]+))?/gi;
 
 /** "Sew the ears to round 5 of the head" names a round that the head has. */
-export function* checkReferences({
-  sized,
-  subject: {instructions},
-  lineOf,
-}: PatternFile): Iterable<Problem> {
+export function* checkReferences({sized, instructions, lineOf}: WrittenFile): Iterable<Problem> {
   const {pieces} = sized.at(-1)!;
   for (const [step, reading] of readSteps(instructions).entries()) {
     for (const [at, {text, verdict}] of reading.lines.entries()) {

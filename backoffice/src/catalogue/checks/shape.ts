@@ -1,10 +1,13 @@
-import {checkPicture, planOf} from '@loopling/render/pictures';
+import {checkPicture, planOf, type Subject} from '@loopling/render/pictures';
 import {KINDS, type Kind} from '../kinds';
 import {finishedSize, gaugeProportion} from '../measures';
 import type {PatternFile} from '../patternFile';
 import type {Problem} from '../source';
 import {heightOf, rowsIn, slotsOf, solidsOf, sum} from '../stitches';
+import type {WrittenFile} from '../writtenFile';
 import {YARNS} from '../yarns';
+
+type DrawnFile = WrittenFile & {subject: Subject};
 
 const within = (value: number, [least, most]: readonly [number, number]) =>
   value >= least && value <= most;
@@ -57,7 +60,7 @@ const FLAT = {cups: 0.7, ruffles: 1.75};
 const ROW_HEIGHTS = {crochet: 0.96, knit: 0.66};
 
 /** The first rounds have some give, and the last may be a frill on purpose. */
-export function* checkFlatness({subject, header, lineOf}: PatternFile): Iterable<Problem> {
+export function* checkFlatness({subject, header, lineOf}: DrawnFile): Iterable<Problem> {
   const flat = planOf(subject).parts.filter(({shape}) => shape === 'flat' || shape === 'blanket');
   for (const piece of new Set(flat.flatMap(({pieces}) => pieces))) {
     const rounds = rowsIn(piece);
@@ -78,5 +81,5 @@ export function* checkFlatness({subject, header, lineOf}: PatternFile): Iterable
   }
 }
 
-export const checkPlacement = ({subject, lineOf}: PatternFile): Problem[] =>
+export const checkPlacement = ({subject, lineOf}: DrawnFile): Problem[] =>
   checkPicture(subject).map(({path, message}) => ({line: lineOf.picture(...path), cause: message}));

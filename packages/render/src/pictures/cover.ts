@@ -9,9 +9,9 @@ const COVER_SIZE = 640;
 const CLOSE_UP_STITCHES = 22;
 
 /** A WebP of the finished thing. A draft is half the size and several times quicker. */
-export async function renderCover(subject: Subject, {draft = false} = {}) {
+export async function renderCover(subject: Subject, {draft = false, size = COVER_SIZE} = {}) {
   const {strands, shot} = stage(subject);
-  return photograph(strands, shot, {size: draft ? COVER_SIZE / 2 : COVER_SIZE, draft});
+  return photograph(strands, shot, {size: draft ? size / 2 : size, draft});
 }
 
 /** A WebP of the same thing, near enough to see how its stitches are made. */

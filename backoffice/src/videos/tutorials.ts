@@ -1,0 +1,80 @@
+import {existsSync} from 'node:fs';
+import {clipsIn, scenesOf} from '@loopling/render';
+import {pictureUrl, type Catalogue} from '@loopling/server/catalogue/items';
+import type {Library} from '@loopling/server/videos';
+import {checkNumbering, checkRows} from '../catalogue/checks/rows';
+import {checkFlatness, checkPlacement} from '../catalogue/checks/shape';
+import {checkTwins} from '../catalogue/checks/twins';
+import {tutorialPaths} from '../catalogue/folders';
+import {coverName} from '../catalogue/pictures';
+import {checkFile, describe, type Problem} from '../catalogue/source';
+import {slotsOf} from '../catalogue/stitches';
+import {videoItem} from './techniques';
+import {readTutorialFile, swatchPath, type TutorialFile} from './tutorialFile';
+
+function* checkOpening({header, description, sized, lineOf}: TutorialFile): Iterable<Problem> {
+  if (!description) yield {line: lineOf.title, cause: 'Under the title, say what it is good for.'};
+  if (!header.multiple) return;
+  const {of, plus} = header.multiple;
+  const count = slotsOf(sized[0]!.pieces[0]!.work[0]!);
+  if ((count - plus) % of !== 0)
+    yield {
+      line: lineOf.header('multiple'),
+      cause: `The swatch starts with ${count}, which is not a multiple of ${of}, plus ${plus}.`,
+    };
+}
+
+const CHECKS = [checkOpening, checkNumbering, checkFlatness, checkPlacement];
+
+function problemsOf(file: TutorialFile) {
+  const faults = checkRows(file);
+  return faults.length > 0 ? faults : CHECKS.flatMap(check => [...check(file)]);
+}
+
+export const checkTutorial = (path: string) => checkFile(path, readTutorialFile, problemsOf);
+
+/** Its swatch is drawn, and every move has a clip. */
+function* checkRendered(file: TutorialFile, library: Library): Iterable<Problem> {
+  if (!existsSync(swatchPath(file)))
+    yield {
+      line: file.lineOf.title,
+      cause: 'Its swatch is missing or stale. Run: npm run backoffice -- render swatches',
+    };
+  for (const [step, scenes] of scenesOf(file.subject.instructions).entries()) {
+    const line = file.lineOf.steps[step]![0]!;
+    if (!scenes) yield {line, cause: 'This step has a stitch that no clip shows.'};
+    for (const clip of clipsIn(scenes ?? []))
+      if (!library.has(clip)) yield {line, cause: `The clip "${clip}" is not rendered.`};
+  }
+}
+
+/** Reads every tutorial, with whatever would be wrong for a user. */
+export function checkTutorials(content: string, library: Library) {
+  const checked = tutorialPaths(content).map(checkTutorial);
+  const files = checked.flatMap(({file, problems}) => (file && !problems.length ? file : []));
+  const problems = [
+    ...checked.flatMap(each => each.problems),
+    ...checkTwins(files),
+    ...files.flatMap(file =>
+      [...checkRendered(file, library)].map(problem => describe(file.path, problem)),
+    ),
+  ];
+  return {files, problems};
+}
+
+/** Adds each tutorial as the video of its rows, with its swatch. Any problem stops them all. */
+export function addTutorials(catalogue: Catalogue, content: string, library: Library) {
+  const {files, problems} = checkTutorials(content, library);
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+  for (const file of files) {
+    const {id, title, kind, description: summary} = file;
+    const {craft, topic, premium} = file.header;
+    const {instructions, colours} = file.subject;
+    const swatch = coverName(file);
+    const card = {id, title, kind, craft, topic, summary, premium, imageUrl: pictureUrl(swatch)};
+    catalogue.items.push(
+      videoItem({...card, footage: {from: 'rows', instructions, colours}}, library),
+    );
+    catalogue.files[swatch] = swatchPath(file);
+  }
+}
