@@ -1,7 +1,7 @@
 import {usesOf} from '../stitches/table';
 import {fabricOf} from './fabric';
 import {LIMITS} from './limits';
-import type {Fabric, RowReading, Verdict} from './reading';
+import type {Fabric, RowReading, Verdict, WorkedStitch} from './reading';
 import {actionsOf, type Attempt, fabricAfter} from './work/attempt';
 import type {Job} from './work/bench';
 import type {Plan} from './work/plan';
@@ -138,7 +138,13 @@ export function judge(job: Job): RowReading {
     return unfollowed(job);
 
   const {choices} = bench;
-  const stitches = () => actionsOf({...job, stepsLeft: LIMITS.steps}, choices);
+  // Rows that repeat share one reading. Readings are kept for long, so their stitches only weakly.
+  let worked: WeakRef<WorkedStitch[]> | undefined;
+  function stitches() {
+    const actions = worked?.deref() ?? actionsOf({...job, stepsLeft: LIMITS.steps}, choices);
+    if (actions) worked = new WeakRef(actions);
+    return actions;
+  }
   const uses = bench.fresh ? 0 : bench.cursor;
   if (fault) {
     const otherwise = makes === null ? undefined : fabricAfter(best, true);
