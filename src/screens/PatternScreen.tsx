@@ -162,7 +162,7 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
 function FromCatalogue({patternId}: {patternId: string}) {
   const {t} = useTranslation();
   const {goBack, navigate} = useNavigation();
-  const {pattern, card, absence, retry} = useCataloguePattern(patternId);
+  const {pattern, card, absence, retry, unlock} = useCataloguePattern(patternId);
   if (pattern) return <PatternDetail pattern={pattern} />;
   if (absence === 'gone') return <PatternGone onBack={goBack} />;
 
@@ -173,7 +173,7 @@ function FromCatalogue({patternId}: {patternId: string}) {
         onPress: () => navigate('Tabs', {screen: 'Library', params: {shelf: 'free'}}, {pop: true}),
       }
     : {label: t('patterns.detail.start'), disabled: true, onPress: retry};
-  const reason = <MissingSteps absence={absence} onRetry={retry} />;
+  const reason = <MissingSteps absence={absence} onRetry={retry} onUnlock={unlock} />;
   return (
     <Screen
       title={t('patterns.detail.title')}

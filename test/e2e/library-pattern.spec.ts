@@ -87,11 +87,11 @@ test('a premium pattern is locked and never fetched, until the user has premium'
 }) => {
   const asked = [];
   page.on('request', request => asked.push(request.url()));
-  const email = newEmail();
-  const {user} = await server.signIn(email);
-  await startSignedIn(page, server, email);
+  await startSignedIn(page, server, newEmail());
   await tab(page, 'Library').click();
   await tile(page, 'Swan').click();
+  await expect(heading(page, 'Premium')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(heading(page, 'Premium pattern')).toBeVisible();
   await expect(button(page, 'Start project')).toBeHidden();
   await button(page, 'Save').click();
@@ -100,10 +100,9 @@ test('a premium pattern is locked and never fetched, until the user has premium'
   await expect(page.getByText('1 pattern', {exact: true})).toBeVisible();
   expect(asked).not.toContain(`${server.url}/patterns/swan`);
 
-  await server.sql(`update users set premium_until = now() + interval '1 day' where id = $1`, [
-    user.id,
-  ]);
   await page.goto('/patterns/swan');
+  await button(page, 'See Premium').click();
+  await button(page, /^Subscribe/).click();
   await button(page, 'Start project').click();
   await expect(currentLine(page)).toContainText('magic ring');
 });

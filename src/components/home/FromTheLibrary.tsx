@@ -1,37 +1,8 @@
 import {Banner, LoadingState, Section} from '@components/common';
-import {PatternTile, type Tiles} from '@components/library';
+import {PatternShelf} from '@components/library';
 import type {Shelves} from '@hooks/home/useShelves';
-import type {PatternCard} from '@loopling/contract';
 import {useTranslation} from 'react-i18next';
-import {FlatList, useWindowDimensions, View} from 'react-native';
 import {CollectionCard} from './CollectionCard';
-
-/** There is room for a two-line title, so the shelf does not grow as one comes into view. */
-const TILE = {width: 160, words: 80};
-const PADDING = {paddingHorizontal: 10};
-
-function Shelf({cards, tiles}: {cards: readonly PatternCard[]; tiles: Tiles}) {
-  const scale = Math.max(useWindowDimensions().fontScale, 1);
-  const width = TILE.width * Math.sqrt(scale);
-  const size = {width, minHeight: width + TILE.words * scale};
-  return (
-    <View className="-mx-4">
-      <FlatList
-        horizontal
-        data={cards}
-        initialNumToRender={3}
-        windowSize={2}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={PADDING}
-        renderItem={({item}) => (
-          <View className="mx-1.5" style={size}>
-            <PatternTile card={item} tiles={tiles} />
-          </View>
-        )}
-      />
-    </View>
-  );
-}
 
 function Waiting({state, onRetry}: Shelves['feed']) {
   const {t} = useTranslation();
@@ -70,7 +41,7 @@ export function FromTheLibrary({collections, rows, tiles, ...shelves}: Shelves) 
             key={name}
             title={t(`home.shelf.${name}`)}
             link={{label: t('common.seeAll'), onPress: () => shelves.onSeeAll(name)}}>
-            <Shelf cards={rows[name]} tiles={tiles} />
+            <PatternShelf cards={rows[name]} tiles={tiles} />
           </Section>
         ))}
     </>

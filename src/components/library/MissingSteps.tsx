@@ -1,4 +1,4 @@
-import {AppText, Banner, LoadingState} from '@components/common';
+import {AppText, Banner, LoadingState, PillButton} from '@components/common';
 import type {Absence} from '@hooks/library/useCataloguePattern';
 import {useTheme} from '@styles/ThemeContext';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,9 +9,11 @@ import {View} from 'react-native';
 export function MissingSteps({
   absence,
   onRetry,
+  onUnlock,
 }: {
   absence: Exclude<Absence, 'gone'>;
   onRetry(): void;
+  onUnlock(): void;
 }) {
   const {t} = useTranslation();
   const theme = useTheme();
@@ -36,6 +38,7 @@ export function MissingSteps({
         <AppText variant="small" colour="premium">
           {t('library.pattern.lockedMessage')}
         </AppText>
+        <PillButton className="mt-3 self-start" label={t('premium.see')} onPress={onUnlock} />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ export * from './FeedStates';
 export * from './FilterBar';
 export * from './MissingSteps';
 export * from './PatternGrid';
+export * from './PatternShelf';
 export * from './PatternTile';
 export * from './Picture';
 export * from './ResultsBar';

@@ -25,7 +25,7 @@ export function useCataloguePattern(id: string) {
   const api = useApi();
   const online = useOnline();
   const inCatalogue = isCatalogueId(useStore(), id);
-  const {isLocked} = useLock();
+  const {isLocked, openLocked} = useLock();
   const [kept] = useSetting(keptPattern(id));
   const [cards] = useSetting(keptCards);
   const started = useRecords('project').some(({patternId}) => patternId === id);
@@ -62,6 +62,7 @@ export function useCataloguePattern(id: string) {
     card,
     pattern: forPremium && !started ? null : held,
     absence: absence(),
+    unlock: () => openLocked(id),
     retry: () => setTries(tries + 1),
   };
 }

@@ -9,7 +9,11 @@ export function useLock() {
   return useMemo(
     () => ({
       isLocked: (item: {premium: boolean}) => item.premium && !premium,
-      openLocked: (patternId: string) => navigation.navigate('Pattern', {patternId}),
+      /** The pattern opens underneath, so that a purchase leads straight to it. */
+      openLocked(patternId: string) {
+        navigation.navigate('Pattern', {patternId});
+        navigation.navigate('Premium', {reason: 'pattern'});
+      },
     }),
     [navigation, premium],
   );
