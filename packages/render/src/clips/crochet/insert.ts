@@ -31,7 +31,7 @@ export const fabricOver = (work: Crochet, height = 9, angle = 0) =>
     .filter(crossing => !work.ownLoops.some(({name}) => name === crossing.slice(0, -1)));
 
 /** A yarn over must go on under the hook and up behind it, not slip back over the tip. */
-export function expectWound(work: Crochet) {
+function expectWound(work: Crochet) {
   const {yarn, hook, held} = work;
   const newest = held.at(-1)!;
   if (newest.root) return;
