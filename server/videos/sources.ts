@@ -94,7 +94,16 @@ export function screenVideo(
       };
     }
     case 'camera':
-      return {durationSec: 0, ...NO_ROWS, ...card, ...footage, legend: [], lines: [], runs: []};
+      return {
+        durationSec: 0,
+        ...NO_ROWS,
+        ...card,
+        ...footage,
+        legends: [],
+        legendChanges: [],
+        lines: [],
+        runs: [],
+      };
   }
 }
 

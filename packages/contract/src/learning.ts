@@ -56,7 +56,9 @@ export const videoSchema = videoCardSchema.extend({
   chapters: z.array(z.object({t: z.number(), label: z.string()})),
   cues: z.array(z.object({start: z.number(), end: z.number(), text: z.string()})),
   /** What the colours of the animated yarn mean. */
-  legend: z.array(z.object({colour: z.string(), label: z.string()})),
+  legends: z.array(z.array(z.object({colour: z.string(), label: z.string()}))),
+  /** Which of `legends` holds from `t` seconds. */
+  legendChanges: z.array(z.object({t: z.number(), legend: z.int()})),
   lines: z.array(filmedLineSchema),
   /** What `lines` are lines of, in one size. */
   instructions: instructionsSchema.nullable(),

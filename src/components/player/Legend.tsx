@@ -1,17 +1,24 @@
 import {AppText} from '@components/common';
 import type {Player} from '@hooks/learn/usePlayer';
+import {indexAt} from '@utils/player/timeline';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {usePlayState} from './usePlayState';
 
-export function Legend({player: {video, say}}: {player: Player}) {
+export function Legend({player: {video, playback, say}}: {player: Player}) {
   const {t} = useTranslation();
-  if (video.legend.length === 0) return null;
+  const {legends, legendChanges} = video;
+  const legend = usePlayState(
+    playback,
+    ({time}) => legends[legendChanges[indexAt(legendChanges, time)]?.legend ?? 0],
+  );
+  if (!legend) return null;
   return (
     <View
       role="list"
       aria-label={t('player.legend')}
-      className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-      {video.legend.map(({colour, label}) => (
+      className="min-h-9 flex-row flex-wrap content-center justify-center gap-x-3 gap-y-1">
+      {legend.map(({colour, label}) => (
         <View key={colour + label} role="listitem" className="flex-row items-center gap-1">
           <View
             className="h-3 w-3 rounded-full border border-outline/50"

@@ -18,16 +18,36 @@ export interface Cut {
   seconds: number;
   chapters: {t: number; label: string}[];
   cues: ClipTake['cues'];
-  legend: Clip['legend'];
+  legends: Clip['legend'][];
+  legendChanges: {t: number; legend: number}[];
   lines: (Pick<Scene, 'text' | 'stepIndex' | 'rowsDone' | 'total'> & {t: number; beats: Beat[]})[];
 }
 
 export const clipsIn = (scenes: Scene[]) =>
   new Set(scenes.flatMap(({moves}) => moves.flatMap(({clips}) => clips)));
 
+const isSameLegend = (one: Clip['legend'], other: Clip['legend']) =>
+  one.length === other.length &&
+  one.every(({colour, label}, at) => colour === other[at]!.colour && label === other[at]!.label);
+
 function createReel() {
-  const cut: Cut = {runs: [], seconds: 0, chapters: [], cues: [], legend: [], lines: []};
+  const cut: Cut = {
+    runs: [],
+    seconds: 0,
+    chapters: [],
+    cues: [],
+    legends: [],
+    legendChanges: [],
+    lines: [],
+  };
   let frames = 0;
+
+  function explainColours(clip: Clip) {
+    const known = cut.legends.findIndex(each => isSameLegend(each, clip.legend));
+    const legend = known < 0 ? cut.legends.push(clip.legend) - 1 : known;
+    if (cut.legendChanges.at(-1)?.legend !== legend)
+      cut.legendChanges.push({t: cut.seconds, legend});
+  }
 
   function append(clip: Clip, take: TakeName) {
     const {cues, frames: length} = clip.takes[take]!;
@@ -42,7 +62,7 @@ function createReel() {
           text,
         })),
       );
-    if (clip.legend.length > cut.legend.length) cut.legend = clip.legend;
+    if (last?.clip !== clip.id) explainColours(clip);
     frames += length;
     cut.seconds = frames / CLIP_FORMAT.fps;
   }
