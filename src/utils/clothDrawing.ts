@@ -1,4 +1,5 @@
-import type {Cloth} from '@loopling/render';
+import type {Craft, Work} from '@loopling/craft';
+import {layOut, sketch, type Cloth} from '@loopling/render';
 
 /** All the yarn of one colour that lies at one depth, as one SVG path. */
 interface Layer {
@@ -16,7 +17,12 @@ export interface ClothDrawing {
 /** Drawing units to a stitch. Whole numbers keep the paths short. */
 const UNIT = 24;
 const DEPTHS = 5;
+const MARGIN = 0.75;
 const SMALLEST_VIEW = 6;
+/** In points. Below this, strands cannot be told apart. */
+const SMALLEST_STITCH = 5;
+/** A piece that gains this many stitches a round lies flat. */
+const FLAT_GROWTH = 8;
 
 /** The depths that part the yarn into layers of equal length. */
 function depthLimits({paths}: Cloth) {
@@ -31,10 +37,10 @@ function depthLimits({paths}: Cloth) {
 }
 
 /** A cloth as a few paths, without the detail that would be lost in a picture `size` points wide. */
-export function drawCloth(cloth: Cloth, size: number): ClothDrawing {
+function drawCloth(cloth: Cloth, size: number): ClothDrawing {
   const {left, right, bottom, top} = cloth.bounds;
-  const width = Math.max(right - left + 1, SMALLEST_VIEW);
-  const height = top - bottom + 1;
+  const width = Math.max(right - left + 2 * MARGIN, SMALLEST_VIEW);
+  const height = top - bottom + 2 * MARGIN;
   const finest = (1.5 * UNIT * Math.max(width, height)) / size;
   const limits = depthLimits(cloth);
   const byDepth = Array.from({length: DEPTHS}, () => new Map<string | null, string[]>());
@@ -61,7 +67,7 @@ export function drawCloth(cloth: Cloth, size: number): ClothDrawing {
   }
 
   return {
-    viewBox: [(left + right - width) / 2, -top - 0.5, width, height]
+    viewBox: [(left + right - width) / 2, -top - MARGIN, width, height]
       .map(measure => Math.round(measure * UNIT))
       .join(' '),
     thickness: 2 * UNIT * (cloth.paths.at(-1)?.radius ?? 0),
@@ -69,4 +75,21 @@ export function drawCloth(cloth: Cloth, size: number): ClothDrawing {
       [...colours].map(([colour, strokes]) => ({colour, path: strokes.join('')})),
     ),
   };
+}
+
+/** Strand by strand where the picture has room for that, and else as a sketch. */
+export function drawWork(
+  work: readonly Work[],
+  {craft, size, standing}: {craft: Craft; size: number; standing?: boolean},
+) {
+  const rows = work.filter(each => each.kind === 'row');
+  const crowded =
+    rows.reduce((sum, {total}) => sum + (total ?? 0), 0) > (size / SMALLEST_STITCH) ** 2;
+  const rounds = rows.filter(({unit}) => unit === 'round').map(({total}) => total ?? 0);
+  const walled = rounds
+    .slice(2)
+    .some((total, at) => total <= rounds[at + 1]! && rounds[at + 1]! <= rounds[at]!);
+  const hollow = walled && rounds.at(-1)! < FLAT_GROWTH * rounds.length;
+  const sketched = crowded || (standing && hollow);
+  return drawCloth(sketched ? sketch(work, craft) : layOut(work, {craft, form: 'flat'}), size);
 }

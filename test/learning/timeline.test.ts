@@ -1,8 +1,7 @@
 import {readSteps} from '@loopling/craft';
-import {layOut} from '@loopling/render';
 import {screenVideo} from '@loopling/server/videos';
-import {drawCloth} from '@utils/clothDrawing';
-import {beatAt, captionAt, lineAt, timeOfRow, workUpTo} from '@utils/player/timeline';
+import {drawWork} from '@utils/clothDrawing';
+import {beatAt, captionAt, indexAt, lineAt, timeOfRow, workUpTo} from '@utils/player/timeline';
 import {expect, test} from 'vitest';
 import {CONTENT} from '../../backoffice/src/catalogue/folders';
 import {readTechniques} from '../../backoffice/src/videos/techniques';
@@ -20,6 +19,13 @@ test("the Tracker's row is found, at its first stitch, which has a caption", () 
   expect(captionAt(mouse, time)).toMatchObject({name: 'single crochet'});
 });
 
+test('the legend is that of the clip on screen', () => {
+  const {legends, legendChanges} = mouse;
+  const legendAt = time => legends[legendChanges[indexAt(legendChanges, time)].legend];
+  expect(legendAt(0)).toEqual(library.get('magic-ring').legend);
+  expect(legendAt(timeOfRow(mouse, 0, 6))).toEqual(library.get('sc').legend);
+});
+
 test('a row that was passed over opens at the same row of the pass that is shown', () => {
   const blanket = filmed([
     '# Blanket',
@@ -35,7 +41,7 @@ test('the piece so far is of its own piece, up to the current row, in a few path
   const line = lineAt(mouse, timeOfRow(mouse, 1, 2));
   const work = workUpTo(mouse.instructions, readSteps(mouse.instructions), line);
   expect(work.map(({total}) => total)).toEqual([6, 12, 18]);
-  const {layers, viewBox} = drawCloth(layOut(work, {craft: 'crochet', form: 'flat'}), 88);
+  const {layers, viewBox} = drawWork(work, {craft: 'crochet', size: 88});
   expect(layers).toHaveLength(5);
   expect(viewBox + layers.map(({path}) => path).join('')).toMatch(/^[-\d Ml]+$/);
 });

@@ -1,7 +1,6 @@
 import type {Craft, Work} from '@loopling/craft';
-import {layOut} from '@loopling/render';
 import {useTheme} from '@styles/ThemeContext';
-import {drawCloth, type ClothDrawing} from '@utils/clothDrawing';
+import {drawWork, type ClothDrawing} from '@utils/clothDrawing';
 import {Fragment, memo, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
@@ -16,6 +15,8 @@ interface Props {
   height: number;
   label: string;
   mirrored?: boolean;
+  /** Shows a hollow piece, such as a toy's head, as it stands and not pressed flat. */
+  standing?: boolean;
 }
 
 /** Work that keeps changing, as under a finger on a scrubber, is drawn once it has settled. */
@@ -26,7 +27,7 @@ const drawings = new WeakMap<readonly Work[], ClothDrawing>();
 const shaded = (hex: string) =>
   `rgb(${[1, 3, 5].map(at => Math.round(parseInt(hex.slice(at, at + 2), 16) * 0.62)).join()})`;
 
-/** What some rows make, drawn strand by strand. */
+/** What some rows make. */
 export const FabricPicture = memo(function FabricPicture({
   work,
   craft,
@@ -35,6 +36,7 @@ export const FabricPicture = memo(function FabricPicture({
   height,
   label,
   mirrored,
+  standing,
 }: Props) {
   const {art} = useTheme();
   const [latest, setLatest] = useState<ClothDrawing>();
@@ -42,12 +44,12 @@ export const FabricPicture = memo(function FabricPicture({
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      const drawn = drawings.get(work) ?? drawCloth(layOut(work, {craft, form: 'flat'}), size);
+      const drawn = drawings.get(work) ?? drawWork(work, {craft, size, standing});
       drawings.set(work, drawn);
       setLatest(drawn);
     }, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [work, craft, size]);
+  }, [work, craft, size, standing]);
 
   const drawing = drawings.get(work) ?? latest;
   const main = Object.values(colours)[0] ?? art[400];

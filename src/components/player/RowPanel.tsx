@@ -48,6 +48,7 @@ function PieceSoFar({player, instructions, line}: PieceProps) {
       width={PICTURE}
       height={PICTURE}
       mirrored={player.leftHanded}
+      standing
       label={t('player.soFar')}
     />
   );
@@ -78,7 +79,7 @@ export function RowPanel({player}: {player: Player}) {
           </AppText>
           <LitLine text={line.text} span={beat?.span} say={say} />
         </View>
-        <View className="h-24 w-24 items-center justify-center rounded-xl bg-page">
+        <View className="h-24 w-24 items-center justify-center rounded-xl bg-line/60">
           {instructions && <PieceSoFar player={player} instructions={instructions} line={line} />}
         </View>
       </View>

@@ -1,2 +1,3 @@
 export type * from './cloth';
 export {layOut} from './layOut';
+export {sketch} from './sketch';
