@@ -28,13 +28,13 @@ function LessonPlayer({card, onward, showing, lesson}: Props & {showing: Showing
       footer={<LessonEnd {...completion} onward={onward} />}>
       <Teaching {...words} />
       <Chapters player={player} />
+      <DownloadOffer showing={showing} />
       <Practice {...words} practice={practice} />
       <Outcome
         {...words}
         uri={showing.uriOf(lesson.result.imageUrl)}
         mirrored={player.leftHanded}
       />
-      <DownloadOffer showing={showing} />
       {practice.sizeQuestion && <SizeDialog shown={null} {...practice.sizeQuestion} />}
     </Theatre>
   );

@@ -14,8 +14,8 @@ function VideoPlayer({showing, stepIndex = 0, rowsDone = 0}: VideoParams & {show
   return (
     <Theatre title={player.say(video.title)} player={player}>
       <Chapters player={player} />
-      <VideoNotes player={player} uri={showing.uriOf(video.imageUrl)} />
       <DownloadOffer showing={showing} />
+      <VideoNotes player={player} uri={showing.uriOf(video.imageUrl)} />
     </Theatre>
   );
 }

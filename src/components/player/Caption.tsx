@@ -5,10 +5,12 @@ import {captionAt, captionText} from '@utils/player/timeline';
 import {capitalised} from '@utils/trackerWords';
 import Captions from 'lucide-react-native/icons/captions';
 import Volume from 'lucide-react-native/icons/volume-2';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {usePlayState} from './usePlayState';
+
+const NARROW = 380;
 
 /** Under the picture, where it hides no stitch. */
 export function Caption({player}: {player: Player}) {
@@ -17,12 +19,24 @@ export function Caption({player}: {player: Player}) {
   const caption = usePlayState(playback, ({time}) => captionAt(video, time));
   const [choosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
+  const narrow = useWindowDimensions().width < NARROW;
+  const lettering = {variant: narrow ? 'label' : 'strong', maxFontSizeMultiplier: 1.5} as const;
+  const longest = useMemo(
+    () => say(video.cues.reduce((most, {text}) => (text.length > most.length ? text : most), '')),
+    [video, say],
+  );
   if (video.cues.length + video.lines.length === 0) return null;
   return (
-    <View className="min-h-16 flex-row items-center gap-1 border-b border-line bg-surface py-1.5 pl-4 pr-2">
-      <AppText testID="caption" variant="strong" maxFontSizeMultiplier={1.5} className="flex-1">
-        {caption && capitalised(say(captionText(caption)))}
-      </AppText>
+    <View className="min-h-14 flex-row items-center gap-1 border-b border-line bg-surface py-1.5 pl-4 pr-2">
+      {/* The longest caption holds the height, so that no button moves under a finger. */}
+      <View className="flex-1 flex-row items-center">
+        <AppText {...lettering} aria-hidden className="w-full opacity-0">
+          {longest}
+        </AppText>
+        <AppText {...lettering} testID="caption" className="w-full" style={{marginLeft: '-100%'}}>
+          {caption && capitalised(say(captionText(caption)))}
+        </AppText>
+      </View>
       <HeaderButton
         icon={player.readAloud ? Volume : Captions}
         label={t('player.captions')}

@@ -41,9 +41,7 @@ export function Chapters({player: {video, playback, say}}: {player: Player}) {
                 'min-h-12 flex-row items-center gap-3 px-4 py-2 active:opacity-60',
                 lit ? 'bg-dye-100' : 'bg-surface',
               )}>
-              <AppText variant={lit ? 'strong' : 'body'} className="flex-1">
-                {say(label)}
-              </AppText>
+              <AppText className="flex-1">{say(label)}</AppText>
               <AppText variant="small" colour={lit ? 'dye' : 'muted'}>
                 {formatClock(start)}
               </AppText>

@@ -24,6 +24,8 @@ interface Props {
 }
 
 const SHAPE = CLIP_FORMAT.width / CLIP_FORMAT.height;
+/** Of the window's height, so that the controls are in view under it. */
+const TALLEST = 0.4;
 const TWO_COLUMNS_FROM = 540;
 
 /** A screen round a video: above the page, beside it in a wide window, or alone with its controls. */
@@ -44,7 +46,7 @@ export function Theatre({title, player, watched, footer, children}: Props) {
       {fullScreen && <StatusBar hidden />}
       <View className={clsx('flex-1', beside && 'flex-row')}>
         {pinned && (
-          <View className="flex-1 bg-black">
+          <View className="flex-1">
             <Stage player={player} />
             <Caption player={player} />
           </View>
@@ -61,14 +63,16 @@ export function Theatre({title, player, watched, footer, children}: Props) {
               {!pinned && (
                 <>
                   <View
-                    className="w-full bg-black"
-                    style={{height: Math.min(Math.min(width, COLUMN_WIDTH) / SHAPE, height / 2)}}>
+                    className="w-full"
+                    style={{
+                      height: Math.min(Math.min(width, COLUMN_WIDTH) / SHAPE, height * TALLEST),
+                    }}>
                     <Stage player={player} />
                   </View>
                   <Caption player={player} />
                 </>
               )}
-              <View className="gap-4 px-4 pb-4">
+              <View className={clsx('gap-3 pb-4', beside ? 'px-3' : 'px-4')}>
                 <Controls player={player} watched={watched} />
                 <RowPanel player={player} />
                 <Legend player={player} />

@@ -1,6 +1,6 @@
 import {usePreferences} from '@hooks/account/usePreferences';
-import {useServices, useSetting} from '@hooks/data';
 import {useAttempt} from '@hooks/common';
+import {useServices, useSetting} from '@hooks/data';
 import type {Terms} from '@loopling/craft';
 import {useNavigation} from '@react-navigation/native';
 import {readAloudSetting} from '@storage/lessons';
@@ -33,7 +33,10 @@ export function usePlayer({video, uriOf, reload, reloading}: Showing, startAt: (
   const hitch = !angle ? ('offline' as const) : failed && !reloading ? ('failed' as const) : null;
 
   useEffect(() => navigation.addListener('blur', playback.pause), [navigation, playback]);
-  useEffect(() => appState.subscribe(playback.pause), [appState, playback]);
+  useEffect(
+    () => appState.subscribe(inForeground => inForeground || playback.pause()),
+    [appState, playback],
+  );
   useEffect(() => void (hitch && playback.pause()), [hitch, playback]);
   useNarration(readAloud, playback, video, say);
 

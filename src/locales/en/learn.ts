@@ -26,7 +26,7 @@ export const learn = {
   inOrder: 'Each lesson builds on the one before it.',
   seeCourse: 'See the course',
   watched: '{{percent}}% watched',
-  needed: '{{percent}}% to finish',
+  needed: 'Needs {{percent}}%',
   markComplete: 'Mark complete',
   wellDone: 'Well done!',
   nextLesson: 'Next lesson',

@@ -8,6 +8,7 @@ export const player = {
   loop: 'Loop this chapter',
   leftHanded: 'Left-handed',
   leftHandedDetail: 'Mirrors the videos, and changes their words to match',
+  short: {speed: 'Speed', back: 'Again', loop: 'Loop', left: 'Left', right: 'Right'},
   angle: 'Camera angle',
   position: 'Place in the video',
   timeOf: '{{time}} of {{total}}',

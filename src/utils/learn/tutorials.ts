@@ -1,4 +1,4 @@
-import type {VideoCard} from '@loopling/contract';
+import {techniqueVideoId, type VideoCard} from '@loopling/contract';
 
 export interface TutorialFilters {
   craft: VideoCard['craft'];
@@ -6,6 +6,13 @@ export interface TutorialFilters {
 }
 
 const SIMPLEST_FIRST: VideoCard['kind'][] = ['technique', 'skill', 'stitch-pattern'];
+const FIRST_MOVES = ['slip-knot', 'hold-hook', 'ch', 'sc', 'hold-needles', 'cast-on', 'k', 'p'].map(
+  techniqueVideoId,
+);
+const rankOf = ({id, kind}: VideoCard) =>
+  FIRST_MOVES.includes(id)
+    ? FIRST_MOVES.indexOf(id) - FIRST_MOVES.length
+    : SIMPLEST_FIRST.indexOf(kind);
 const {compare} = new Intl.Collator('en', {numeric: true});
 
 export const inShelfOrder = (cards: readonly VideoCard[]) =>
@@ -13,7 +20,7 @@ export const inShelfOrder = (cards: readonly VideoCard[]) =>
     .filter(({kind}) => SIMPLEST_FIRST.includes(kind))
     .sort(
       (one, other) =>
-        SIMPLEST_FIRST.indexOf(one.kind) - SIMPLEST_FIRST.indexOf(other.kind) ||
+        rankOf(one) - rankOf(other) ||
         compare(one.topic, other.topic) ||
         compare(one.title, other.title),
     );
