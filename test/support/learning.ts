@@ -40,12 +40,19 @@ const WORDS = {
   mistakes: [{sign: 'The hook will not go in', cure: 'Let each loop slide up to the shaft.'}],
 };
 
-/** The real techniques and one real pattern, under five short courses of which two are free. */
-export async function publishLearning(server) {
+/** Of the real content, only the techniques and one pattern. */
+export async function projectAndTechniques() {
   const paths = patternPaths(CONTENT).filter(path => basename(path, '.md') === PROJECT);
-  const {items: all, files, library} = await buildCatalogue(CONTENT, paths);
-  const items = all.filter(({body}) => body.id === PROJECT || 'clip' in body);
-  const [imageUrl] = items.find(({kind}) => kind === 'patterns').body.imageUrls;
+  const {items, ...rest} = await buildCatalogue(CONTENT, paths);
+  const project = items.find(({body}) => body.id === PROJECT);
+  return {...rest, project, techniques: items.filter(({body}) => 'clip' in body)};
+}
+
+/** Those, with two tutorials and five short courses, of which two are free. */
+export async function publishLearning(server) {
+  const {project, techniques, files, library} = await projectAndTechniques();
+  const items = [project, ...techniques];
+  const [imageUrl] = project.body.imageUrls;
   const card = {kind: 'skill', topic: 'Lessons', summary: 'A first go.', premium: false, imageUrl};
 
   const footage = {from: 'rows', instructions: SWATCH, colours: {}};
