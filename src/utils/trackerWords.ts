@@ -1,4 +1,5 @@
 import {
+  formWorked,
   stitchName,
   timesOf,
   type Leg,
@@ -48,7 +49,7 @@ export function nextStitchWords(t: TFunction, {first, stitch, part}: NextStitch,
       t('tracker.next.intoRing', {name: stitchName({...stitch, uses: 1, makes: 1}, terms)}),
     );
   } else if (stitch) {
-    const name = stitchName(stitch, terms);
+    const name = stitchName(formWorked(stitch), terms);
     words.push(part > 1 ? t('tracker.next.part', {name, part, parts: stitch.counts}) : name);
   }
   return words.join(t('tracker.next.then'));

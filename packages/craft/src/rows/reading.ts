@@ -29,6 +29,10 @@ export interface WorkedStitch extends StitchForm {
   into: Place;
 }
 
+/** The stitch to name or show. One in a space uses up all its chains, but is no decrease. */
+export const formWorked = (stitch: WorkedStitch): StitchForm =>
+  stitch.into.kind === 'space' ? {...stitch, uses: Math.min(stitch.uses, 1)} : stitch;
+
 /** The top of a stitch or chain, which the next row can be worked into. */
 export interface Slot {
   /** Null where only the number of stitches is known. */

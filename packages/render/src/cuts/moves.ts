@@ -1,4 +1,11 @@
-import {stitchName, type Craft, type Span, type Work, type WorkedStitch} from '@loopling/craft';
+import {
+  formWorked,
+  stitchName,
+  type Craft,
+  type Span,
+  type Work,
+  type WorkedStitch,
+} from '@loopling/craft';
 import {shotsOf, type Shots, type Target} from './shots';
 
 /** A stitch, or one of the moves between stitches that a pattern takes for granted. */
@@ -78,14 +85,15 @@ export function createMover(craft: Craft) {
       const target: Target =
         below === 'chain' && stitch.into.kind === 'stitch' ? 'chain' : stitch.into.kind;
       const closesChain = stitch.role === 'join' && work.kind === 'setup';
+      const form = formWorked(stitch);
       const shots =
         stitch.role === 'join'
           ? between(closesChain ? 'chain-ring' : 'join-round')
-          : shotsOf(stitch, target);
+          : shotsOf(form, target);
       if (!shots) return null;
       if (closesChain) below = 'ring';
       count += stitch.counts;
-      moves.push({...shots, name: stitchName(stitch, 'us'), count, span: stitch.span});
+      moves.push({...shots, name: stitchName(form, 'us'), count, span: stitch.span});
     }
 
     if (work.kind === 'setup') return moves;
