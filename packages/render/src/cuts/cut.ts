@@ -1,8 +1,7 @@
 import type {Span} from '@loopling/craft';
 import {CLIP_FORMAT, type Clip, type ClipTake, type TakeName} from '../clips/manifest';
 import type {Scene} from './scenes';
-
-export type ClipLibrary = ReadonlyMap<string, Clip>;
+import {takesOf, type ClipLibrary} from './takes';
 
 interface Beat {
   t: number;
@@ -40,6 +39,7 @@ function createReel() {
     legendChanges: [],
     lines: [],
   };
+  const captioned = new Set<Clip>();
   let frames = 0;
 
   function explainColours(clip: Clip) {
@@ -54,7 +54,7 @@ function createReel() {
     const last = cut.runs.at(-1);
     if (last?.clip === clip.id && last.take === take) last.times++;
     else cut.runs.push({clip: clip.id, take, times: 1});
-    if (take === 'slow')
+    if (take === 'slow' || !captioned.has(clip))
       cut.cues.push(
         ...cues.map(({start, end, text}) => ({
           start: cut.seconds + start,
@@ -62,6 +62,7 @@ function createReel() {
           text,
         })),
       );
+    captioned.add(clip);
     if (last?.clip !== clip.id) explainColours(clip);
     frames += length;
     cut.seconds = frames / CLIP_FORMAT.fps;
@@ -90,34 +91,37 @@ export function cutTechniques(clips: Clip[]): Cut {
   return cut;
 }
 
-/** A chapter a row. Each clip is slow the first time, unless it is `known`, and quick after that. */
+/** A chapter a row. The clips that are `known` pass at working speed from the start. */
 export function cutScenes(
   scenes: Scene[],
   library: ClipLibrary,
   known: Iterable<string> = [],
 ): Cut {
   const {cut, append} = createReel();
-  const taught = new Set(known);
-  const hasPieces = new Set(scenes.flatMap(({piece}) => piece ?? [])).size > 1;
-
-  for (const {label, piece, moves, ...line} of scenes) {
+  const ids = scenes.flatMap(({moves}) => moves.flatMap(({clips}) => clips));
+  const starts: number[] = [];
+  for (const {clip, take, moves} of takesOf(ids, library, known)) {
     const start = cut.seconds;
+    append(clip, take);
+    for (let at = 0; at < moves; at++) starts.push(start + ((cut.seconds - start) * at) / moves);
+  }
+
+  const hasPieces = new Set(scenes.flatMap(({piece}) => piece ?? [])).size > 1;
+  let shown = 0;
+  for (const {label, piece, moves, ...line} of scenes) {
     const beats = moves.flatMap(({clips, near, name, count, span}): Beat[] => {
-      const t = cut.seconds;
-      const shown = clips.map(id => library.get(id)!);
-      for (const clip of shown) {
-        append(clip, taught.has(clip.id) && clip.takes.quick ? 'quick' : 'slow');
-        taught.add(clip.id);
-      }
-      const title = shown.at(-1)?.title;
-      return title
-        ? [{t, name: name ?? title, count, span, shownAs: near ? title : undefined}]
-        : [];
+      if (clips.length === 0) return [];
+      const t = starts[shown]!;
+      const {title} = library.get(clips.at(-1)!)!;
+      shown += clips.length;
+      return [{t, name: name ?? title, count, span, shownAs: near ? title : undefined}];
     });
-    const heading = label ?? beats.at(-1)?.name.replace(/^./, letter => letter.toUpperCase());
-    if (!heading) continue;
-    cut.chapters.push({t: start, label: hasPieces && piece ? `${piece} · ${heading}` : heading});
-    cut.lines.push({...line, t: start, beats});
+    const [first] = beats;
+    if (!first) continue;
+    const {name} = beats.find(({span}) => span) ?? first;
+    const heading = label ?? name.replace(/^./, letter => letter.toUpperCase());
+    cut.chapters.push({t: first.t, label: hasPieces && piece ? `${piece} · ${heading}` : heading});
+    cut.lines.push({...line, t: first.t, beats});
   }
   return cut;
 }

@@ -1,3 +1,4 @@
 export * from './cut';
 export * from './scenes';
 export {techniqueOf} from './shots';
+export type {ClipLibrary} from './takes';

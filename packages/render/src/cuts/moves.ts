@@ -1,12 +1,5 @@
-import {
-  formWorked,
-  stitchName,
-  type Craft,
-  type Span,
-  type Work,
-  type WorkedStitch,
-} from '@loopling/craft';
-import {shotsOf, type Shots, type Target} from './shots';
+import {stitchName, type Span, type Work, type WorkedStitch} from '@loopling/craft';
+import type {Shots} from './shots';
 
 /** A stitch, or one of the moves between stitches that a pattern takes for granted. */
 export interface Move extends Shots {
@@ -16,91 +9,68 @@ export interface Move extends Shots {
   span?: Span;
 }
 
-const PURLED = new Set(['p', 'p2tog', 'ssp', 'pfb', 'm1p', 'm1lp', 'm1rp']);
-const LEAVES_YARN = new Set(['yo', 'hold', 'cast-on']);
+/** Follows one piece through its work, since what a move needs depends on those before it. */
+export interface Mover {
+  /** Null where any of the stitches cannot be shown. */
+  work(work: Work, stitches: WorkedStitch[]): Move[] | null;
+  /** The moves that a line asks for in words and not in stitches. */
+  words(text: string): Move[];
+}
 
-const between = (clip: string, count = 0): Move => ({
+export const between = (clip: string, count = 0): Move => ({
   clips: [clip],
   near: false,
   name: null,
   count,
 });
 
-const IN_WORDS: [RegExp, Partial<Record<Craft, string>>][] = [
-  [/\bjoin\b[^.]*\bthe round\b/i, {knit: 'join-knit-round'}],
-  [/\bfasten off\b/i, {crochet: 'fasten-off', knit: 'fasten-off-knit'}],
+/** A move with no clip of its own, shown by that of a relation. */
+export const likened = (name: string, clip: string, count = 0): Move => ({
+  clips: [clip],
+  near: true,
+  name,
+  count,
+});
+
+/** `count` is the total once it is made. Several stitches in one place are counted one by one. */
+export function stitchMoves(stitch: WorkedStitch, shots: Shots, count: number, where = ''): Move[] {
+  const {clips, near} = shots;
+  const {counts, span} = stitch;
+  if (counts < 2 || clips.length !== counts)
+    return [{clips, near, name: stitchName(stitch, 'us') + where, count, span}];
+  const name = stitchName({...stitch, makes: 1}, 'us') + where;
+  return clips.map((clip, at) => ({
+    clips: [clip],
+    near,
+    name,
+    count: count - counts + at + 1,
+    span,
+  }));
+}
+
+export function endsInTurn(work: Work) {
+  if (work.kind === 'setup' || /\b(not|never|without) turn/i.test(work.text)) return false;
+  return work.unit === 'row' || /\bturn\b/i.test(work.text);
+}
+
+export type Phrasebook = [words: RegExp, move: (text: string) => Move][];
+
+const SEWS_A_PART_ON = /\bsew\b(?![^.]*\b(buttons?|together|seams?)\b)[^.]*\b(to|on|onto)\b/i;
+
+const MAKING_UP: Phrasebook = [
   [
-    /\b(close|draw|pull|gather)\b[^.]*\b(hole|opening|shut|closed|tight)\b/i,
-    {crochet: 'close-toy'},
+    /(?<!\b(?:to|the|a) )\b(sew|seam|whip ?stitch)\b/i,
+    text => (SEWS_A_PART_ON.test(text) ? between('sew-on') : likened('sewing', 'sew-on')),
   ],
-  [/\b(sew|seam|whip ?stitch)\b/i, {crochet: 'sew-on', knit: 'sew-on'}],
-  [/\bweave in\b/i, {crochet: 'weave-in', knit: 'weave-in'}],
+  [/\bweave in\b/i, () => between('weave-in')],
 ];
 
-/** The moves that a line asks for in words and not in stitches, in the order that it does. */
-export const movesInWords = (text: string, craft: Craft): Move[] =>
-  IN_WORDS.map(([words, clips]) => ({at: text.search(words), clip: clips[craft]}))
+/** In the order that the line asks for them. */
+export const movesInWords = (text: string, ofCraft: Phrasebook) =>
+  [...ofCraft, ...MAKING_UP]
+    .map(([words, move]) => ({at: text.search(words), move}))
+    .filter(({at}) => at >= 0)
     .sort((a, b) => a.at - b.at)
-    .flatMap(({at, clip}) => (at >= 0 && clip ? between(clip) : []));
+    .map(({move}) => move(text));
 
-/** Follows a piece through its work, since what a move needs depends on those before it. */
-export function createMover(craft: Craft) {
-  let colour: string | null = null;
-  let below: 'chain' | 'ring' | 'stitches' = 'stitches';
-  let yarnInFront = false;
-
-  function lead(stitch: WorkedStitch): string[] {
-    const clips: string[] = [];
-    if (colour && stitch.colour && stitch.colour !== colour) clips.push(`change-colour-${craft}`);
-    colour = stitch.colour ?? colour;
-    if (stitch.into.kind === 'ring' && below !== 'ring' && stitch.role !== 'join')
-      clips.push('magic-ring');
-    if (stitch.into.kind === 'ring' || stitch.stitch === 'ring') below = 'ring';
-    const wanted = PURLED.has(stitch.stitch) || stitch.yarn === 'front';
-    if (craft === 'knit' && wanted !== yarnInFront && !LEAVES_YARN.has(stitch.stitch)) {
-      clips.push(wanted ? 'yarn-forward' : 'yarn-back');
-      yarnInFront = wanted;
-    }
-    return clips;
-  }
-
-  /** Null where any stitch of it cannot be shown. */
-  return function movesOf(work: Work, opensPiece: boolean): Move[] | null {
-    const stitches = work.stitches();
-    if (!stitches) return work.kind === 'row' ? null : [];
-    const [first] = stitches;
-    if (opensPiece) [colour, below] = [null, 'stitches'];
-    const isTurned = work.kind === 'row' && work.unit === 'row';
-    if (isTurned && first) yarnInFront = PURLED.has(first.stitch);
-
-    const moves =
-      opensPiece &&
-      (first?.stitch === 'cast-on' || (first?.stitch === 'ch' && !/magic/i.test(work.text)))
-        ? [between('slip-knot')]
-        : [];
-    let count = 0;
-    for (const stitch of stitches) {
-      for (const clip of lead(stitch)) moves.push(between(clip, count));
-      if (stitch.role === 'foundation') below = 'chain';
-      const target: Target =
-        below === 'chain' && stitch.into.kind === 'stitch' ? 'chain' : stitch.into.kind;
-      const closesChain = stitch.role === 'join' && work.kind === 'setup';
-      const form = formWorked(stitch);
-      const shots =
-        stitch.role === 'join'
-          ? between(closesChain ? 'chain-ring' : 'join-round')
-          : shotsOf(form, target);
-      if (!shots) return null;
-      if (closesChain) below = 'ring';
-      count += stitch.counts;
-      moves.push({...shots, name: stitchName(form, 'us'), count, span: stitch.span});
-    }
-
-    if (work.kind === 'setup') return moves;
-    if (moves.some(({clips}) => clips[0] === 'magic-ring'))
-      moves.push(between('close-ring', count));
-    if (isTurned) moves.push(between(`turn-${craft}`, count));
-    below = 'stitches';
-    return moves;
-  };
-}
+export const shows = (moves: Move[], clip: string) => moves.some(({clips}) => clips[0] === clip);

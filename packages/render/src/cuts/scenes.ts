@@ -1,5 +1,7 @@
 import {readSteps, type Instructions} from '@loopling/craft';
-import {createMover, movesInWords, type Move} from './moves';
+import {crochetMover} from './crochetMoves';
+import {knitMover} from './knitMoves';
+import type {Move} from './moves';
 
 /** A row, or a line between rows, with the moves that show it. */
 export interface Scene {
@@ -20,12 +22,12 @@ const SHOWN_OF_A_RUN = 4;
 /** Each step's scenes, in working order; null for a step with a stitch that cannot be shown. */
 export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
   const {craft, steps} = instructions;
-  const movesOf = createMover(craft);
-  let opensPiece = true;
+  const beginPiece = () => (craft === 'knit' ? knitMover() : crochetMover(instructions));
+  let mover = beginPiece();
 
   return readSteps(instructions).map((reading, stepIndex) => {
     const {piece} = steps[stepIndex]!;
-    opensPiece ||= piece !== undefined && piece !== steps[stepIndex - 1]?.piece;
+    if (piece !== undefined && piece !== steps[stepIndex - 1]?.piece) mover = beginPiece();
     const scenes: Scene[] = [];
     let [rowsDone, linesDone, shown] = [0, 0, true];
 
@@ -39,16 +41,16 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
     }
     function finishLinesBefore(lineIndex: number) {
       for (const {text, verdict} of reading.lines.slice(linesDone, lineIndex)) {
-        if (!verdict || /fasten off/i.test(text)) add(text, movesInWords(text, craft));
+        if (!verdict || /fasten off/i.test(text)) add(text, mover.words(text));
       }
       linesDone = Math.max(linesDone, lineIndex);
     }
 
     for (const work of reading.work()) {
       finishLinesBefore(work.lineIndex);
-      const moves = movesOf(work, opensPiece);
+      const stitches = work.stitches() ?? (work.kind === 'setup' ? [] : null);
+      const moves = stitches && mover.work(work, stitches);
       shown &&= moves !== null;
-      opensPiece &&= moves?.length === 0;
       if (work.kind === 'setup') add(work.text, moves ?? []);
       else {
         add(

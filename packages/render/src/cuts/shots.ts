@@ -6,7 +6,7 @@ export interface Shots {
   near: boolean;
 }
 
-const exactly = (...clips: string[]): Shots => ({clips, near: false});
+export const exactly = (...clips: string[]): Shots => ({clips, near: false});
 const nearly = (...clips: string[]): Shots => ({clips, near: true});
 const repeated = (count: number, ...clips: string[]) =>
   Array.from({length: count}, () => clips).flat();
@@ -57,45 +57,42 @@ const HEIGHTS: Partial<Record<StitchId, string>> = {
   trtr: 'tr',
 };
 
-/** Places that have a clip of their own. Elsewhere the hook goes in as it does under a V. */
+/** Places that have a clip of their own. Elsewhere the stitch is shown under a V, or in a space. */
 const INTO: Record<string, string> = {
   'sc ring': 'sc-in-ring',
   'sc chain': 'sc-in-chain',
   'sc space': 'sc-in-space',
-  'sc between': 'sc-in-space',
-  'dc ring': 'dc-in-space',
   'dc space': 'dc-in-space',
-  'dc between': 'dc-in-space',
   'sc back': 'sc-blo',
   'sc front': 'sc-flo',
   'hdc back': 'hdc-blo',
   'dc back': 'dc-blo',
 };
 
-export type Target = WorkedStitch['into']['kind'] | 'chain';
+export type Target = WorkedStitch['into']['kind'] | 'chain' | 'chain-ring';
+
+const HOLES: Target[] = ['space', 'between', 'ring', 'chain-ring'];
 
 function crochetShots(
   {stitch, uses = 1, makes = 1, loop, post}: StitchForm,
   base: string,
   target: Target,
 ): Shots {
-  const taller = base !== stitch;
+  const isHole = HOLES.includes(target);
   if (uses > 1) {
     const joined = base === 'tr' ? 'dc' : base;
-    return {clips: [`${joined}2tog`], near: joined !== stitch || uses > 2};
+    const near = joined !== stitch || uses > 2 || isHole || Boolean(loop ?? post);
+    return {clips: [`${joined}2tog`], near};
   }
-  const again = `${base}-same`;
   const placed = post ? `${post[0]}pdc` : INTO[`${base} ${loop ?? target}`];
-  const near = taller || (post ? base !== 'dc' : Boolean(loop) && !placed);
-  const first = placed ?? (uses === 0 && target === 'stitch' ? again : base);
+  const isElsewhere = isHole || target === 'chain' || Boolean(loop);
+  const near = base !== stitch || (post ? base !== 'dc' : isElsewhere && !placed);
+  const inHole = isHole ? (placed ?? INTO[`${base} space`]) : undefined;
+  const again = inHole ?? `${base}-same`;
+  const isAgain = uses === 0 && (target === 'stitch' || target === 'chain') && !post;
+  const first = inHole ?? (isAgain ? again : (placed ?? base));
   if (first === base && makes === 2 && base !== 'tr') return {clips: [`${base}-inc`], near};
-  return {
-    clips: [
-      first,
-      ...repeated(makes - 1, target === 'stitch' || target === 'chain' || !placed ? again : first),
-    ],
-    near,
-  };
+  return {clips: [first, ...repeated(makes - 1, again)], near};
 }
 
 /** Null for a stitch that no clip shows. */
