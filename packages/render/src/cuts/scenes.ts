@@ -1,7 +1,7 @@
 import {readSteps, type Instructions} from '@loopling/craft';
 import {crochetMover} from './crochetMoves';
 import {knitMover} from './knitMoves';
-import type {Move} from './moves';
+import type {Move, Mover} from './moves';
 
 /** A row, or a line between rows, with the moves that show it. */
 export interface Scene {
@@ -24,8 +24,9 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
   const {craft, steps} = instructions;
   const beginPiece = () => (craft === 'knit' ? knitMover() : crochetMover(instructions));
   let mover = beginPiece();
+  const lastWork = new Map<Mover, Move[]>();
 
-  return readSteps(instructions).map((reading, stepIndex) => {
+  const byStep = readSteps(instructions).map((reading, stepIndex) => {
     const {piece} = steps[stepIndex]!;
     if (piece !== undefined && piece !== steps[stepIndex - 1]?.piece) mover = beginPiece();
     const scenes: Scene[] = [];
@@ -51,6 +52,7 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
       const stitches = work.stitches() ?? (work.kind === 'setup' ? [] : null);
       const moves = stitches && mover.work(work, stitches);
       shown &&= moves !== null;
+      if (moves?.length !== 0) lastWork.set(mover, moves ?? []);
       if (work.kind === 'setup') add(work.text, moves ?? []);
       else {
         add(
@@ -65,6 +67,11 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
     finishLinesBefore(reading.lines.length);
     return shown ? scenes : null;
   });
+
+  // Nobody turns a piece that is finished.
+  for (const moves of lastWork.values())
+    if (moves.at(-1)?.clips[0] === `turn-${craft}`) moves.pop();
+  return byStep;
 }
 
 export const stitchesIn = (scenes: Scene[]) =>
