@@ -17,12 +17,13 @@ program
 
 const render = program
   .command('render')
-  .description('Render clips, covers or swatches into content/.')
+  .description('Render clips, covers, swatches or lesson results into content/.')
   .addCommand(renderClipsCommand);
 
 for (const [pictures, source] of [
   ['covers', 'pattern'],
   ['swatches', 'tutorial'],
+  ['results', 'lesson'],
 ] as const) {
   render
     .command(pictures)
@@ -39,7 +40,7 @@ for (const [pictures, source] of [
 
 program
   .command('check')
-  .description('Check pattern or tutorial files, or with none named, the whole catalogue.')
+  .description('Check pattern, tutorial or lesson files, or with none named, the whole catalogue.')
   .argument('[files...]')
   .action(async (files: string[]) => (await import('./verbs/check')).check(files));
 

@@ -1,5 +1,7 @@
 import type {Catalogue, PatternBody} from '@loopling/server/catalogue/items';
 import {patternIdOf, patternVideos, type Library} from '@loopling/server/videos';
+import {checkCourses} from '../courses/check';
+import {addCourse} from '../courses/items';
 import {addFilmed} from '../videos/filmed';
 import {readTechniques} from '../videos/techniques';
 import {addTutorials} from '../videos/tutorials';
@@ -44,6 +46,11 @@ export async function buildCatalogue(
       [coverName(file)]: coverPath(file),
     });
   }
+
+  const teaching = checkCourses(content, files, library, {partial: paths !== undefined});
+  if (teaching.problems.length > 0) throw new Error(teaching.problems.join('\n'));
+  for (const course of teaching.courses)
+    addCourse(catalogue, course, patterns.get(course.project.id)!, library);
 
   await addFilmed(catalogue, content, id => {
     const pattern = patterns.get(patternIdOf(id));

@@ -17,3 +17,5 @@ export function filesIn(folder: string, ending: RegExp) {
 
 export const patternPaths = (content: string) => filesIn(join(content, 'patterns'), /\.md$/);
 export const tutorialPaths = (content: string) => filesIn(join(content, 'tutorials'), /\.md$/);
+export const coursePaths = (content: string) => filesIn(join(content, 'courses'), /course\.yaml$/);
+export const lessonPaths = (content: string) => filesIn(join(content, 'courses'), /\.md$/);

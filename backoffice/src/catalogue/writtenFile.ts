@@ -12,7 +12,7 @@ interface Basics {
   gauge: Gauge;
 }
 
-interface Section {
+export interface Section {
   level: number;
   title: string;
   line: number;
@@ -40,7 +40,7 @@ function sectionsOf(lines: string[], firstLine: number) {
   return sections;
 }
 
-const textsOf = (section?: Section) => section?.entries.map(({text}) => text) ?? [];
+export const textsOf = (section?: Section) => section?.entries.map(({text}) => text) ?? [];
 
 function stretchesOf(sections: Section[]): Stretch[] {
   let within: Pick<Stretch, 'piece' | 'copies'> = {};
@@ -79,19 +79,26 @@ function blocksOf<Header>(lines: string[], headerSchema: z.ZodType<Header>) {
   };
 }
 
-/** Reads a header, written instructions and a picture block. Throws `Unreadable`. */
-export function readWrittenFile<Header extends Basics>(
-  path: string,
-  headerSchema: z.ZodType<Header>,
-) {
+/** A file's header, headed sections and picture block. Throws `Unreadable`. */
+export function readOutline<Header>(path: string, headerSchema: z.ZodType<Header>) {
   const id =
     idSchema.safeParse(basename(path, '.md')).data ??
     fail(1, "The file's name may hold only letters, digits and hyphens.");
   const blocks = blocksOf(readLines(path), headerSchema);
-  const header = blocks.header.value;
   const [opening, ...sections] = blocks.sections;
   if (opening?.level !== 1) fail(opening?.line ?? 1, 'Begin with "# Title".');
+  return {...blocks, path, id, opening, sections};
+}
 
+/** Reads an outline's sections as instructions. */
+export function readWork<Header extends Basics>({
+  path,
+  id,
+  opening,
+  sections,
+  ...blocks
+}: ReturnType<typeof readOutline<Header>>) {
+  const header = blocks.header.value;
   const under = (title: string) => sections.filter(section => section.title === title);
   const worked = sections.filter(({title}) => title !== NOTES && title !== SPECIAL_STITCHES);
   const wording: Omit<Instructions, 'steps'> = {
@@ -113,8 +120,6 @@ export function readWrittenFile<Header extends Basics>(
     instructions: own,
     pieces: piecesOf(own, header.gauge),
   }));
-  if (sized.some(({pieces}) => pieces.length === 0))
-    fail(opening.line, 'There are no stitches under any "## Piece" heading.');
 
   const lineNumbers = worked.flatMap(({entries}) => entries.map(({line}) => line));
   return {
@@ -136,6 +141,17 @@ export function readWrittenFile<Header extends Basics>(
         worked.find(({title}) => title.replace(/ \(.*/, '') === name)?.line ?? opening.line,
     },
   };
+}
+
+/** Reads a header, written instructions and a picture block. Throws `Unreadable`. */
+export function readWrittenFile<Header extends Basics>(
+  path: string,
+  headerSchema: z.ZodType<Header>,
+) {
+  const file = readWork(readOutline(path, headerSchema));
+  if (file.sized.some(({pieces}) => pieces.length === 0))
+    fail(file.lineOf.title, 'There are no stitches under any "## Piece" heading.');
+  return file;
 }
 
 export type WrittenFile = ReturnType<typeof readWrittenFile<Basics>>;

@@ -3,11 +3,14 @@ import {checkCalendar, checkContent} from '../catalogue/checks/catalogue';
 import {checkPattern} from '../catalogue/checks/pattern';
 import {CONTENT} from '../catalogue/folders';
 import {patternItem} from '../catalogue/patternItem';
+import {checkCourses, checkLesson} from '../courses/check';
 import {readTechniques} from '../videos/techniques';
 import {checkTutorial, checkTutorials} from '../videos/tutorials';
 
 function checkNamed(path: string) {
-  if (basename(resolve(path, '../..')) === 'tutorials') return checkTutorial(path).problems;
+  const shelf = basename(resolve(path, '../..'));
+  if (shelf === 'tutorials') return checkTutorial(path).problems;
+  if (shelf === 'courses') return checkLesson(path).problems;
   const {file, problems} = checkPattern(path);
   if (file && problems.length === 0) {
     const {id, minutes, finishedSize} = patternItem(file).body;
@@ -18,9 +21,13 @@ function checkNamed(path: string) {
 
 function checkEverything() {
   const {files, seasons, problems} = checkContent(CONTENT);
-  const tutorials = checkTutorials(CONTENT, readTechniques(CONTENT).library);
-  problems.push(...tutorials.problems);
-  console.log(`${files.length} patterns and ${tutorials.files.length} tutorials read.`);
+  const {library} = readTechniques(CONTENT);
+  const tutorials = checkTutorials(CONTENT, library);
+  const teaching = checkCourses(CONTENT, files, library);
+  problems.push(...tutorials.problems, ...teaching.problems);
+  console.log(
+    `${files.length} patterns, ${tutorials.files.length} tutorials and ${teaching.courses.length} courses read.`,
+  );
   return seasons ? [...problems, ...checkCalendar(CONTENT, files, seasons)] : problems;
 }
 

@@ -3,14 +3,23 @@ import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {basename, dirname, join} from 'node:path';
 import {contactSheet, renderCover} from '@loopling/render/pictures';
 import {checkPattern} from '../catalogue/checks/pattern';
-import {CONTENT, filesIn, patternPaths, tutorialPaths, WORK_FOLDER} from '../catalogue/folders';
+import {
+  CONTENT,
+  filesIn,
+  lessonPaths,
+  patternPaths,
+  tutorialPaths,
+  WORK_FOLDER,
+} from '../catalogue/folders';
 import {coverName} from '../catalogue/pictures';
+import {checkLesson} from '../courses/check';
 import {checkTutorial} from '../videos/tutorials';
 
 /** By their folder in the content. */
 const GALLERIES = {
   covers: {sourcesIn: patternPaths, check: checkPattern, print: {}},
   swatches: {sourcesIn: tutorialPaths, check: checkTutorial, print: {size: 400}},
+  results: {sourcesIn: lessonPaths, check: checkLesson, print: {size: 560}},
 };
 
 const idOf = (path: string) => basename(path).split('.')[0]!;
@@ -39,10 +48,12 @@ export async function renderPictures(
       process.exitCode = 1;
       continue;
     }
-    const cover = join(folder, coverName(file));
+    const {id, subject} = file;
+    if (!subject) continue;
+    const cover = join(folder, coverName({id, subject}));
     drawn.push(cover);
     if (existsSync(cover)) continue;
-    const picture = await renderCover(file.subject, {...print, draft});
+    const picture = await renderCover(subject, {...print, draft});
     await mkdir(dirname(cover), {recursive: true});
     await writeFile(cover, picture);
     console.log(JSON.stringify({cover: basename(cover), bytes: picture.length}));

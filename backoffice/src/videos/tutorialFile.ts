@@ -34,17 +34,22 @@ const SHELVES = [
 ] as const;
 
 /** A swatch is made in any yarn, so this only sets the scale of its picture. */
-const GAUGES = {knit: {stitches: 18, rows: 24}, crochet: {stitches: 16, rows: 17}};
+export const SWATCH_GAUGES = {knit: {stitches: 18, rows: 24}, crochet: {stitches: 16, rows: 17}};
+
+export const swatchColoursSchema = z.record(
+  z.string().regex(/^[A-H]$/),
+  z.string().regex(/^#[\da-f]{6}$/i),
+);
 
 const headerSchema = z
   .strictObject({
     craft: z.enum(CRAFTS),
     topic: z.enum(SHELVES.flatMap(({topics}) => topics)),
     multiple: z.strictObject({of: z.int().min(1), plus: z.int().min(0).default(0)}).optional(),
-    colours: z.record(z.string().regex(/^[A-H]$/), z.string().regex(/^#[\da-f]{6}$/i)),
+    colours: swatchColoursSchema,
     premium: z.boolean().default(false),
   })
-  .transform(header => ({...header, sizes: [], gauge: GAUGES[header.craft]}));
+  .transform(header => ({...header, sizes: [], gauge: SWATCH_GAUGES[header.craft]}));
 
 function widthNote({craft, multiple}: z.infer<typeof headerSchema>) {
   if (!multiple) return '';
