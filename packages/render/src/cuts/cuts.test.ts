@@ -122,12 +122,8 @@ describe('knitting', () => {
   });
 });
 
-test("a legend explains each colour of a video's clips once", () => {
-  const clips = ['k', 'change-colour-crochet', 'close-ring'].map(id => library.get(id));
-  const colours = new Set(clips.flatMap(({legend}) => legend.map(({colour}) => colour)));
-  expect(
-    cutTechniques(clips)
-      .legend.map(({colour}) => colour)
-      .sort(),
-  ).toEqual([...colours].sort());
+test('the legend is that of the clip on screen', () => {
+  const clips = ['k', 'close-ring', 'p'].map(id => library.get(id));
+  const {legends, legendChanges} = cutTechniques(clips);
+  expect(legendChanges.map(({legend}) => legends[legend])).toEqual(clips.map(({legend}) => legend));
 });
