@@ -10,6 +10,8 @@ interface Basics {
   craft: Craft;
   sizes: string[];
   gauge: Gauge;
+  /** Notes that follow from the header, to come before the written ones. */
+  notes?: string[];
 }
 
 export interface Section {
@@ -106,7 +108,7 @@ export function readWork<Header extends Basics>({
     terms: 'us',
     sizes: header.sizes,
     abbreviations: under(SPECIAL_STITCHES).flatMap(({entries}) => entries.map(definitionOf)),
-    notes: under(NOTES).flatMap(textsOf).join('\n'),
+    notes: [...(header.notes ?? []), ...under(NOTES).flatMap(textsOf)].join('\n'),
   };
   const instructions: Instructions = {
     ...wording,

@@ -41,23 +41,28 @@ export const swatchColoursSchema = z.record(
   z.string().regex(/^#[\da-f]{6}$/i),
 );
 
-const headerSchema = z
-  .strictObject({
-    craft: z.enum(CRAFTS),
-    topic: z.enum(SHELVES.flatMap(({topics}) => topics)),
-    multiple: z.strictObject({of: z.int().min(1), plus: z.int().min(0).default(0)}).optional(),
-    colours: swatchColoursSchema,
-    premium: z.boolean().default(false),
-  })
-  .transform(header => ({...header, sizes: [], gauge: SWATCH_GAUGES[header.craft]}));
+const typedSchema = z.strictObject({
+  craft: z.enum(CRAFTS),
+  topic: z.enum(SHELVES.flatMap(({topics}) => topics)),
+  multiple: z.strictObject({of: z.int().min(1), plus: z.int().min(0).default(0)}).optional(),
+  colours: swatchColoursSchema,
+  premium: z.boolean().default(false),
+});
 
-function widthNote({craft, multiple}: z.infer<typeof headerSchema>) {
-  if (!multiple) return '';
+function widthNotes({craft, multiple}: z.infer<typeof typedSchema>) {
+  if (!multiple) return [];
   const {of, plus} = multiple;
   const [verb, unit] = craft === 'knit' ? ['cast on', 'stitches'] : ['start with', 'chains'];
   const count = of === 1 ? `any number of ${unit}` : `a multiple of ${of} ${unit}`;
-  return `For another width, ${verb} ${count}${plus ? `, plus ${plus}` : ''}.`;
+  return [`For another width, ${verb} ${count}${plus ? `, plus ${plus}` : ''}.`];
 }
+
+const headerSchema = typedSchema.transform(header => ({
+  ...header,
+  sizes: [],
+  gauge: SWATCH_GAUGES[header.craft],
+  notes: widthNotes(header),
+}));
 
 /** Throws `Unreadable`. */
 export function readTutorialFile(path: string) {
@@ -66,13 +71,7 @@ export function readTutorialFile(path: string) {
   const {prefix, kind} = SHELVES.find(({topics}) => topics.some(each => each === header.topic))!;
   if (!id.startsWith(prefix))
     fail(lineOf.header('topic'), `Under this topic, the file's name must begin "${prefix}".`);
-  const notes = [widthNote(header), instructions.notes].filter(Boolean).join('\n');
-  const subject: Subject = {
-    instructions: {...instructions, notes},
-    colours: header.colours,
-    gauge: header.gauge,
-    picture,
-  };
+  const subject: Subject = {instructions, colours: header.colours, gauge: header.gauge, picture};
   return {...file, kind, subject};
 }
 

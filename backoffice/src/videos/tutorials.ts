@@ -40,7 +40,7 @@ function* checkRendered(file: TutorialFile, library: Library): Iterable<Problem>
       line: file.lineOf.title,
       cause: 'Its swatch is missing or stale. Run: npm run backoffice -- render swatches',
     };
-  for (const [step, scenes] of scenesOf(file.subject.instructions).entries()) {
+  for (const [step, scenes] of scenesOf(file.instructions).entries()) {
     const line = file.lineOf.steps[step]![0]!;
     if (!scenes) yield {line, cause: 'This step has a stitch that no clip shows.'};
     for (const clip of clipsIn(scenes ?? []))
@@ -48,33 +48,34 @@ function* checkRendered(file: TutorialFile, library: Library): Iterable<Problem>
   }
 }
 
+function tutorialItem(file: TutorialFile, library: Library) {
+  const {id, title, kind, description: summary, instructions} = file;
+  const {craft, topic, premium, colours} = file.header;
+  const imageUrl = pictureUrl(coverName(file));
+  const card = {id, title, kind, craft, topic, summary, premium, imageUrl};
+  return videoItem({...card, footage: {from: 'rows', instructions, colours}}, library);
+}
+
 /** Reads every tutorial, with whatever would be wrong for a user. */
 export function checkTutorials(content: string, library: Library) {
-  const checked = tutorialPaths(content).map(checkTutorial);
-  const files = checked.flatMap(({file, problems}) => (file && !problems.length ? file : []));
-  const problems = [
-    ...checked.flatMap(each => each.problems),
-    ...checkTwins(files),
-    ...files.flatMap(file =>
-      [...checkRendered(file, library)].map(problem => describe(file.path, problem)),
-    ),
-  ];
-  return {files, problems};
+  const files: TutorialFile[] = [];
+  const items: Catalogue['items'] = [];
+  // Each is finished before the next is begun, while the reader still remembers its rows.
+  const faults = tutorialPaths(content).flatMap(path => {
+    const {file, problems} = checkTutorial(path);
+    if (!file || problems.length > 0) return problems;
+    const missing = [...checkRendered(file, library)];
+    files.push(file);
+    if (missing.length === 0) items.push(tutorialItem(file, library));
+    return missing.map(problem => describe(path, problem));
+  });
+  return {files, items, problems: [...faults, ...checkTwins(files)]};
 }
 
 /** Adds each tutorial as the video of its rows, with its swatch. Any problem stops them all. */
 export function addTutorials(catalogue: Catalogue, content: string, library: Library) {
-  const {files, problems} = checkTutorials(content, library);
+  const {files, items, problems} = checkTutorials(content, library);
   if (problems.length > 0) throw new Error(problems.join('\n'));
-  for (const file of files) {
-    const {id, title, kind, description: summary} = file;
-    const {craft, topic, premium} = file.header;
-    const {instructions, colours} = file.subject;
-    const swatch = coverName(file);
-    const card = {id, title, kind, craft, topic, summary, premium, imageUrl: pictureUrl(swatch)};
-    catalogue.items.push(
-      videoItem({...card, footage: {from: 'rows', instructions, colours}}, library),
-    );
-    catalogue.files[swatch] = swatchPath(file);
-  }
+  catalogue.items.push(...items);
+  for (const file of files) catalogue.files[coverName(file)] = swatchPath(file);
 }
