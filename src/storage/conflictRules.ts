@@ -1,4 +1,5 @@
 import type {RecordKind, RecordOf} from '@loopling/contract';
+import {keepLostDesign} from './designs';
 import {keepLostProject} from './lostProjects';
 import type {Store} from './store';
 
@@ -13,6 +14,7 @@ interface ConflictRule<Stored> {
 }
 
 const conflictRules: {[Kind in RecordKind]?: ConflictRule<RecordOf<Kind>>} = {
+  design: {onConflict: keepLostDesign},
   project: {onConflict: keepLostProject},
   projectSteps: {partOf: 'project'},
   projectDetails: {partOf: 'project'},

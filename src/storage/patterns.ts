@@ -52,6 +52,7 @@ export function deletePatterns(store: Store, ids: readonly string[], withProject
     if (withProjects)
       for (const each of projectsOfPattern(store, id)) deleteProject(store, each.id);
     store.remove('pattern', id);
+    store.remove('design', id);
     store.settings.reset(unsavedEdits(id));
   }
   const after = keysInUse();

@@ -1,3 +1,4 @@
+export * from './charts';
 export * from './counter';
 export * from './document';
 export * from './guidance';

@@ -46,7 +46,7 @@ type Steps = Omit<ProjectSteps, 'id' | 'updatedAt'>;
 export function stepsOf(pattern: Pattern, size: number): Steps {
   const {craft, terms, sizes, abbreviations, notes, steps} = inSize(pattern, size);
   const source = {size, sizeName: pattern.sizes[size] ?? '', updatedAt: pattern.updatedAt};
-  return {craft, terms, sizes, abbreviations, notes, steps, source};
+  return {craft, terms, sizes, abbreviations, notes, steps, source, chart: pattern.chart};
 }
 
 /** The project is written last, so that no list ever shows one that has no steps. */

@@ -1,9 +1,11 @@
 import type {z} from 'zod';
+import {designRecords} from './design';
 import {lessonRecords} from './lesson';
 import {patternRecords} from './pattern';
 import {profileRecords} from './profile';
 import {projectRecords} from './project';
 
+export * from './design';
 export * from './lesson';
 export * from './pattern';
 export * from './profile';
@@ -14,6 +16,7 @@ export const recordSchemas = {
   ...profileRecords,
   ...patternRecords,
   ...projectRecords,
+  ...designRecords,
   ...lessonRecords,
 };
 

@@ -8,6 +8,7 @@ import {
 } from '@loopling/craft';
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../fields';
+import {pieceChartSchema} from './design';
 import {stampedSchema} from './stamped';
 
 export {PATTERN_LIMITS};
@@ -72,6 +73,7 @@ export const patternSchema = patternTextSchema.extend({
   publishedAt: instantSchema,
   /** Where a converted pattern came from: a file's name or an address, and its pages' media keys. */
   original: z.object({name: line, url: line.nullable(), pageKeys: listOf(idSchema)}).optional(),
+  chart: pieceChartSchema.optional(),
 });
 export type Pattern = z.infer<typeof patternSchema>;
 

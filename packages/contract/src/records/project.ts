@@ -1,6 +1,7 @@
 import {MAX_COUNT, MOVE_KINDS, type HistoryEntry, type StoredPosition} from '@loopling/craft';
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../fields';
+import {pieceChartSchema} from './design';
 import {instructionsSchema, PATTERN_LIMITS} from './pattern';
 import {stampedSchema} from './stamped';
 
@@ -75,6 +76,7 @@ export const projectStepsSchema = instructionsSchema.extend({
   source: z
     .object({size: count, sizeName: z.string().max(PATTERN_LIMITS.name), updatedAt: instantSchema})
     .optional(),
+  chart: pieceChartSchema.optional(),
 });
 export type ProjectSteps = z.infer<typeof projectStepsSchema>;
 

@@ -1,0 +1,15 @@
+export * from './areas';
+export * from './bands';
+export {refusalOf, sameBand, spreadChart, withRepeat} from './brackets';
+export * from './chart';
+export * from './counts';
+export * from './drawing';
+export * from './packing';
+export {fromOtherSide, PALETTES, plainStitchOf, shortName, type ChartStitch} from './palette';
+export * from './readChart';
+export {splitNotes} from './notes';
+export * from './revisions';
+export * from './stroke';
+export {withTypedRow, type TypingProblem} from './typedRow';
+export * from './writeChart';
+export * from './writeRow';

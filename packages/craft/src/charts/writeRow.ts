@@ -1,0 +1,114 @@
+import type {Terms} from '../pattern';
+import {stitchAbbreviation, STITCHES} from '../stitches';
+import {spreadOut} from './brackets';
+import {cellOf, inkedAt, type Inked} from './cells';
+import {isWrongSide, keyOf, yarnLetter, type Chart} from './chart';
+import {fromOtherSide, stitchByCode} from './palette';
+import {phraseStitches, stitchesInWords, type Voice} from './phrases';
+
+const chainFor = ({stitch}: Pick<Inked, 'stitch'>) =>
+  Math.max(1, STITCHES[stitch.form.stitch].turningChain);
+
+const ordinal = (number: number) => ({2: '2nd', 3: '3rd'})[number] ?? `${number}th`;
+
+/** A ring has no stitches to skip, join or pick a loop of: it takes plain ones, as many as are made. */
+const forRing = (stitches: Inked[]) =>
+  stitches.flatMap(({stitch, yarn}) => {
+    const plain = stitchByCode.get(stitch.code === 'ch' ? 'sc' : stitch.form.stitch)!;
+    return new Array<Inked>(stitch.makes).fill(inkedAt(cellOf(plain, yarn))!);
+  });
+
+/** "knit", or "dc in each st across", for a row of one simple stitch. */
+function evenRow(stitches: Inked[], {terms, wrongSide, toEnd}: Voice, place: string) {
+  const [first] = stitches;
+  if (!first || stitches.length < 2 || stitches.some(each => each !== first)) return null;
+  const {code, form, craft} = first.stitch;
+  const worked = wrongSide ? fromOtherSide(form) : form;
+  if (code === 'k' || code === 'p') return STITCHES[worked.stitch].name[terms];
+  if (craft === 'knit' || code !== form.stitch || code === 'ch' || code === 'skip') return null;
+  return `${stitchAbbreviation(worked, terms)} in each ${place} ${toEnd}`;
+}
+
+/** Says where round 1 of a tube goes, since a joined chain can also be worked over as a ring. */
+function fromFirstChain(stitches: Inked[], voice: Voice) {
+  const {uses, form} = stitches[0]!.stitch;
+  if (uses > 1 || form.stitch === 'ch' || form.stitch === 'skip')
+    return `starting in first ch, ${phraseStitches(stitches, voice)}`;
+  const first = phraseStitches(stitches.slice(0, 1), voice).replace(
+    /( in next st)?$/,
+    ' in first ch',
+  );
+  return [first, phraseStitches(stitches.slice(1), voice)].filter(Boolean).join(', ');
+}
+
+export type RowWriter = ReturnType<typeof createRowWriter>;
+
+/** Words a chart's rows. `y` is a row of the chart, and `number` says when it is being worked. */
+export function createRowWriter(chart: Chart, terms: Terms) {
+  const {craft, worked} = chart;
+  const columns = spreadOut(chart, 'columns');
+  const key = keyOf(chart);
+  const namesYarns = key.yarns.some(yarn => yarn > 0);
+  const spiral = worked === 'ring' && key.stitches.every(stitch => chainFor({stitch}) === 1);
+  const toEnd = craft === 'knit' ? 'to end' : worked === 'flat' ? 'across' : 'around';
+
+  /** In working order. */
+  function stitchesOf(y: number, number: number) {
+    const row = chart.rows[y] ?? '';
+    const stitches = columns.map(x => inkedAt(row, x)).filter(each => each !== undefined);
+    return isWrongSide(chart, number) ? stitches : stitches.reverse();
+  }
+
+  function crochetRow(stitches: Inked[], voice: Voice, isFirst: boolean) {
+    const chains = chainFor(stitches[0]!);
+    const lift = chains > 1 ? `ch ${chains} (does not count as a st)` : 'ch 1';
+    const even = evenRow(stitches, voice, isFirst ? 'ch' : 'st');
+    let body = even ?? phraseStitches(stitches, voice);
+    if (worked === 'flat')
+      return isFirst
+        ? `starting in ${ordinal(chains + 1)} ch from hook, ${body}`
+        : `${lift}, turn, ${body}`;
+    if (isFirst && worked === 'ring') {
+      const inRing = phraseStitches(forRing(stitches), {...voice, toEnd: null});
+      body = `${inRing.includes(',') ? `(${inRing})` : inRing} in ring`;
+    } else if (isFirst && !even) body = fromFirstChain(stitches, voice);
+    return spiral ? body : `${lift}, ${body}, join`;
+  }
+
+  return {
+    key,
+    spiral,
+
+    /** The line before row 1, which is row `y` and takes `uses` stitches. */
+    beginning(y: number, uses: number) {
+      const stitches = stitchesOf(y, 1);
+      const yarn = stitches.find(({stitch}) => stitch.takesYarn)?.yarn ?? 0;
+      const words =
+        craft === 'knit'
+          ? `cast on ${stitchesInWords(uses)}${worked === 'flat' ? '' : ' and join in the round, taking care not to twist'}`
+          : {
+              flat: `ch ${uses + chainFor(stitches[0]!)}`,
+              round: `ch ${uses} and join with a sl st to the first ch, taking care not to twist`,
+              ring: 'make a magic ring',
+            }[worked];
+      return namesYarns
+        ? `With ${yarnLetter(yarn)}, ${words}.`
+        : `${words[0]!.toUpperCase()}${words.slice(1)}.`;
+    },
+
+    /** Without label or total. Empty for a row of no stitches. */
+    write(y: number, number: number): string {
+      const stitches = stitchesOf(y, number);
+      if (stitches.length === 0) return '';
+      const yarns = new Set(stitches.filter(each => each.stitch.takesYarn).map(({yarn}) => yarn));
+      const voice = {terms, toEnd, wrongSide: isWrongSide(chart, number), coloured: yarns.size > 1};
+      const words =
+        craft === 'knit'
+          ? (evenRow(stitches, voice, 'st') ?? phraseStitches(stitches, voice))
+          : crochetRow(stitches, voice, number === 1);
+      return namesYarns && yarns.size === 1
+        ? `with ${yarnLetter([...yarns][0]!)}, ${words}`
+        : words;
+    },
+  };
+}

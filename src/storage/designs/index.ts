@@ -1,0 +1,2 @@
+export * from './draft';
+export {copyAsChart, copyAsText, createDesign, keepLostDesign} from './lifecycle';

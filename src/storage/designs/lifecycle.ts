@@ -1,0 +1,94 @@
+import {DESIGN_LIMITS, pieceChartSchema, type CanvasDesign, type Pattern} from '@loopling/contract';
+import {packChart, yarnLetter, type Chart, type ChartedPiece} from '@loopling/craft';
+import {NO_SURROUNDINGS, writtenPattern, type Surroundings} from '@utils/canvas/writtenPattern';
+import {coloursFor} from '@utils/canvas/yarns';
+import {scatter} from '@utils/hash';
+import {coverKeysOf, mediaPath} from '@utils/pattern/pictures';
+import {sameJson} from '../json';
+import type {Store} from '../store';
+
+export interface Sheet {
+  title: string;
+  notes: string;
+  chart: Chart;
+}
+
+/** Writes a design's pattern, unless the stored one is up to date. */
+export function writePattern(store: Store, design: CanvasDesign, around?: Surroundings): Pattern {
+  const old = store.get('pattern', design.id);
+  if (
+    old &&
+    old.updatedAt >= design.updatedAt &&
+    sameJson(old.chart, pieceChartSchema.parse(design))
+  )
+    return old;
+  return store.save('pattern', {
+    ...writtenPattern(design, old ?? around ?? NO_SURROUNDINGS),
+    publishedAt: old?.publishedAt ?? store.now(),
+  });
+}
+
+export function createDesign(
+  store: Store,
+  {chart, ...fields}: Sheet & Pick<CanvasDesign, 'id' | 'piece'>,
+  around: Partial<Surroundings>,
+) {
+  const design = store.save('design', {
+    ...fields,
+    ...packChart(chart),
+    userId: null,
+    patternId: fields.id,
+  });
+  writePattern(store, design, {...NO_SURROUNDINGS, ...around});
+  return design;
+}
+
+/** A copy keeps its designer's name, source and copyright line. */
+const ownCopyOf = ({chart, ...pattern}: Pattern) => ({
+  ...pattern,
+  source: 'designed' as const,
+  ownerId: null,
+  premium: false,
+  collectionIds: [],
+  imageUrls: coverKeysOf(pattern).map(mediaPath),
+});
+
+type Naming = Pick<Pattern, 'id' | 'title'>;
+
+export const copyAsText = (store: Store, pattern: Pattern, naming: Naming) =>
+  store.save('pattern', {...ownCopyOf(pattern), ...naming, publishedAt: store.now()});
+
+/** A copy of the whole pattern, in which one piece is drawn. */
+export function copyAsChart(
+  store: Store,
+  pattern: Pattern,
+  naming: Naming,
+  {piece, chart, yarnNames, remarks}: ChartedPiece,
+) {
+  const renamed = yarnNames.flatMap((name, yarn) =>
+    name && name !== yarnLetter(yarn) ? `In the chart, yarn ${yarnLetter(yarn)} is ${name}.` : [],
+  );
+  const notes = [pattern.notes, ...renamed, ...remarks].filter(Boolean).join('\n');
+  const dyed = {...chart, yarns: coloursFor(yarnNames, pattern.materials)};
+  return createDesign(
+    store,
+    {...naming, piece, notes, chart: dyed},
+    {...ownCopyOf(pattern), imageUrls: []},
+  );
+}
+
+export const contentOf = (design: CanvasDesign) =>
+  JSON.stringify([design.title, design.notes, pieceChartSchema.parse(design)]);
+
+const SECOND = ' (2)';
+
+/** The copy's id comes from its content, so every device that keeps it keeps the same one. */
+export function keepLostDesign(store: Store, loser: CanvasDesign, winner: CanvasDesign | null) {
+  const content = contentOf(loser);
+  const id = `${loser.id.slice(0, 80)}-${scatter(content).toString(36).slice(2)}`;
+  if ((winner && contentOf(winner) === content) || store.get('design', id)) return;
+  const roomy = loser.title.length + SECOND.length <= DESIGN_LIMITS.title;
+  const title = roomy ? loser.title + SECOND : loser.title;
+  const copy = store.save('design', {...loser, id, title, patternId: id, edits: undefined});
+  writePattern(store, copy, store.get('pattern', loser.id));
+}
