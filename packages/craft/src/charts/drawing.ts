@@ -21,7 +21,7 @@ const GRID = '#7d7673';
 const BOLD_EVERY = 10;
 
 /** Black or white, whichever shows better on a `#rrggbb` colour. */
-export function inkOn(colour: string) {
+function inkOn(colour: string) {
   const light = [0.2126, 0.7152, 0.0722].reduce(
     (sum, share, at) =>
       sum + share * (parseInt(colour.slice(1 + 2 * at, 3 + 2 * at), 16) / 255) ** 2.2,
@@ -60,13 +60,13 @@ function stampOf(index: number) {
   return stamps[index];
 }
 
-function gridOf(chart: Chart, {left, right, bottom, top}: Area, every: number) {
+function gridOf(chart: Chart, {left, right, bottom, top}: Area) {
   const [width, height] = [widthOf(chart), chart.rows.length];
   let d = '';
   for (let x = left; x <= right + 1; x++)
-    if (x === 0 || (width - x) % every === 0) d += `M${x - left} 0v${top - bottom + 1}`;
+    if (x === 0 || (width - x) % BOLD_EVERY === 0) d += `M${x - left} 0v${top - bottom + 1}`;
   for (let y = bottom; y <= top + 1; y++)
-    if (y === height || y % every === 0) d += `M0 ${top + 1 - y}h${right - left + 1}`;
+    if (y === height || y % BOLD_EVERY === 0) d += `M0 ${top + 1 - y}h${right - left + 1}`;
   return d;
 }
 
@@ -81,7 +81,7 @@ export interface Drawing {
 export function drawChart(chart: Chart, area: Area, {detail, gap}: Drawing): ChartPath[] {
   const plain = plainStitchOf(chart.craft);
   const inks = chart.yarns.map(inkOn);
-  const [grounds, strokes, fills] = [{}, {}, {}] as [Layer, Layer, Layer];
+  const [grounds, edges, strokes, fills] = [{}, {}, {}, {}] as [Layer, Layer, Layer, Layer];
   const add = (layer: Layer, colour: string, d: string) =>
     (layer[colour] = (layer[colour] ?? '') + d);
 
@@ -99,10 +99,11 @@ export function drawChart(chart: Chart, area: Area, {detail, gap}: Drawing): Cha
         run = {from: x, colour};
       }
       const ink = stitch?.takesYarn ? inks[yarn]! : INKS.dark;
+      if (detail === 'symbols') add(edges, ink, block(x, x + (stitch?.cells ?? 1)));
       if (stitch && detail === 'symbols') {
         const {stroke, fill} = stampOf(stitch.index);
         // The plain stitch is faint, so that the pattern stands out from its ground.
-        if (stroke) add(strokes, stitch === plain ? `${ink}70` : ink, moveTo(x) + stroke);
+        if (stroke) add(strokes, stitch === plain ? `${ink}58` : ink, moveTo(x) + stroke);
         if (fill) add(fills, ink, moveTo(x) + fill);
       } else if (stitch && stitch !== plain) add(fills, `${ink}48`, block(x, x + stitch.cells));
       x += stitch?.cells ?? 1;
@@ -120,10 +121,8 @@ export function drawChart(chart: Chart, area: Area, {detail, gap}: Drawing): Cha
   const near = detail === 'symbols';
   return [
     ...filled(grounds),
-    ...(near ? [line(gridOf(chart, area, 1), `${GRID}70`, 0.03)] : []),
-    ...(detail === 'picture'
-      ? []
-      : [line(gridOf(chart, area, BOLD_EVERY), GRID, near ? 0.045 : 0.12)]),
+    ...Object.entries(edges).map(([ink, d]) => line(d, `${ink}38`, 0.03)),
+    ...(detail === 'picture' ? [] : [line(gridOf(chart, area), GRID, near ? 0.045 : 0.12)]),
     ...filled(fills),
     ...Object.entries(strokes).map(([ink, d]) => line(d, ink, 0.07)),
   ];

@@ -1,7 +1,7 @@
 import type {Terms} from '../pattern';
 import {stitchAbbreviation, STITCHES} from '../stitches';
 import {spreadOut} from './brackets';
-import {cellOf, inkedAt, type Inked} from './cells';
+import {cellOf, inkedAt, kindsIn, type Inked} from './cells';
 import {isWrongSide, keyOf, yarnLetter, type Chart} from './chart';
 import {fromOtherSide, stitchByCode} from './palette';
 import {phraseStitches, stitchesInWords, type Voice} from './phrases';
@@ -29,16 +29,16 @@ function evenRow(stitches: Inked[], {terms, wrongSide, toEnd}: Voice, place: str
   return `${stitchAbbreviation(worked, terms)} in each ${place} ${toEnd}`;
 }
 
-/** Says where round 1 of a tube goes, since a joined chain can also be worked over as a ring. */
-function fromFirstChain(stitches: Inked[], voice: Voice) {
-  const {uses, form} = stitches[0]!.stitch;
-  if (uses > 1 || form.stitch === 'ch' || form.stitch === 'skip')
-    return `starting in first ch, ${phraseStitches(stitches, voice)}`;
-  const first = phraseStitches(stitches.slice(0, 1), voice).replace(
-    /( in next st)?$/,
-    ' in first ch',
-  );
-  return [first, phraseStitches(stitches.slice(1), voice)].filter(Boolean).join(', ');
+/** A first row, which names the chain that its first stitch goes in. */
+function fromChain(chain: string, stitches: Inked[], voice: Voice) {
+  const {uses, code} = stitches[0]!.stitch;
+  const first = phraseStitches(stitches.slice(0, 1), voice);
+  const placed =
+    uses > 1 || code === 'ch' || code === 'skip'
+      ? `starting in ${chain}, ${first}`
+      : first.replace(/( in next st)?$/, ` in ${chain}`);
+  const rest = evenRow(stitches, voice, 'ch') ?? phraseStitches(stitches.slice(1), voice);
+  return rest ? `${placed}, ${rest}` : placed;
 }
 
 export type RowWriter = ReturnType<typeof createRowWriter>;
@@ -49,7 +49,8 @@ export function createRowWriter(chart: Chart, terms: Terms) {
   const columns = spreadOut(chart, 'columns');
   const key = keyOf(chart);
   const namesYarns = key.yarns.some(yarn => yarn > 0);
-  const spiral = worked === 'ring' && key.stitches.every(stitch => chainFor({stitch}) === 1);
+  const spiral =
+    worked === 'ring' && kindsIn(chart.rows.slice(0, 1)).every(each => chainFor(each) === 1);
   const toEnd = craft === 'knit' ? 'to end' : worked === 'flat' ? 'across' : 'around';
 
   /** In working order. */
@@ -62,16 +63,16 @@ export function createRowWriter(chart: Chart, terms: Terms) {
   function crochetRow(stitches: Inked[], voice: Voice, isFirst: boolean) {
     const chains = chainFor(stitches[0]!);
     const lift = chains > 1 ? `ch ${chains} (does not count as a st)` : 'ch 1';
-    const even = evenRow(stitches, voice, isFirst ? 'ch' : 'st');
-    let body = even ?? phraseStitches(stitches, voice);
-    if (worked === 'flat')
-      return isFirst
-        ? `starting in ${ordinal(chains + 1)} ch from hook, ${body}`
-        : `${lift}, turn, ${body}`;
-    if (isFirst && worked === 'ring') {
+    if (isFirst && worked === 'flat')
+      return fromChain(`${ordinal(chains + 1)} ch from hook`, stitches, voice);
+    let body;
+    if (!isFirst) body = evenRow(stitches, voice, 'st') ?? phraseStitches(stitches, voice);
+    else if (worked === 'round') body = fromChain('first ch', stitches, voice);
+    else {
       const inRing = phraseStitches(forRing(stitches), {...voice, toEnd: null});
       body = `${inRing.includes(',') ? `(${inRing})` : inRing} in ring`;
-    } else if (isFirst && !even) body = fromFirstChain(stitches, voice);
+    }
+    if (worked === 'flat') return `${lift}, turn, ${body}`;
     return spiral ? body : `${lift}, ${body}, join`;
   }
 

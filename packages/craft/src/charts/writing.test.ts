@@ -43,7 +43,7 @@ describe('a chart as text', () => {
     );
     expect(writeChart(drawn(['scblo fpdc sc', 'sc sc sc']), 'uk').slice(0, 3)).toEqual([
       'Ch 4.',
-      'Row 1 (RS): starting in 2nd ch from hook, dc in each ch across. (3 sts)',
+      'Row 1 (RS): 1 dc in 2nd ch from hook, dc in each ch across. (3 sts)',
       'Row 2 (WS): ch 1, turn, 1 dc FLO, 1 BPtr, 1 dc. (3 sts)',
     ]);
     expect(writeChart(drawn(['p p', 'k k', 'p p', 'k k']), 'us')[1]).toBe(

@@ -27,10 +27,11 @@ export function patternFrom(craft, lines, terms = 'us') {
   return {...wording, steps: composeSteps([{lines}], wording)};
 }
 
-/** A row that takes exactly `available` stitches: a motif over and over, between plain edges. */
+/** A row that takes exactly `available` stitches: a motif over and over, then plain ones. */
 function rowOn(available, motif, plain) {
-  const cells = [cellOf(plain, 0)];
-  let [left, made] = [available - 2, 2];
+  const edged = motif[0][0].uses === 0 || ['ch', 'skip'].includes(motif[0][0].code);
+  const cells = edged ? [cellOf(plain, 0)] : [];
+  let [left, made] = [available - 1 - cells.length, 1 + cells.length];
   for (let at = 0; at < 30; at++) {
     const [stitch, yarn] = motif[at % motif.length];
     if (stitch.uses > left || made + left > 40) break;
