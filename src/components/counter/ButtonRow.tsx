@@ -1,4 +1,4 @@
-import {PillButton, RoundButton, type Action} from '@components/common';
+import {PillButton, RoundButton, type Action, EdgePanel} from '@components/common';
 import type {Tracker} from '@hooks/tracker/useTracker';
 import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/clock';
@@ -8,7 +8,6 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import {memo, useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {EdgePanel} from './EdgePanel';
 import {HistoryLines} from './HistoryLines';
 import {TOUCH} from './touch';
 

@@ -1,8 +1,7 @@
-import {AppText} from '@components/common';
+import {AppText, Swatches} from '@components/common';
 import {REMINDER_COLOURS} from '@constants/reminderColours';
-import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import ColorPicker, {HueSlider} from 'reanimated-color-picker';
 
 const NAMES = Object.keys(REMINDER_COLOURS) as (keyof typeof REMINDER_COLOURS)[];
@@ -15,25 +14,15 @@ export function ColourChoice({value, onChange}: {value: string; onChange(colour:
       <AppText variant="label" colour="muted">
         {label}
       </AppText>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-        {NAMES.map(name => {
-          const colour = REMINDER_COLOURS[name];
-          return (
-            <Pressable
-              key={name}
-              role="radio"
-              aria-label={t(`tracker.reminders.colours.${name}`)}
-              aria-checked={colour === value}
-              onPress={() => onChange(colour)}
-              className={clsx(
-                'h-11 w-11 rounded-full border-2 p-1 active:opacity-60',
-                colour === value ? 'border-ink' : 'border-transparent',
-              )}>
-              <View className="flex-1 rounded-full" style={{backgroundColor: colour}} />
-            </Pressable>
-          );
-        })}
-      </View>
+      <Swatches
+        label={label}
+        options={NAMES.map(name => ({
+          value: REMINDER_COLOURS[name],
+          label: t(`tracker.reminders.colours.${name}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
       <ColorPicker
         value={value}
         sliderThickness={44}

@@ -1,3 +1,4 @@
+import {EdgePanel} from '@components/common';
 import type {Tracker} from '@hooks/tracker/useTracker';
 import type {ExtraCounter} from '@loopling/contract';
 import {checkableRows} from '@loopling/craft';
@@ -5,7 +6,6 @@ import Tally5 from 'lucide-react-native/icons/tally-5';
 import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {EdgePanel} from './EdgePanel';
 import {NextStitchLine, nextStitchLine} from './NextStitchLine';
 import {Stepper} from './Stepper';
 

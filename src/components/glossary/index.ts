@@ -1,2 +1,3 @@
 export * from './GlossaryText';
+export * from './StitchMark';
 export * from './TermDialog';
