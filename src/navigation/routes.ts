@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@screens/SignInScreen';
 import {WelcomeScreen} from '@screens/WelcomeScreen';
 import {accountScreens} from './areas/account';
+import {canvasScreens} from './areas/canvas';
 import {learnScreens} from './areas/learn';
 import {libraryScreens} from './areas/library';
 import {patternScreens} from './areas/patterns';
@@ -23,6 +24,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...accountScreens,
+        ...canvasScreens,
         ...learnScreens,
         ...libraryScreens,
         ...patternScreens,

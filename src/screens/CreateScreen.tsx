@@ -1,3 +1,4 @@
+import {CanvasInvitation, NewChartDialog} from '@components/canvas';
 import {AppText, Banner, LinkRow, Page, RowGroup, Screen, Section} from '@components/common';
 import {Allowance, ConversionCard, DiscardDraftDialog, InputTiles} from '@components/converter';
 import {PatternCard} from '@components/pattern';
@@ -9,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 export function CreateScreen() {
   const {t} = useTranslation();
   const create = useCreate();
-  const {recent, discard} = create;
+  const {recent, discard, newDesign} = create;
   return (
     <Screen title={t('common.tabs.Create')} actions={<ProfileButton />}>
       <Page>
@@ -32,6 +33,9 @@ export function CreateScreen() {
           </AppText>
           <InputTiles onPick={create.convert} />
           <Allowance left={create.left} />
+        </Section>
+        <Section title={t('canvas.create.heading')}>
+          <CanvasInvitation onPress={newDesign.ask} />
         </Section>
         {recent.patterns.length > 0 ? (
           <Section
@@ -57,6 +61,7 @@ export function CreateScreen() {
           </RowGroup>
         )}
       </Page>
+      {newDesign.question && <NewChartDialog {...newDesign.question} />}
       {discard.question && <DiscardDraftDialog {...discard.question} />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {useNewDesign} from '@hooks/canvas/useNewDesign';
 import {useOnline, useSetting, useStore} from '@hooks/data';
 import {useOwnPatterns} from '@hooks/patterns/useOwnPatterns';
 import type {ConversionInput} from '@loopling/contract';
@@ -28,6 +29,7 @@ export function useCreate() {
         ? navigation.navigate('Review', {conversionId})
         : navigation.navigate('Converter', {conversionId}),
     discard,
+    newDesign: useNewDesign(),
     openPattern: (patternId: string) => navigation.navigate('Pattern', {patternId}),
     openMyPatterns: () => navigation.navigate('MyPatterns'),
   };

@@ -2,7 +2,7 @@ export const converter = {
   create: {
     pitch: 'Loopling reads every row, checks the stitch counts and sets up your counters.',
     unfinished: 'Not saved yet',
-    noPatterns: 'Patterns that you convert are kept here.',
+    noPatterns: 'Patterns that you convert or draw are kept here.',
   },
   title: 'Convert a pattern',
   inputs: 'Where the pattern is',

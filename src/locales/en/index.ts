@@ -1,4 +1,5 @@
 export {account} from './account';
+export {canvas} from './canvas';
 export {common} from './common';
 export {converter} from './converter';
 export {errors} from './errors';
