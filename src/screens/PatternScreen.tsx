@@ -1,3 +1,4 @@
+import {CustomiseDialog} from '@components/canvas';
 import {
   Card,
   HeaderButton,
@@ -34,6 +35,7 @@ import {isFromCatalogue} from '@utils/pattern/provenance';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
@@ -57,7 +59,7 @@ function BesideSave({pattern, main}: {pattern: PatternCard; main: Action}) {
 function PatternDetail({pattern}: {pattern: Pattern}) {
   const {t} = useTranslation();
   const detail = usePatternDetail(pattern);
-  const {shown, outline, openOriginal, printing} = detail;
+  const {shown, outline, openOriginal, printing, customising} = detail;
   const start = {label: t('patterns.detail.start'), onPress: detail.start};
 
   const actions = (
@@ -112,6 +114,16 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
           ))}
         </Section>
       )}
+      {customising && (
+        <RowGroup>
+          <LinkRow
+            icon={PencilRuler}
+            label={t('canvas.customise.action')}
+            detail={t('canvas.customise.detail')}
+            onPress={customising.start}
+          />
+        </RowGroup>
+      )}
       <PatternFacts pattern={isFromCatalogue(shown) ? {...shown, ...IN_THE_INTRO} : shown} />
       <Section title={t('patterns.detail.steps')}>
         <Card>
@@ -153,6 +165,7 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
       {detail.sizeQuestion && (
         <SizeDialog sizes={pattern.sizes} shown={detail.size} {...detail.sizeQuestion} />
       )}
+      {customising?.question && <CustomiseDialog {...customising.question} />}
       {printing.question && <PrintDialog {...printing.question} />}
       {detail.deleteQuestion && <DeletePatternsDialog {...detail.deleteQuestion} />}
     </Screen>

@@ -1,15 +1,19 @@
 import {patternTextSchema} from '@loopling/contract';
-import {retarget} from '@loopling/craft';
+import {chartInstructions, retarget, unpackChart} from '@loopling/craft';
 import {createConverter} from '@loopling/server/extraction';
 import {chromium} from '@playwright/test';
+import {chartFigures} from '@utils/print/chartFigures';
 import {leafletHtml} from '@utils/print/leaflet';
+import {createInstance} from 'i18next';
 import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {basename, join} from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {buildCatalogue} from '../../backoffice/src/catalogue/build';
 import {CONTENT, patternPaths} from '../../backoffice/src/catalogue/folders';
+import {canvas} from '../../src/locales/en/canvas';
 import {launchOptions} from '../support/browser';
+import {crowdedChart} from '../support/charts';
 
 const SPREAD = 30;
 
@@ -91,4 +95,17 @@ test('steps that open and close every page alike are not taken for running heads
     Array(6).fill([...rows, 'Put it aside.'].join('\n')),
   );
   expect(onPaper(await printedAndConverted(pattern))).toEqual(pattern);
+});
+
+test('a design converts back unchanged, past its chart and key', async () => {
+  const t = await createInstance().init({lng: 'en', resources: {en: {translation: {canvas}}}});
+  const brackets = [
+    {axis: 'columns', from: 2, to: 5, times: 2},
+    {axis: 'rows', from: 2, to: 5, times: 3},
+  ];
+  const chart = unpackChart({...crowdedChart('knit', 12), worked: 'flat', brackets});
+  const pattern = onPaper({...patterns[0], ...chartInstructions(chart, 'us')});
+  const converted = await printedAndConverted(pattern, {figures: chartFigures(t, chart, 'us')});
+  expect(await page.locator('figcaption').allInnerTexts()).toEqual(['Chart', 'Key']);
+  expect(onPaper(converted)).toEqual(pattern);
 });

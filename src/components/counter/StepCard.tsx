@@ -1,3 +1,4 @@
+import {FollowedChart} from '@components/canvas';
 import type {Term} from '@components/glossary';
 import type {Tracker} from '@hooks/tracker/useTracker';
 import {useTheme} from '@styles/ThemeContext';
@@ -61,6 +62,11 @@ export function StepCard({tracker, size}: Props) {
             onVisit={visit}
             onWatch={tracker.watchRow}
           />
+          {tracker.chart && size === 'roomy' && (
+            <View className="h-20 border-b border-line">
+              <FollowedChart chart={tracker.chart} number={standing.row?.number ?? null} />
+            </View>
+          )}
           {lines}
           <Fade />
         </>

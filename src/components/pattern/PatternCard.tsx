@@ -26,7 +26,7 @@ export function PatternCard({pattern, picture, selected, onPress, onLongPress}: 
       onLongPress={onLongPress}
       className={clsx(CARD, 'flex-row items-center gap-3 p-3 active:opacity-60')}>
       {selected !== undefined && <TickMark ticked={selected} />}
-      <Cover uri={picture} size={76} />
+      <Cover uri={picture} chart={pattern.chart} size={76} />
       <View className="flex-1">
         <AppText variant="caption" colour="muted">
           {t(`common.craft.${craft}`)} · {t(`patterns.source.${source}`)}

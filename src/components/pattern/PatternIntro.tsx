@@ -1,5 +1,7 @@
+import {ChartFabric} from '@components/canvas/ChartFabric';
 import {AppText, Badge, CARD, LinkRow} from '@components/common';
 import type {Pattern} from '@loopling/contract';
+import {chartOf} from '@utils/canvas/charts';
 import {isFromCatalogue, provenanceOf} from '@utils/pattern/provenance';
 import {Image} from 'expo-image';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -19,6 +21,11 @@ export function PatternIntro({pattern, cover, onOpenOriginal}: Props) {
   const picture = {source: {uri: cover}, cachePolicy: 'memory', alt: ''} as const;
   return (
     <View className={CARD}>
+      {pattern.chart && (
+        <View className="items-center bg-dye-100 py-3">
+          <ChartFabric chart={chartOf(pattern.chart)} width={272} height={216} />
+        </View>
+      )}
       {imageUrls.length > 0 && (
         <View aria-hidden className="h-64 overflow-hidden bg-dye-100">
           {cover && (

@@ -1,4 +1,5 @@
 import {usePreferences} from '@hooks/account/usePreferences';
+import {useCustomise} from '@hooks/canvas/useCustomise';
 import {useAttempt} from '@hooks/common';
 import {useRecords, useServices, useStore} from '@hooks/data';
 import {useVideoLinks} from '@hooks/learn/useVideoLinks';
@@ -64,7 +65,11 @@ export function usePatternDetail(pattern: Pattern) {
     sizeQuestion: askingSize ? {onPick: startInSize, onClose: () => setAskingSize(false)} : null,
     openOriginal: useOpenOriginal(pattern),
     printing: usePrinting(shown),
-    edit: () => navigation.navigate('EditPattern', {patternId: pattern.id}),
+    customising: useCustomise(shown),
+    edit: () =>
+      pattern.chart
+        ? navigation.navigate('Canvas', {designId: pattern.id}, {pop: true})
+        : navigation.navigate('EditPattern', {patternId: pattern.id}),
     askToDelete: () => deletion.ask([pattern]),
     deleteQuestion: deletion.question,
     back: () => navigation.goBack(),

@@ -2,9 +2,11 @@ import {useAttempt, useNotify} from '@hooks/common';
 import {useMedia, useServices} from '@hooks/data';
 import type {Pattern} from '@loopling/contract';
 import type {Printer} from '@services/services';
+import {chartOf} from '@utils/canvas/charts';
 import {formatEstimate} from '@utils/dates';
 import {coverKeysOf} from '@utils/pattern/pictures';
 import {isFromCatalogue, provenanceOf} from '@utils/pattern/provenance';
+import {chartFigures} from '@utils/print/chartFigures';
 import {leafletHtml} from '@utils/print/leaflet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -48,6 +50,7 @@ export function usePrinting(pattern: Pattern) {
         introduction: introduction(),
         smallPrint: provenanceOf(pattern),
         pictures: await pictures(),
+        figures: pattern.chart && chartFigures(t, chartOf(pattern.chart), pattern.terms),
         footer: {
           name: t('common.appName'),
           page: t('library.print.page'),

@@ -6,6 +6,7 @@ import {standingAt, whereabouts} from '@loopling/craft';
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import type {VoiceProblem} from '@services/voice';
 import {finishProject, reopenProject, setTargets, turnPiece, type Targets} from '@storage/projects';
+import {chartOf} from '@utils/canvas/charts';
 import {useCallback, useMemo, useState} from 'react';
 import type {Term} from '@components/glossary';
 import {useCounting} from './useCounting';
@@ -25,6 +26,7 @@ export type TrackerDialog =
         | 'reset'
         | 'finish'
         | 'history'
+        | 'chart'
         | 'wrongCount'
         | 'otherPlace'
         | 'update';
@@ -39,6 +41,7 @@ const NONE: never[] = [];
 export function useTracker(open: OpenProject) {
   const {project, guide} = open;
   const {id: projectId, patternId} = project;
+  const {chart} = open.steps;
   const store = useStore();
   const attempt = useAttempt();
   const navigation = useNavigation();
@@ -93,6 +96,7 @@ export function useTracker(open: OpenProject) {
     project,
     guide,
     standing,
+    chart: chart && chart.piece === standing.leg.step.piece ? chartOf(chart) : null,
     side: switches.sides && mood === 'counting' && standing.side !== 'round' ? standing.side : null,
     mood,
     reminders: useRecord('projectReminders', projectId)?.reminders ?? NONE,

@@ -4,7 +4,7 @@ import {mediaKeysOf} from './pictures';
 /** An entry of My Patterns. One from the Library has only its card to go by. */
 export interface ListedPattern extends Pick<
   Pattern,
-  'id' | 'source' | 'title' | 'designer' | 'craft' | 'category' | 'original'
+  'id' | 'source' | 'title' | 'designer' | 'craft' | 'category' | 'original' | 'chart'
 > {
   addedAt: string;
   pictureKey: string;

@@ -7,18 +7,20 @@ export interface Leaflet {
   introduction: string[];
   /** Where the pattern and its pictures come from. */
   smallPrint: string;
-  /** Data URIs. Two stand beside the materials; any more, such as a chart, take the full width. */
+  /** Data URIs. They stand beside the materials. */
   pictures: string[];
+  /** A chart and its key, as HTML. */
+  figures?: string;
   footer: Parameters<typeof stylesOf>[0];
 }
 
-const BESIDE_MATERIALS = 2;
 /** A section of up to this many lines is never split between pages. */
 const SHORT_SECTION = 12;
 const ROW_LABEL = /^(?:rows?|rounds?|rnds?|next \w+)\b[^:.]{0,40}:/i;
 const STEP_NUMBER = /(?: · )?Step \d+ of \d+(?: · )?/;
 
-const escaped = (text: string) => text.replace(/[&<>"]/g, mark => `&#${mark.charCodeAt(0)};`);
+export const escaped = (text: string) =>
+  text.replace(/[&<>"]/g, mark => `&#${mark.charCodeAt(0)};`);
 const paragraph = (name: string) => (text: string) => `<p class="${name}">${escaped(text)}</p>`;
 const image = (uri: string) => `<img alt="" src="${escaped(uri)}">`;
 
@@ -37,7 +39,14 @@ ${bulleted.join('\n')}
  * A pattern as a page to print. Its text is one column in the order of `outlineOf`, and all that
  * is added comes before the first heading, so that it converts back to the same pattern.
  */
-export function leafletHtml({pattern, introduction, smallPrint, pictures, footer}: Leaflet) {
+export function leafletHtml({
+  pattern,
+  introduction,
+  smallPrint,
+  pictures,
+  figures = '',
+  footer,
+}: Leaflet) {
   const kind: string[] = [];
   const sections: {heading: string; lines: string[]}[] = [];
   for (const block of outlineOf(pattern)) {
@@ -45,7 +54,7 @@ export function leafletHtml({pattern, introduction, smallPrint, pictures, footer
     if (block.kind === 'paragraph') (sections.at(-1)?.lines ?? kind).push(block.text);
   }
   const firstStep = sections.findIndex(({heading}) => STEP_NUMBER.test(heading));
-  const beside = pictures.slice(0, BESIDE_MATERIALS).map(image).join('');
+  const beside = pictures.map(image).join('');
   const name = `${pattern.title.replace(/^(.{60}).+/su, '$1…')} · ${footer.name}`;
 
   return `<!doctype html>
@@ -60,10 +69,10 @@ ${kind.map(paragraph('kind')).join('')}
 ${introduction.map(paragraph('introduction')).join('')}
 ${smallPrint && paragraph('small')(smallPrint)}
 </header>
+${figures}
 ${beside && `<aside>${beside}</aside>`}
 ${sections.slice(0, firstStep).map(section).join('')}
 <main>
-${pictures.slice(BESIDE_MATERIALS).map(image).join('')}
 ${sections.slice(firstStep).map(section).join('')}
 </main>
 </html>`;

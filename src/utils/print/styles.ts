@@ -42,7 +42,12 @@ aside { float: right; width: 52%; margin-left: 20pt; }
 aside img { width: 100%; max-height: 420pt; margin-bottom: 10pt; object-fit: contain; }
 aside img + img { aspect-ratio: 16 / 10; object-fit: cover; }
 main { clear: both; }
-main img { margin: 12pt auto; }
+figure { margin-bottom: 14pt; break-inside: avoid; stroke-linecap: round; stroke-linejoin: round; }
+figcaption { margin-bottom: 3pt; color: ${dye[700]}; }
+figure > svg { display: block; margin: auto; }
+figure ul { columns: 2; padding: 1pt; font-size: 9pt; line-height: 1.25; }
+figure li { display: flex; align-items: center; gap: 6pt; padding: 2pt 0; break-inside: avoid; }
+figure li svg { flex: none; outline: 0.5pt solid #8f8885; }
 section { margin-bottom: 9pt; font-size: 9.5pt; line-height: 1.35; }
 section.short, section p { break-inside: avoid; }
 section p { padding-left: 10pt; text-indent: -10pt; }

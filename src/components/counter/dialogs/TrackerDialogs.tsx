@@ -1,3 +1,4 @@
+import {ChartDialog} from '@components/canvas';
 import {ConfirmDialog, Dialog, Mascot} from '@components/common';
 import {TermDialog} from '@components/glossary';
 import type {Tracker} from '@hooks/tracker/useTracker';
@@ -46,6 +47,17 @@ export function TrackerDialogs({tracker, layout}: {tracker: Tracker; layout: Tra
       );
     case 'wrongCount':
       return <WrongCountDialog guide={guide} standing={standing} onMove={move} onClose={onClose} />;
+    case 'chart':
+      return (
+        tracker.chart && (
+          <ChartDialog
+            chart={tracker.chart}
+            number={standing.row?.number ?? null}
+            terms={guide.instructions.terms}
+            onClose={onClose}
+          />
+        )
+      );
     case 'history':
       return <HistoryDialog tracker={tracker} onClose={onClose} />;
     case 'otherPlace':

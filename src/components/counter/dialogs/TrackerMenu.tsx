@@ -9,6 +9,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
+import Grid from 'lucide-react-native/icons/grid-3x3';
 import Help from 'lucide-react-native/icons/circle-question-mark';
 import List from 'lucide-react-native/icons/list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -59,6 +60,11 @@ export function TrackerMenu({tracker, layout, onClose}: Props) {
       label: t('tracker.outline.title'),
       icon: List,
       onPress: () => visit('Outline'),
+    },
+    tracker.chart !== null && {
+      label: t('canvas.chartAndKey'),
+      icon: Grid,
+      onPress: () => show({kind: 'chart'}),
     },
     {label: t('tracker.history.title'), icon: Clock, onPress: () => show({kind: 'history'})},
     {label: t('tracker.reminders.title'), icon: Bell, onPress: () => visit('Reminders')},
