@@ -116,6 +116,9 @@ test.each([
   ['the ends.', 'the ends behind round 9.', ':19: There is no row or round 9'],
   ['Fasten off and weave', 'Weave', ':13: Say how the piece ends'],
   ['Fasten off', 'Stuff it. Fasten off', 'List stuffing among the notions'],
+  ['the ends.', 'the ends. Make two pompoms.', 'List a pompom maker among the notions'],
+  ['the ends.', 'the ends. Wind a tassel on a 5 cm card.', 'List a piece of card among'],
+  ['the ends.', 'the ends. Pin it out to dry.', 'List pins among the notions'],
   [/Rnd 4.*\n.*/, 'Rnds 4-6: Sc in each st. (18)', ':13: It will cup at round 5'],
   [
     'kind: coaster',

@@ -15,6 +15,9 @@ const SUPPLIES: [RegExp, RegExp, string][] = [
   [/\b(marker|pm)\b/i, /marker/i, 'stitch markers'],
   [/\b\d\/\d [LR]P?C\b|cable needle/, /cable needle/i, 'a cable needle'],
   [/\bsew\b[^.]*\bbuttons?\b/i, /button/i, 'buttons'],
+  [/\bmake\b[^.]*\bpompom/i, /pompom|card/i, 'a pompom maker'],
+  [/\bcm card\b/i, /card/i, 'a piece of card'],
+  [/\bpin (it|out|the|them)\b/i, /\bpins\b/i, 'pins'],
 ];
 
 /** Every step is there, from the first loop to the last end, and so is all that they need. */
