@@ -2,6 +2,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {Mailer} from './auth/mail';
 import type {Database} from './database/connection';
 import type {Converter} from './extraction';
+import type {Recogniser} from './identification/recogniser';
 import type {Queue} from './jobs/queue';
 import type {ReceiptChecker} from './premium/receipts';
 
@@ -9,6 +10,7 @@ import type {ReceiptChecker} from './premium/receipts';
 export interface Parts {
   mailer: Mailer;
   converter: Converter;
+  recogniser: Recogniser;
   /** Without one, every receipt is refused. */
   receipts?: ReceiptChecker;
   /** The time that phones set their stamps by; the system's, unless given. */

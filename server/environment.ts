@@ -7,6 +7,7 @@ const address = (protocol: RegExp, example: string) =>
 const environmentSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
   MEDIA_DIR: required('the folder for uploads and pictures'),
+  MODEL_DIR: z.string().default('.data/model'),
   SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@host'),
   MAIL_FROM: required('the address that sign-in codes come from'),
   ROLE: z.enum(['api', 'worker', 'both'], 'must be api, worker or both.').default('both'),

@@ -8,6 +8,7 @@ import {conversionJob} from './conversion/job';
 import {conversionRoutes} from './conversion/routes';
 import {healthRoutes} from './health/routes';
 import type {Routes} from './http/routes';
+import {identificationRoutes} from './identification/routes';
 import type {Chore, Job} from './jobs/worker';
 import {sweepMedia} from './media/lifetime';
 import {mediaRoutes} from './media/routes';
@@ -26,6 +27,7 @@ export const ROUTES: Routes[] = [
   videoRoutes,
   conversionRoutes,
   catalogueRoutes,
+  identificationRoutes,
   premiumRoutes,
 ];
 

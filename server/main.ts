@@ -2,6 +2,7 @@ import {createTransport} from 'nodemailer';
 import {readEnvironment} from './environment';
 import {createConverter} from './extraction';
 import {faultCode} from './faults';
+import {createRecogniser} from './identification/recogniser';
 import {startServer} from './start';
 
 const SMTP_TIMEOUTS = {connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000};
@@ -20,6 +21,7 @@ async function main() {
     {
       mailer: {send: mail => smtp.sendMail({...mail, from: env.MAIL_FROM})},
       converter: createConverter({workers: env.WORKERS}),
+      recogniser: createRecogniser({modelDir: env.MODEL_DIR}),
     },
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);

@@ -23,7 +23,11 @@ export interface Settings extends HttpSettings {
 export async function startServer(settings: Settings, parts: Parts) {
   const app = createApp(settings);
   const db = connect(settings.databaseUrl);
-  const opened: {close(): Promise<unknown>}[] = [{close: () => db.$client.end()}, parts.converter];
+  const opened: {close(): Promise<unknown>}[] = [
+    {close: () => db.$client.end()},
+    parts.converter,
+    parts.recogniser,
+  ];
   const close = async () => {
     while (opened.length > 0) await opened.pop()!.close();
   };

@@ -54,4 +54,21 @@ program
   .description('Print the catalogue as a first publish would write it today.')
   .action(async () => (await import('./verbs/export')).exportCatalogue());
 
+program
+  .command('fetch-model')
+  .description("Download the recogniser's backbone into MODEL_DIR.")
+  .action(async () => (await import('./verbs/fetchModel')).fetchModel());
+
+program
+  .command('identify')
+  .description('Name the stitch in each photo, as a line of JSON.')
+  .argument('<files...>')
+  .action(async (files: string[]) => (await import('./verbs/identify')).identify(files));
+
+program
+  .command('train')
+  .description("Train the recogniser's head on labelled photos and rendered swatches.")
+  .argument('<folder>', 'holds one folder of photos for each stitch')
+  .action(async (folder: string) => (await import('./verbs/train')).train(folder));
+
 await program.parseAsync().catch((error: Error) => program.error(error.message));

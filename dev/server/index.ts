@@ -1,6 +1,7 @@
 import {resolve} from 'node:path';
 import {saveSignInCode, startServer} from '@loopling/server';
 import {createConverter} from '@loopling/server/extraction';
+import {createRecogniser, fetchWeights} from '@loopling/server/recogniser';
 import {instantReceipts} from '../instantPurchases';
 import {DATABASE_URL, ensureDatabase} from './database';
 import {terminalMailer} from './mailer';
@@ -22,6 +23,10 @@ const logStream = {
 /** The real server and worker on the development database, with the stand-ins handed in. */
 export async function startDevServer({port, host = '127.0.0.1'}: {port: number; host?: string}) {
   await ensureDatabase(DATABASE_URL);
+  const modelDir = process.env.MODEL_DIR || '.data/model';
+  fetchWeights(modelDir).catch((error: Error) =>
+    console.error(`Stitches cannot be identified, as the model was not fetched: ${error.message}`),
+  );
   const mailer = terminalMailer((email, code): Promise<void> =>
     saveSignInCode(server.context.db, email, code),
   );
@@ -34,7 +39,12 @@ export async function startDevServer({port, host = '127.0.0.1'}: {port: number; 
       rates: GENEROUS_RATES,
       logStream,
     },
-    {mailer, converter: createConverter(), receipts: instantReceipts},
+    {
+      mailer,
+      converter: createConverter(),
+      recogniser: createRecogniser({modelDir}),
+      receipts: instantReceipts,
+    },
   );
   return {...server, url: `http://127.0.0.1:${server.port}`};
 }

@@ -3,6 +3,7 @@ import {digest} from '../auth/digest';
 import {sessions} from '../auth/tables';
 import {conversions} from '../conversion/tables';
 import type {Queryable} from '../database/connection';
+import {identifications} from '../identification/tables';
 import {media} from '../media/tables';
 import {purchases} from '../premium/tables';
 import {deleteUser} from './queries';
@@ -11,6 +12,7 @@ import {users} from './tables';
 /** What a guest can own on the server, each with the column that is unique for one user. */
 const BELONGINGS = [
   {table: conversions, name: conversions.id},
+  {table: identifications, name: identifications.id},
   {table: media, name: media.key},
   {table: purchases, name: purchases.id},
 ];

@@ -1,7 +1,6 @@
-import {createRequire} from 'node:module';
-import {pathToFileURL} from 'node:url';
 import pLimit from 'p-limit';
 import {Tinypool} from 'tinypool';
+import {LOAD_TYPESCRIPT} from '../childPool';
 import {ConversionError} from './errors';
 import type {Outcome, Oversight, Progress} from './types';
 import type * as tasks from './worker';
@@ -20,7 +19,6 @@ const WASM_PAGES_PER_MEGABYTE = 16;
 
 /** Users' files are parsed in child processes, which get no settings and can be capped and killed. */
 export function createWorkers(count: number, pageTimeMs: number) {
-  const typeScriptLoader = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
   // Tasks wait here and not in the pool, so that waiting does not count against their time.
   const inTurn = pLimit(count);
   let pool: Tinypool | undefined;
@@ -33,7 +31,7 @@ export function createWorkers(count: number, pageTimeMs: number) {
       maxThreads: count,
       env: {},
       execArgv: [
-        `--import=${typeScriptLoader}`,
+        LOAD_TYPESCRIPT,
         `--max-old-space-size=${HEAP_MEGABYTES}`,
         `--min-semi-space-size=${NURSERY_MEGABYTES}`,
         `--max-semi-space-size=${NURSERY_MEGABYTES}`,

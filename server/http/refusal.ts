@@ -3,6 +3,7 @@ import type {ErrorCode} from '@loopling/contract';
 const STATUSES: Partial<Record<ErrorCode, number>> = {
   signed_out: 401,
   conversions_used_up: 402,
+  identifications_used_up: 402,
   premium_needed: 402,
   account_needed: 403,
   not_found: 404,
@@ -11,11 +12,14 @@ const STATUSES: Partial<Record<ErrorCode, number>> = {
   file_too_large: 413,
   request_too_large: 413,
   file_type: 415,
+  not_sure: 422,
+  no_fabric: 422,
   too_many_requests: 429,
   server_fault: 500,
   mail_failed: 502,
   store_unavailable: 502,
   server_unavailable: 503,
+  identify_unavailable: 503,
   server_full: 507,
 };
 

@@ -14,6 +14,7 @@ export const DEFAULT_RATES = {
   guestsByNetwork: 20,
   uploadsByUser: 600,
   conversionsByUser: 60,
+  identificationsByUser: 60,
   receiptsByUser: 60,
 };
 export type Rates = typeof DEFAULT_RATES;

@@ -23,6 +23,7 @@ const PUBLIC = [
   'GET /pictures/{name}',
   'GET /videos/{id}',
   'GET /videos/{id}/{name}',
+  'HEAD /videos/{id}/{name}',
   'POST /auth/code',
   'POST /auth/guest',
   'POST /auth/signin',

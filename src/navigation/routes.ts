@@ -6,6 +6,7 @@ import {WelcomeScreen} from '@screens/WelcomeScreen';
 import {accountScreens} from './areas/account';
 import {canvasScreens} from './areas/canvas';
 import {learnScreens} from './areas/learn';
+import {identifyScreens} from './areas/identify';
 import {libraryScreens} from './areas/library';
 import {patternScreens} from './areas/patterns';
 import {projectScreens} from './areas/projects';
@@ -26,6 +27,7 @@ export const RootStack = createNativeStackNavigator({
         ...accountScreens,
         ...canvasScreens,
         ...learnScreens,
+        ...identifyScreens,
         ...libraryScreens,
         ...patternScreens,
         ...projectScreens,

@@ -5,6 +5,7 @@ import {PatternCard} from '@components/pattern';
 import {useCreate} from '@hooks/converter/useCreate';
 import {ProfileButton} from '@navigation/ProfileButton';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import {useTranslation} from 'react-i18next';
 
 export function CreateScreen() {
@@ -37,6 +38,14 @@ export function CreateScreen() {
         <Section title={t('canvas.create.heading')}>
           <CanvasInvitation onPress={newDesign.ask} />
         </Section>
+        <RowGroup>
+          <LinkRow
+            icon={ScanSearch}
+            label={t('identify.title')}
+            detail={t('identify.pitch')}
+            onPress={create.identify}
+          />
+        </RowGroup>
         {recent.patterns.length > 0 ? (
           <Section
             title={t('patterns.mine.title')}

@@ -2,6 +2,7 @@ import type {KeyValues} from '@storage/keyValues';
 import type {Listener, Unsubscribe} from '@storage/topics';
 import type {Api} from './api/client';
 import type {Converter} from './converter/converter';
+import type {Identifier} from './identifier';
 import type {Billing} from './premium/billing';
 
 /** One secret text, kept out of ordinary storage. */
@@ -77,4 +78,5 @@ export interface Services {
   fetch(url: string, init: RequestInit): Promise<Response>;
   newId(): string;
   converter(api: Api): Converter;
+  identifier(api: Api): Identifier;
 }

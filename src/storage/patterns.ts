@@ -1,4 +1,5 @@
 import {patternSchema, patternTextSchema, type Draft, type Pattern} from '@loopling/contract';
+import type {PatternText} from '@loopling/craft';
 import {mediaPath, mediaKeysOf} from '@utils/pattern/pictures';
 import {z} from 'zod';
 import type {Conversion} from './conversions';
@@ -27,22 +28,31 @@ export const originalOf = ({input, name}: Conversion, {pageKeys}: Draft): Patter
   pageKeys,
 });
 
-export function saveConverted(store: Store, conversion: Conversion, draft: Draft, text: Editable) {
+/** Stores a new pattern of the user's own. */
+export function saveWritten(store: Store, id: string, text: PatternText & Partial<Pattern>) {
   return store.save('pattern', {
-    ...text,
-    id: conversion.id,
-    source: 'converted',
+    source: 'designed',
     ownerId: null,
+    category: 'other',
     // Every pattern has a level, but only the catalogue's are judged and shown.
     level: 'intermediate',
     minutes: 0,
     collectionIds: [],
-    imageUrls: draft.coverKey ? [mediaPath(draft.coverKey)] : [],
+    imageUrls: [],
     premium: false,
     publishedAt: store.now(),
-    original: originalOf(conversion, draft),
+    ...text,
+    id,
   });
 }
+
+export const saveConverted = (store: Store, conversion: Conversion, draft: Draft, text: Editable) =>
+  saveWritten(store, conversion.id, {
+    ...text,
+    source: 'converted',
+    imageUrls: draft.coverKey ? [mediaPath(draft.coverKey)] : [],
+    original: originalOf(conversion, draft),
+  });
 
 /** Gives the media keys of the pictures that no pattern shows any more. */
 export function deletePatterns(store: Store, ids: readonly string[], withProjects: boolean) {

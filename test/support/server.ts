@@ -3,6 +3,7 @@ import {createConverter} from '@loopling/server/extraction';
 import {instantReceipts} from '../../dev/instantPurchases';
 import {GENEROUS_RATES} from '../../dev/server/rates';
 import {apiClient} from './apiClient';
+import {fixedRecogniser} from './recogniser';
 import {createStorage} from './storage';
 
 interface Options extends Partial<Parts>, Pick<Settings, 'rates' | 'trustedProxies'> {
@@ -45,6 +46,7 @@ export async function startTestServer(options: Options = {}) {
     {
       mailer: {send: async mail => outbox.push(mail)},
       converter: parts.converter ?? createConverter(),
+      recogniser: fixedRecogniser(),
       receipts: instantReceipts,
       ...parts,
     },

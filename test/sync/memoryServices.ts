@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {restConverter} from '@services/converter/restConverter';
 import type {Bytes, Files, Services} from '@services/services';
+import {restIdentifier} from '@services/identifier';
 import {systemClock} from '@services/systemClock';
 import type {KeyValues} from '@storage/keyValues';
 
@@ -62,6 +63,7 @@ export function memoryServices(overrides: Partial<Services> = {}): Services {
     fetch: noConnection,
     newId: randomUUID,
     converter: restConverter,
+    identifier: restIdentifier,
     ...overrides,
   };
 }

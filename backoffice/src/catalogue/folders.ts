@@ -7,6 +7,8 @@ export const CONTENT = join(ROOT, 'content');
 /** For what can be made again, outside git. */
 export const WORK_FOLDER = join(ROOT, '.data');
 
+export const MODEL_DIR = process.env.MODEL_DIR || join(WORK_FOLDER, 'model');
+
 export function filesIn(folder: string, ending: RegExp) {
   const names = existsSync(folder) ? readdirSync(folder, {recursive: true, encoding: 'utf8'}) : [];
   return names

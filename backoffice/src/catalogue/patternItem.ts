@@ -1,9 +1,10 @@
+import {toolSizeWords} from '@loopling/craft';
 import {pictureUrl, type CatalogueItem, type PatternBody} from '@loopling/server/catalogue/items';
 import {effortOf} from './effort';
 import {finishedSize} from './measures';
 import type {PatternFile} from './patternFile';
 import {closeUpName, coverName} from './pictures';
-import {abbreviationsOf, gaugeOf, keywordsOf, materialsOf, toolOf} from './wording';
+import {abbreviationsOf, gaugeOf, keywordsOf, materialsOf} from './wording';
 import {YARNS} from './yarns';
 
 /** A pattern as it is published, with all that follows from its stitches worked out. */
@@ -38,7 +39,7 @@ export function patternItem(
         efforts.map(({metres}) => metres),
       ),
       yarnWeight: YARNS[header.yarn.weight].name,
-      toolSize: toolOf(header),
+      toolSize: toolSizeWords(header.craft, header.tool.mm, header.tool.type),
       gauge: gaugeOf(header),
       finishedSize: finishedSize(file).text,
       abbreviations: abbreviationsOf(file),

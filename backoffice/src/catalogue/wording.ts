@@ -5,23 +5,6 @@ import type {PatternFile} from './patternFile';
 import {stitchesOf} from './stitches';
 import {YARNS} from './yarns';
 
-// prettier-ignore
-const US_SIZES: Record<Header['craft'], Record<number, string>> = {
-  crochet: {
-    2.25: 'B-1', 2.75: 'C-2', 3.25: 'D-3', 3.5: 'E-4', 3.75: 'F-5', 4: 'G-6', 4.5: '7', 5: 'H-8',
-    5.5: 'I-9', 6: 'J-10', 6.5: 'K-10½', 8: 'L-11', 9: 'M/N-13', 10: 'N/P-15',
-  },
-  knit: {
-    2: '0', 2.25: '1', 2.5: '1½', 2.75: '2', 3: '2½', 3.25: '3', 3.5: '4', 3.75: '5', 4: '6',
-    4.5: '7', 5: '8', 5.5: '9', 6: '10', 6.5: '10½', 8: '11', 9: '13', 10: '15', 12: '17', 15: '19',
-  },
-};
-
-export function toolOf({craft, tool: {mm, type = craft === 'knit' ? 'needles' : 'hook'}}: Header) {
-  const us = US_SIZES[craft][mm];
-  return `${mm} mm${us ? ` (US ${us})` : ''} ${type}`;
-}
-
 export const gaugeOf = ({gauge}: Header) =>
   `${gauge.stitches} sts and ${gauge.rows} rows to 10 cm in ${gauge.over}`;
 

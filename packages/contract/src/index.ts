@@ -3,6 +3,7 @@ export * from './catalogue';
 export * from './conversion';
 export * from './errors';
 export * from './fields';
+export * from './identification';
 export * from './learning';
 export * from './merges';
 export * from './premium';

@@ -3,6 +3,7 @@ export * from './counter';
 export * from './document';
 export * from './guidance';
 export * from './pattern';
+export * from './recipes';
 export * from './rows';
 export * from './steps';
 export * from './stitches';

@@ -31,6 +31,7 @@ export function useCreate() {
     discard,
     newDesign: useNewDesign(),
     openPattern: (patternId: string) => navigation.navigate('Pattern', {patternId}),
+    identify: () => navigation.navigate('Identify'),
     openMyPatterns: () => navigation.navigate('MyPatterns'),
   };
 }

@@ -30,6 +30,12 @@ export const errors = {
   code_wrong: 'That code is wrong or has expired. Check it, or ask for a new one.',
   mail_failed: 'The code could not be sent. Check the address and try again.',
   conversions_used_up: 'You have used your 3 free conversions.',
+  identifications_used_up: 'You have used your free identification.',
+  identify_unavailable: 'Stitch identification is not available just now. Please try again later.',
+  not_sure:
+    'We are not sure which stitch this is. Lay the fabric flat in daylight, and come close enough to see about twenty stitches across.',
+  no_fabric:
+    'We are not sure that there is knitting or crochet in this photo. Come closer, so that the stitches fill the middle of it.',
   premium_needed: 'This is part of Loopling Premium.',
   receipt_refused: 'We could not confirm that purchase, so you are still on the free plan.',
   receipt_taken:

@@ -5,6 +5,7 @@ export {converter} from './converter';
 export {errors} from './errors';
 export {home} from './home';
 export {learn} from './learn';
+export {identify} from './identify';
 export {library} from './library';
 export {patterns} from './patterns';
 export {player} from './player';

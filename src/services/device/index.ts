@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 import {createMMKV} from 'react-native-mmkv';
 import {restConverter} from '../converter/restConverter';
+import {restIdentifier} from '../identifier';
 import type {Services} from '../services';
 import {systemClock} from '../systemClock';
 import {deviceAppState} from './appState';
@@ -25,4 +26,5 @@ export const deviceServices = ({apiUrl}: {apiUrl: string}): Services => ({
   fetch: (url, init) => fetch(url, init),
   newId: randomUUID,
   converter: restConverter,
+  identifier: restIdentifier,
 });

@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import sharp from 'sharp';
+import {beforeEach, expect, onTestFinished, test} from 'vitest';
+import {fixedRecogniser} from '../../test/support/recogniser';
+import {filesOnDisk, guest, serverForFile} from '../test/fixtures';
+import {createRecogniser, weightsPath} from './recogniser';
+
+const recogniser = fixedRecogniser();
+const server = await serverForFile({recogniser});
+beforeEach(() => void (recogniser.failure = null));
+
+const jpeg = (width, height = width) =>
+  sharp({create: {width, height, channels: 3, background: 'tan'}})
+    .jpeg()
+    .toBuffer();
+const photo = await jpeg(400);
+const requestOf = async user => ({id: randomUUID(), imageKey: await user.upload(photo)});
+const ask = async (user, request) => (await user.call('POST', '/identify', request)).body;
+const usedBy = async user => (await user.call('GET', '/account')).body.identifyUsed;
+
+test('one result is free, a retry collects it at the limit, and no photo is kept', async () => {
+  const user = await guest(server);
+  const request = await requestOf(user);
+  const first = await ask(user, request);
+  expect(first).toMatchObject({
+    stitch: 'seed',
+    craft: 'knit',
+    identifyUsed: 1,
+    runnersUp: [{stitch: 'garter'}, {craft: 'crochet'}],
+  });
+  expect(await ask(user, request)).toEqual(first);
+  expect((await ask(user, await requestOf(user))).code).toBe('identifications_used_up');
+  expect(await filesOnDisk(server)).toEqual([]);
+});
+
+test('ten requests at once on one try give one result', async () => {
+  const user = await guest(server);
+  const requests = await Promise.all(Array.from({length: 10}, () => requestOf(user)));
+  const replies = await Promise.all(requests.map(request => ask(user, request)));
+  expect(replies.filter(({stitch}) => stitch)).toHaveLength(1);
+  expect(await usedBy(user)).toBe(1);
+});
+
+test.each(['not_sure', 'no_fabric', 'timed_out'])('%s costs nothing', async failure => {
+  const user = await guest(server);
+  recogniser.failure = failure;
+  expect((await ask(user, await requestOf(user))).code).toBe(failure);
+  expect(await usedBy(user)).toBe(0);
+});
+
+test('the real recogniser says when it has no weights, and refuses a bad photo before using them', async () => {
+  const modelDir = mkdtempSync(join(tmpdir(), 'model-'));
+  const real = createRecogniser({modelDir});
+  onTestFinished(() => real.close().then(() => rmSync(modelDir, {recursive: true})));
+  function refusalOf(bytes) {
+    writeFileSync(join(modelDir, 'photo'), bytes);
+    return real.recognise(join(modelDir, 'photo')).catch(({code}) => code);
+  }
+
+  expect(await refusalOf(photo)).toBe('identify_unavailable');
+  writeFileSync(weightsPath(modelDir), '');
+  expect(await refusalOf(photo.subarray(0, 600))).toBe('file_damaged');
+  expect(await refusalOf(await jpeg(299, 900))).toBe('photo_too_small');
+  expect(await refusalOf(await jpeg(7500))).toBe('photo_too_large');
+  expect(await refusalOf(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'))).toBe('file_type');
+});

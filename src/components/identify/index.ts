@@ -1,0 +1,2 @@
+export * from './StitchResult';
+export * from './WishFields';

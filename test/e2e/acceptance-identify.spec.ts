@@ -1,0 +1,69 @@
+import sharp from 'sharp';
+import {button, expectAccessible, field, startAsGuest, tab} from './support/app';
+import {pickFiles, shown} from './support/converter';
+import {expect, test} from './support/fixtures';
+
+const buffer = await sharp({create: {width: 900, height: 600, channels: 3, background: 'tan'}})
+  .jpeg()
+  .toBuffer();
+const pickPhoto = page =>
+  pickFiles(page, 'Gallery', {name: 'scarf.jpg', mimeType: 'image/jpeg', buffer});
+const result = (page, name = 'Seed stitch') => page.getByRole('heading', {name, exact: true});
+
+test.beforeEach(async ({page, server}) => {
+  server.context.recogniser.failure = null;
+  await startAsGuest(page);
+  await tab(page, 'Create').click();
+  await button(page, /^Identify a stitch/).click();
+  await pickPhoto(page);
+});
+
+test('acceptance 8: the first photo shows a result, and the second opens Premium', async ({
+  page,
+}) => {
+  await button(page, 'Identify').click();
+  await expect(result(page)).toBeVisible();
+  await expect(shown(page, '91% sure')).toBeVisible();
+  await expect(shown(page, '0 free identifications left')).toBeVisible();
+  await expectAccessible(page);
+
+  await pickPhoto(page);
+  await button(page, 'Identify').click();
+  await expect(result(page, 'Premium')).toBeVisible();
+  await button(page, /^Subscribe/).click();
+  await button(page, 'Identify').click();
+  await expect(result(page)).toBeVisible();
+});
+
+test('acceptance 9: a failure is shown, and the remaining uses are unchanged', async ({
+  page,
+  server,
+}) => {
+  server.context.recogniser.failure = 'server_fault';
+  await button(page, 'Identify').click();
+  await expect(page.getByRole('alert')).toContainText('Something went wrong on our side');
+  await expect(shown(page, '1 free identification left')).toBeVisible();
+
+  server.context.recogniser.failure = null;
+  await button(page, 'Identify').click();
+  await expect(result(page)).toBeVisible();
+});
+
+test('a lost reply is collected, and a runner-up becomes a pattern of the size asked for', async ({
+  page,
+}) => {
+  await page.route('**/identify', route => route.fetch().then(() => route.abort()), {times: 1});
+  await page.getByRole('radio', {name: 'Scarf'}).click();
+  await field(page, 'Size (optional)').fill('20x150cm');
+  await field(page, 'Hook or needle size (optional)').fill('4,5 mm');
+  await button(page, 'Identify').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await button(page, 'Identify').click();
+
+  await button(page, /^Garter stitch/).click();
+  await button(page, 'Create project from this').click();
+  await expect(shown(page, 'Garter stitch scarf')).toBeVisible();
+  await expect(shown(page, 'About 20 by 150 cm')).toBeVisible();
+  await button(page, 'Start project').click();
+  await expect(shown(page, /cast on 38 sts/)).toBeVisible();
+});
