@@ -1,3 +1,4 @@
+import type {Vector} from '../../maths';
 import {COLOURS, glide, handOver, lead, through, tween} from '../stage';
 import {expectOn} from './checks';
 import {type Entry, KNITWISE, PURLWISE, inserted} from './entries';
@@ -32,6 +33,17 @@ const ENDING_AT = [-0.35, -1.1, -1.9, -2.65];
 
 type CableLesson = Record<'slip' | 'hold' | 'knit' | 'back' | 'finish', Step>;
 
+/** A crossed stitch is pulled sideways, and would close unless its legs were held under it. */
+function holdUpright(work: Knitting, stitch: Stitch, side: 1 | -1) {
+  const {layer} = stitch.columns[0]!;
+  // Behind the work the other pair presses on them too, so they are held twice over, and apart.
+  const legs = (side > 0 ? [4] : [2, 4]).flatMap(below => gripLegs(stitch, below));
+  const apart = (leg: number): Vector =>
+    leg % 2 ? [2.5, -10, 1 + layer] : [-3.5, -10, 2 * layer - 1];
+  work.play(0.3, ...legs.map((grip, leg) => lead(grip, side > 0 ? [0.5, -11, 1] : apart(leg))));
+  return legs;
+}
+
 /** Crosses two stitches over two. `side` is 1 to hold the first pair in front, -1 behind. */
 export function cable(work: Knitting, side: 1 | -1, lesson: CableLesson) {
   const {left, right} = work;
@@ -46,13 +58,7 @@ export function cable(work: Knitting, side: 1 | -1, lesson: CableLesson) {
     side > 0 ? through([2, 2, 9], MIDDLE, 24, -4) : through([-1, 3.5, -7], MIDDLE, -30, 12);
   const lean = (by: number) => held.map(each => handOver(each.loop, spare.holding(each, by)));
   const knit = (each: Stitch) => {
-    // A crossed stitch is pulled sideways, and would close unless both legs were held apart.
-    const legs = [...gripLegs(each, 2), ...gripLegs(each, 4)];
-    const {layer} = each.columns[0]!;
-    const apart = legs.map((grip, index) =>
-      lead(grip, index % 2 ? [2.5, -10, 1 + layer] : [-3.5, -10, 2 * layer - 1]),
-    );
-    work.play(0.3, ...apart);
+    const legs = holdUpright(work, each, side);
     choose(work);
     insert(work, KNITWISE);
     const made = wrap(work, 1);
