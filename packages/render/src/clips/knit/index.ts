@@ -1,4 +1,5 @@
 import {CABLES} from './techniques/cables';
+import {CLOSING_A_CROWN} from './techniques/closingCrown';
 import {DECREASING} from './techniques/decreasing';
 import {EDGES} from './techniques/edges';
 import {FASTENING_OFF} from './techniques/fasteningOff';
@@ -18,4 +19,5 @@ export const KNIT_TECHNIQUES = {
   ...NEW_ROWS,
   ...PICKING_UP,
   ...FASTENING_OFF,
+  ...CLOSING_A_CROWN,
 };
