@@ -107,7 +107,7 @@ export function crochetMover({notes, abbreviations}: Instructions): Mover {
         if (!shots) return null;
         count += stitch.counts;
         moves.push(...stitchMoves(stitch, shots, count, shots.near ? WHERE[target] : ''));
-        if (moves.length > 0) last = {move: moves.at(-1)!, among: moves};
+        last = {move: moves.at(-1)!, among: moves};
         isCut = false;
       }
       if (work.kind === 'setup') return moves;

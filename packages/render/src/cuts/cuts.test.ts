@@ -101,6 +101,11 @@ describe('knitting', () => {
       'Cast on 6 sts. / Row 1: K2, bind off 2 sts, k2. (4 sts)',
       'slip-knot cast-on*5 k*3 bind-off*2 k',
     ],
+    [
+      'the join and a new colour each make the first stitch of their round, and a crown is drawn shut',
+      'With A, cast on 4 sts. / Rnd 1: K2, p2. / Rnd 2: With B, knit. / Cut the yarn, thread the tail through the remaining stitches and pull tight.',
+      'slip-knot cast-on*3 join-knit-round k yarn-forward p*2 yarn-back change-colour-knit k*3 close-crown',
+    ],
   ])('%s', (_, text, expected) => {
     expect(takes(atSpeed('knit', text)).toLowerCase()).toBe(expected);
   });
@@ -114,6 +119,11 @@ describe('knitting', () => {
     expect(beatsOf(cut).filter(({span}) => span)).toHaveLength(24);
     expect(times).toEqual([...new Set<number>(times)].sort((a, b) => a - b));
     expect(cut.chapters.map(({label}) => label)).toEqual(['Cast on', 'Row 1', 'Row 2', 'Bind off']);
+  });
+
+  test('a bind-off in rib says that a plain one is shown', () => {
+    const {lines} = atSpeed('knit', 'Cast on 4 sts. / Row 1: K2, p2. / Bind off loosely in rib.');
+    expect(lines.at(-1)!.beats[1]).toMatchObject({name: 'bind off in rib', shownAs: 'Bind off'});
   });
 
   test('a long step shows one pass of its repeat', () => {

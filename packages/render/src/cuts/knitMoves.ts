@@ -17,13 +17,14 @@ const LEAVES_YARN = new Set(['yo', 'hold', 'cast-on']);
 const CHANGE_COLOUR = 'change-colour-knit';
 const FASTEN_OFF = 'fasten-off-knit';
 const JOIN = 'join-knit-round';
+const NOT_KNITWISE = / (in (rib|pattern)|purlwise)/i;
 
 const PHRASES: Phrasebook = [
   [/(?<!\bnot )\bjoin\b[^.]*\bthe round\b/i, () => between(JOIN)],
   [/(?<!\bnot )\bfasten off\b/i, () => between(FASTEN_OFF)],
   [
     /\b(thread|draw|pull|run)\b[^.]*\bthrough (all )?the (remaining |last |live )?(\w+ )?(stitches|sts)\b/i,
-    () => likened('draw up the last stitches', 'close-toy'),
+    () => between('close-crown'),
   ],
 ];
 
@@ -70,14 +71,17 @@ export function knitMover(): Mover {
         const shots = inContext(stitch, alone);
         moves.push(...lead(stitch, shots, count));
         count += stitch.counts;
-        moves.push(...stitchMoves(stitch, shots, count));
+        const how = stitch.stitch === 'bind-off' ? NOT_KNITWISE.exec(work.text)?.[0] : undefined;
+        moves.push(...stitchMoves(stitch, how ? {...shots, near: true} : shots, count, how));
         [previous, isCut] = [stitch, false];
       }
       if (stitches.at(-1)?.stitch === 'bind-off' && count === 0) {
         // No stitch is left to lift the last one over.
         const final = moves.at(-1)!;
-        final.clips = [...final.clips.slice(0, -1), FASTEN_OFF];
-        [final.name, isCut] = [null, true];
+        Object.assign(final, between(FASTEN_OFF), {
+          clips: [...final.clips.slice(0, -1), FASTEN_OFF],
+        });
+        isCut = true;
       } else if (endsInTurn(work)) {
         moves.push(between('turn-knit', count));
         yarnInFront = null;

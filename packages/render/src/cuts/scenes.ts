@@ -38,7 +38,8 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
       label: string | null = null,
       total: number | null = null,
     ) {
-      if (moves.length > 0) scenes.push({label, piece, text, stepIndex, rowsDone, total, moves});
+      if (moves.some(({clips}) => clips.length > 0))
+        scenes.push({label, piece, text, stepIndex, rowsDone, total, moves});
     }
     function finishLinesBefore(lineIndex: number) {
       for (const {text, verdict} of reading.lines.slice(linesDone, lineIndex)) {
