@@ -5,7 +5,7 @@ const IDLE_MS = 30_000;
 
 export function createCloseUps() {
   const underWay = new Map<string, Promise<void>>();
-  const pool = childPool(new URL('./closeUpWorker.ts', import.meta.url), IDLE_MS);
+  const pool = childPool(new URL('./closeUpWorker.ts', import.meta.url), {idleTimeout: IDLE_MS});
 
   return {
     /** Requests for the same picture share one drawing. */

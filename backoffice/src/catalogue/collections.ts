@@ -1,8 +1,7 @@
 import {join} from 'node:path';
 import {idSchema, type Collection} from '@loopling/contract';
-import type {CatalogueItem} from '@loopling/server/catalogue/items';
+import type {CatalogueItem, PatternBody} from '@loopling/server/catalogue/items';
 import {z} from 'zod';
-import type {PatternFile} from './patternFile';
 import {readLines, readYaml} from './source';
 
 const DAY_MS = 86_400_000;
@@ -27,16 +26,16 @@ export const seasonsPath = (content: string) => join(content, 'collections.yaml'
 export const readSeasons = (content: string) =>
   readYaml(readLines(seasonsPath(content)), 1, seasonsSchema);
 
-export const membersOf = (season: string, files: PatternFile[]) =>
-  files.filter(({header}) => header.collections.includes(season));
+export const membersOf = (season: string, patterns: PatternBody[]) =>
+  patterns.filter(({collectionIds}) => collectionIds.includes(season));
 
 const shifted = (day: string, days: number) => new Date(Date.parse(day) + days * DAY_MS);
 
 /** Each collection's run in every year to come, scheduled like any other item. */
-export function collectionItems(seasons: Seasons, files: PatternFile[], today: Date) {
+export function collectionItems(seasons: Seasons, patterns: PatternBody[], today: Date) {
   const years = Array.from({length: YEARS_AHEAD + 2}, (_, at) => today.getUTCFullYear() - 1 + at);
   const runs = Object.entries(seasons).flatMap(([season, {from, to, ...words}]) => {
-    const patternIds = membersOf(season, files).map(({id}) => id);
+    const patternIds = membersOf(season, patterns).map(({id}) => id);
     return years.map(year => {
       const [startsOn, endsOn] = [`${year}-${from}`, `${to < from ? year + 1 : year}-${to}`];
       return {

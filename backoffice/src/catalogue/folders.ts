@@ -1,5 +1,5 @@
 import {existsSync, readdirSync} from 'node:fs';
-import {join, resolve} from 'node:path';
+import {basename, join, resolve} from 'node:path';
 
 export const ROOT = resolve(import.meta.dirname, '../../..');
 export const CONTENT = join(ROOT, 'content');
@@ -16,6 +16,9 @@ export function filesIn(folder: string, ending: RegExp) {
     .sort()
     .map(name => join(folder, name));
 }
+
+/** The folder of `content/` that a written file is in: patterns, tutorials or courses. */
+export const shelfOf = (path: string) => basename(resolve(path, '../..'));
 
 export const patternPaths = (content: string) => filesIn(join(content, 'patterns'), /\.md$/);
 export const tutorialPaths = (content: string) => filesIn(join(content, 'tutorials'), /\.md$/);

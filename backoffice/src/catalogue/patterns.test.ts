@@ -2,7 +2,8 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {afterAll, expect, test} from 'vitest';
-import {checkCalendar, checkContent} from './checks/catalogue';
+import {buildCatalogue} from './build';
+import {checkCalendar} from './checks/calendar';
 import {checkPattern} from './checks/pattern';
 import {collectionItems} from './collections';
 import {patternItem} from './patternItem';
@@ -155,18 +156,17 @@ test('every size is checked and measured', () => {
   ]);
 });
 
-test('twins, missing covers, thin collections and bare days are found', () => {
+test('twins, missing covers, thin collections and bare days are found', async () => {
   writeFileSync(
     join(content, 'collections.yaml'),
     'winter: {title: W, description: D, from: 12-01, to: 02-28}',
   );
   checked(COASTER);
   checked(COASTER.replace('Plain', 'Other').replace('6 sc', 'with A, 6 sc'), 'twin');
-  const {files, seasons, problems} = checkContent(content);
-  expect(problems.join()).toMatch(
-    /twin\.md:11: It has the same rows as home\/plain\.md.*cover is missing/,
+  await expect(buildCatalogue(content)).rejects.toThrow(
+    /twin\.md:11: It has the same rows as home\/plain\.md.*cover is missing/s,
   );
-  expect([...checkCalendar(content, files, seasons)].join()).toMatch(
+  expect([...checkCalendar(content, [])].join()).toMatch(
     /has 0 patterns.*No collection covers 02-29/,
   );
 });

@@ -71,12 +71,12 @@ function* checkProject(course: CourseFile, {header, sized}: PatternFile): Iterab
 export const techniquesOf = ({header: {video}}: LessonFile) => (Array.isArray(video) ? video : []);
 
 /**
- * Reads the courses in order, with whatever would be wrong for a learner. Where `patterns` are only
- * some of the catalogue, the courses that end in none of them are left out.
+ * Reads the courses in order, with whatever would be wrong for a learner. In a `partial` catalogue,
+ * the courses whose project is missing are left out.
  */
 export function checkCourses(
   content: string,
-  patterns: PatternFile[],
+  projectOf: (id: string) => PatternFile | undefined,
   library: Library,
   {partial = false} = {},
 ) {
@@ -87,7 +87,7 @@ export function checkCourses(
   const inOrder = checked
     .flatMap(each => (each.file && each.problems.length === 0 ? each.file : []))
     .sort((a, b) => a.order - b.order)
-    .map(course => ({course, project: patterns.find(({id}) => id === course.project)}));
+    .map(course => ({course, project: projectOf(course.project)}));
   if (partial) inOrder.length = inOrder.findLastIndex(({project}) => project) + 1;
 
   const taughtIn = {crochet: new Set<string>(), knit: new Set<string>()};

@@ -48,7 +48,11 @@ function problemsAfter(path, from, to) {
   for (const part of [COURSE, CLOTH, 'results'])
     cpSync(join(CONTENT, part), join(content, part), {recursive: true});
   writeFileSync(join(content, path), readFileSync(join(content, path), 'utf8').replace(from, to));
-  return checkCourses(content, [readPatternFile(join(content, CLOTH))], library).problems;
+  return checkCourses(
+    content,
+    id => (id === 'first-cloth' ? readPatternFile(join(content, CLOTH)) : undefined),
+    library,
+  ).problems;
 }
 
 test.each([

@@ -1,14 +1,13 @@
-import {basename, resolve} from 'node:path';
-import {checkCalendar, checkContent} from '../catalogue/checks/catalogue';
+import {buildCatalogue} from '../catalogue/build';
+import {checkCalendar} from '../catalogue/checks/calendar';
 import {checkPattern} from '../catalogue/checks/pattern';
-import {CONTENT} from '../catalogue/folders';
+import {CONTENT, shelfOf} from '../catalogue/folders';
 import {patternItem} from '../catalogue/patternItem';
-import {checkCourses, checkLesson} from '../courses/check';
-import {readTechniques} from '../videos/techniques';
-import {checkTutorial, checkTutorials} from '../videos/tutorials';
+import {checkLesson} from '../courses/check';
+import {checkTutorial} from '../videos/tutorials';
 
 function checkNamed(path: string) {
-  const shelf = basename(resolve(path, '../..'));
+  const shelf = shelfOf(path);
   if (shelf === 'tutorials') return checkTutorial(path).problems;
   if (shelf === 'courses') return checkLesson(path).problems;
   const {file, problems} = checkPattern(path);
@@ -19,20 +18,17 @@ function checkNamed(path: string) {
   return problems;
 }
 
-function checkEverything() {
-  const {files, seasons, problems} = checkContent(CONTENT);
-  const {library} = readTechniques(CONTENT);
-  const tutorials = checkTutorials(CONTENT, library);
-  const teaching = checkCourses(CONTENT, files, library);
-  problems.push(...tutorials.problems, ...teaching.problems);
+async function checkEverything() {
+  const {items} = await buildCatalogue(CONTENT);
+  const count = (wanted: string) => items.filter(({kind}) => kind === wanted).length;
   console.log(
-    `${files.length} patterns, ${tutorials.files.length} tutorials and ${teaching.courses.length} courses read.`,
+    `${count('patterns')} patterns, ${count('videos')} videos and ${count('courses')} courses read.`,
   );
-  return seasons ? [...problems, ...checkCalendar(CONTENT, files, seasons)] : problems;
+  return [...checkCalendar(CONTENT, items)];
 }
 
-export function check(paths: string[]) {
-  const problems = paths.length > 0 ? paths.flatMap(checkNamed) : checkEverything();
+export async function check(paths: string[]) {
+  const problems = paths.length > 0 ? paths.flatMap(checkNamed) : await checkEverything();
   for (const problem of problems) console.error(problem);
   if (problems.length > 0) process.exitCode = 1;
 }

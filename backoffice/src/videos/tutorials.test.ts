@@ -3,10 +3,11 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {screenVideo} from '@loopling/server/videos';
 import {expect, onTestFinished, test} from 'vitest';
+import {checkTwins} from '../catalogue/checks/twins';
 import {CONTENT} from '../catalogue/folders';
 import {readTechniques} from './techniques';
 import {swatchPath} from './tutorialFile';
-import {addTutorials, checkTutorial} from './tutorials';
+import {checkTutorial, prepareTutorial} from './tutorials';
 
 const {library} = readTechniques(CONTENT);
 
@@ -30,20 +31,20 @@ function publish(texts, {drawn = true, clips = library} = {}) {
   onTestFinished(() => rmSync(content, {recursive: true}));
   for (const folder of ['tutorials/knit', 'swatches'])
     mkdirSync(join(content, folder), {recursive: true});
-  for (const id of Object.keys(texts)) {
+  return Object.keys(texts).map(id => {
     const path = join(content, `tutorials/knit/${id}.md`);
     writeFileSync(path, texts[id]);
     const {file} = checkTutorial(path);
     if (file && drawn) writeFileSync(swatchPath(file), '');
-  }
-  const catalogue = {items: [], files: {}};
-  addTutorials(catalogue, content, clips);
-  return catalogue;
+    const {entry, problems} = prepareTutorial(path, clips);
+    if (!entry) throw new Error(problems.join('\n'));
+    return entry;
+  });
 }
 
 test('a tutorial is published as the video of its rows, with its swatch and its multiple', () => {
-  const {items, files} = publish({'stitch-rib': RIB});
-  const [video] = items.map(({body}) => screenVideo(body, library));
+  const [{item, files}] = publish({'stitch-rib': RIB});
+  const video = screenVideo(item.body, library);
   expect(video).toMatchObject({
     id: 'stitch-rib',
     kind: 'stitch-pattern',
@@ -73,5 +74,8 @@ test('a tutorial needs its swatch and all its clips', () => {
 
 test('the same rows cannot be published under a second name', () => {
   const renamed = RIB.replace('Double rib', 'Cuff rib');
-  expect(() => publish({'stitch-rib': RIB, 'stitch-cuff': renamed})).toThrow('the same rows as');
+  const entries = publish({'stitch-rib': RIB, 'stitch-cuff': renamed});
+  expect([...checkTwins(entries.map(({identity}) => identity))].join()).toContain(
+    'the same rows as',
+  );
 });

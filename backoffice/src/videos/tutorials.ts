@@ -1,11 +1,11 @@
 import {existsSync} from 'node:fs';
 import {clipsIn, scenesOf} from '@loopling/render';
-import {pictureUrl, type Catalogue} from '@loopling/server/catalogue/items';
+import {pictureUrl} from '@loopling/server/catalogue/items';
 import type {Library} from '@loopling/server/videos';
 import {checkNumbering, checkRows} from '../catalogue/checks/rows';
 import {checkFlatness, checkPlacement} from '../catalogue/checks/shape';
-import {checkTwins} from '../catalogue/checks/twins';
-import {tutorialPaths} from '../catalogue/folders';
+import {identityOf} from '../catalogue/checks/twins';
+import type {Prepared} from '../catalogue/entries';
 import {coverName} from '../catalogue/pictures';
 import {checkFile, describe, type Problem} from '../catalogue/source';
 import {slotsOf} from '../catalogue/stitches';
@@ -56,26 +56,11 @@ function tutorialItem(file: TutorialFile, library: Library) {
   return videoItem({...card, footage: {from: 'rows', instructions, colours}}, library);
 }
 
-/** Reads every tutorial, with whatever would be wrong for a user. */
-export function checkTutorials(content: string, library: Library) {
-  const files: TutorialFile[] = [];
-  const items: Catalogue['items'] = [];
-  // Each is finished before the next is begun, while the reader still remembers its rows.
-  const faults = tutorialPaths(content).flatMap(path => {
-    const {file, problems} = checkTutorial(path);
-    if (!file || problems.length > 0) return problems;
-    const missing = [...checkRendered(file, library)];
-    files.push(file);
-    if (missing.length === 0) items.push(tutorialItem(file, library));
-    return missing.map(problem => describe(path, problem));
-  });
-  return {files, items, problems: [...faults, ...checkTwins(files)]};
-}
-
-/** Adds each tutorial as the video of its rows, with its swatch. Any problem stops them all. */
-export function addTutorials(catalogue: Catalogue, content: string, library: Library) {
-  const {files, items, problems} = checkTutorials(content, library);
-  if (problems.length > 0) throw new Error(problems.join('\n'));
-  catalogue.items.push(...items);
-  for (const file of files) catalogue.files[coverName(file)] = swatchPath(file);
+export function prepareTutorial(path: string, library: Library): Prepared {
+  const {file, problems} = checkTutorial(path);
+  if (!file || problems.length > 0) return {problems};
+  const missing = [...checkRendered(file, library)].map(problem => describe(path, problem));
+  if (missing.length > 0) return {problems: missing};
+  const files = {[coverName(file)]: swatchPath(file)};
+  return {problems, entry: {identity: identityOf(file), item: tutorialItem(file, library), files}};
 }

@@ -19,7 +19,7 @@ export interface Recogniser {
 }
 
 export function createRecogniser(settings: Omit<Task, 'path'>): Recogniser {
-  const pool = childPool(new URL('./worker.ts', import.meta.url), IDLE_MS);
+  const pool = childPool(new URL('./worker.ts', import.meta.url), {idleTimeout: IDLE_MS});
   return {
     async recognise(path) {
       if (!existsSync(weightsPath(settings.modelDir))) {

@@ -1,33 +1,37 @@
+import {hash} from 'node:crypto';
 import {basename, dirname} from 'node:path';
 import {describe} from '../source';
 import {rowsIn} from '../stitches';
 import type {WrittenFile} from '../writtenFile';
 
-/** Rows without their colours: a change of colour makes no new design. */
-const designOf = ({sized}: WrittenFile) =>
-  sized[0]!.pieces
+/** What no two files may share. Rows go without their colours, which make no new design. */
+export function identityOf({path, lineOf, id, title, sized}: WrittenFile) {
+  const rows = sized[0]!.pieces
     .flatMap(rowsIn)
     .map(({text, total}) => `${text.replace(/\b(with )?[A-H]\b,? ?/g, '')} ${total}`)
     .join();
+  return {
+    path,
+    line: lineOf.title,
+    name: id,
+    title: title.toLowerCase(),
+    rows: rows && hash('sha256', rows),
+  };
+}
 
-const SAMENESS = {
-  name: ({id}: WrittenFile) => id,
-  title: ({title}: WrittenFile) => title.toLowerCase(),
-  rows: designOf,
-};
+export type Identity = ReturnType<typeof identityOf>;
 
-export function* checkTwins(files: WrittenFile[]) {
-  for (const [what, keyOf] of Object.entries(SAMENESS)) {
-    const seen = new Map<string, WrittenFile>();
-    for (const file of files) {
-      const key = keyOf(file);
+export function* checkTwins(files: Identity[]) {
+  for (const what of ['name', 'title', 'rows'] as const) {
+    const seen = new Map<string, string>();
+    for (const {path, line, [what]: key} of files) {
       const twin = key && seen.get(key);
       if (twin)
-        yield describe(file.path, {
-          line: file.lineOf.title,
-          cause: `It has the same ${what} as ${basename(dirname(twin.path))}/${basename(twin.path)}.`,
+        yield describe(path, {
+          line,
+          cause: `It has the same ${what} as ${basename(dirname(twin))}/${basename(twin)}.`,
         });
-      seen.set(key, file);
+      seen.set(key, path);
     }
   }
 }
