@@ -139,3 +139,28 @@ test('setting and clearing a target keeps the rows worked', () => {
 test('a colour with eight digits is kept', () => {
   expect(reminderSchema.parse({...REMINDER, colour: '#4A9AD9FF'}).colour).toBe('#4A9AD9FF');
 });
+
+test('an update comes in the terms that the project was started in', () => {
+  const {store} = maker();
+  const pattern = store.save('pattern', patternFrom(MOUSE));
+  projects.startProject(store, {id: 'uk', pattern, terms: 'uk'});
+  const offered = change =>
+    projects.newerSteps(
+      store.get('projectSteps', 'uk'),
+      store.update('pattern', pattern.id, change),
+    );
+  expect(offered({title: 'Field Mouse'})).toBeNull();
+  const steps = [{...pattern.steps[0], text: 'Rnd 1: 8 sc in a magic ring (8)'}];
+  expect(offered({steps})).toMatchObject({
+    terms: 'uk',
+    steps: [{text: 'Rnd 1: 8 dc in a magic ring (8)'}],
+  });
+});
+
+test('a pattern whose terms are put right offers the same words with their new meaning', () => {
+  const pattern = patternFrom(MOUSE);
+  const {id, store} = maker(pattern);
+  const own = store.get('projectSteps', id);
+  const corrected = store.update('pattern', pattern.id, {terms: 'uk'});
+  expect(projects.newerSteps(own, corrected)).toMatchObject({terms: 'uk', steps: own.steps});
+});

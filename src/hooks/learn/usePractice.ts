@@ -32,9 +32,7 @@ export function usePractice(lesson: Lesson, name: string, downloaded: CatalogueP
     if (!navigation.isFocused()) return;
     askSize(null);
     keep(store, pattern);
-    track(
-      startProject(store, {id: newId(), pattern: inTerms(pattern, terms ?? pattern.terms), size}),
-    );
+    track(startProject(store, {id: newId(), pattern, size, terms: terms ?? pattern.terms}));
   }
 
   async function open() {

@@ -46,8 +46,7 @@ export function usePatternDetail(pattern: Pattern) {
       if (!navigation.isFocused()) return;
       setAskingSize(false);
       if (isFromCatalogue(pattern)) keep(store, pattern);
-      const worded = terms ? inTerms(pattern, terms) : pattern;
-      openProject(startProject(store, {id: newId(), pattern: worded, size: chosen}).id);
+      openProject(startProject(store, {id: newId(), pattern, size: chosen, terms: shown.terms}).id);
     });
 
   return {

@@ -5,7 +5,7 @@ import {
   type ProjectDetails,
   type ProjectSteps,
 } from '@loopling/contract';
-import {inSize, lengthOf, type Instructions} from '@loopling/craft';
+import {inSize, inTerms, lengthOf, type Instructions, type Terms} from '@loopling/craft';
 import {lostProjects} from '../lostProjects';
 import type {Store} from '../store';
 import {declinedPlaces} from './otherPlaces';
@@ -43,9 +43,14 @@ function freeName(store: Store, name: string): string {
 
 type Steps = Omit<ProjectSteps, 'id' | 'updatedAt'>;
 
-export function stepsOf(pattern: Pattern, size: number): Steps {
-  const {craft, terms, sizes, abbreviations, notes, steps} = inSize(pattern, size);
-  const source = {size, sizeName: pattern.sizes[size] ?? '', updatedAt: pattern.updatedAt};
+export function stepsOf(pattern: Pattern, size: number, terms = pattern.terms): Steps {
+  const {craft, sizes, abbreviations, notes, steps} = inSize(inTerms(pattern, terms), size);
+  const source = {
+    size,
+    sizeName: pattern.sizes[size] ?? '',
+    terms: terms === pattern.terms ? undefined : terms,
+    updatedAt: pattern.updatedAt,
+  };
   return {craft, terms, sizes, abbreviations, notes, steps, source, chart: pattern.chart};
 }
 
@@ -78,12 +83,13 @@ export function startProject(
     id,
     pattern,
     size = 0,
+    terms = pattern.terms,
     name = pattern.title,
-  }: {id: string; pattern: Pattern; size?: number; name?: string},
+  }: {id: string; pattern: Pattern; size?: number; terms?: Terms; name?: string},
 ): Project {
-  const {yarnWeight: yarn, toolSize: tool, gauge} = pattern;
+  const {yarnWeight: yarn, toolSize: tool, gauge} = inTerms(pattern, terms);
   store.save('projectDetails', {...NO_DETAILS, id, yarn, tool, gauge});
-  return begin(store, {id, name, patternId: pattern.id}, stepsOf(pattern, size));
+  return begin(store, {id, name, patternId: pattern.id}, stepsOf(pattern, size, terms));
 }
 
 export const startPlainCounter = (store: Store, {id, name}: {id: string; name: string}): Project =>

@@ -1,5 +1,5 @@
 import type {Pattern, ProjectSteps} from '@loopling/contract';
-import {carryOver, createGuide, inTerms, positionIn, type Step} from '@loopling/craft';
+import {carryOver, createGuide, positionIn, type Step} from '@loopling/craft';
 import type {Store} from '../store';
 import {placed} from './counting';
 import {stepsOf} from './lifecycle';
@@ -25,16 +25,17 @@ export function setTargets(store: Store, id: string, stepIndex: number, targets:
   });
 }
 
-const wording = ({steps}: Pick<ProjectSteps, 'steps'>) =>
-  JSON.stringify(steps.map(({text, piece, copies}) => [text, piece, copies]));
+const wording = ({terms, steps}: Pick<ProjectSteps, 'terms' | 'steps'>) =>
+  JSON.stringify([terms, steps.map(({text, piece, copies}) => [text, piece, copies])]);
 
 /** The steps that a pattern now has, if it was reworded since the project took or declined them. */
 export function newerSteps(own: ProjectSteps, pattern: Pattern) {
   if (!own.source || own.source.updatedAt === pattern.updatedAt) return null;
   const named = pattern.sizes.indexOf(own.source.sizeName);
   const newer = stepsOf(
-    pattern.source === 'catalog' ? inTerms(pattern, own.terms) : pattern,
+    pattern,
     named >= 0 ? named : Math.min(own.source.size, Math.max(0, pattern.sizes.length - 1)),
+    own.source.terms,
   );
   return wording(newer) === wording(own) ? null : newer;
 }

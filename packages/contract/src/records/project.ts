@@ -72,9 +72,14 @@ export type Project = z.infer<typeof projectSchema>;
 /** A project's own copy of its pattern's steps, in the chosen size. */
 export const projectStepsSchema = instructionsSchema.extend({
   ...stampedSchema.shape,
-  /** The size that was chosen, and the pattern's version that was last taken or declined. */
+  /** The size and any other terms that were chosen, and the version last taken or declined. */
   source: z
-    .object({size: count, sizeName: z.string().max(PATTERN_LIMITS.name), updatedAt: instantSchema})
+    .object({
+      size: count,
+      sizeName: z.string().max(PATTERN_LIMITS.name),
+      terms: instructionsSchema.shape.terms.optional(),
+      updatedAt: instantSchema,
+    })
     .optional(),
   chart: pieceChartSchema.optional(),
 });
