@@ -1,5 +1,6 @@
 import type {RecordKind, RecordOf} from '@loopling/contract';
 import {keepLostDesign} from './designs';
+import {keepLostPattern} from './lostPatterns';
 import {keepLostProject} from './lostProjects';
 import type {Store} from './store';
 
@@ -20,6 +21,7 @@ const conflictRules: {[Kind in RecordKind]?: ConflictRule<RecordOf<Kind>>} = {
   projectDetails: {partOf: 'project'},
   projectReminders: {partOf: 'project'},
   projectCounters: {partOf: 'project'},
+  pattern: {onConflict: keepLostPattern},
 };
 
 export const ruleOf = (kind: RecordKind): ConflictRule<RecordOf<RecordKind>> =>

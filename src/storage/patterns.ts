@@ -3,6 +3,7 @@ import type {PatternText} from '@loopling/craft';
 import {mediaPath, mediaKeysOf} from '@utils/pattern/pictures';
 import {z} from 'zod';
 import type {Conversion} from './conversions';
+import {keepLostPattern, sameText} from './lostPatterns';
 import {deleteProject, projectsOfPattern} from './projects';
 import {defineSettingById} from './settings';
 import type {Store} from './store';
@@ -53,6 +54,14 @@ export const saveConverted = (store: Store, conversion: Conversion, draft: Draft
     imageUrls: draft.coverKey ? [mediaPath(draft.coverKey)] : [],
     original: originalOf(conversion, draft),
   });
+
+/** What another device has changed since the editor `opened` is kept as a copy. */
+export function saveEdited(store: Store, opened: Pattern, edited: Editable) {
+  const stored = store.get('pattern', opened.id);
+  const text = editableSchema.parse(edited);
+  if (stored && !sameText(stored, opened)) keepLostPattern(store, stored, {...stored, ...text});
+  store.update('pattern', opened.id, text);
+}
 
 /** Gives the media keys of the pictures that no pattern shows any more. */
 export function deletePatterns(store: Store, ids: readonly string[], withProjects: boolean) {

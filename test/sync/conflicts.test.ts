@@ -2,6 +2,7 @@ import {recordMerges} from '@loopling/contract';
 import {lostProjects} from '@storage/lostProjects';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {setUpHousehold} from './household';
+import {syncInTurn} from './phone';
 import {removeProject, rowOf, tap} from './records';
 
 const {phoneAndTablet, signedInPhone, trueTime, wait} = setUpHousehold();
@@ -12,10 +13,6 @@ const DAY = 86_400_000;
 const rows = (...phones) => phones.map(({store}) => rowOf(store, 'scarf'));
 const offers = ({store}) => store.settings.get(lostProjects('scarf')).map(({row}) => row);
 const lastPut = phone => phone.requests.findLast(({line}) => line.startsWith('PUT'));
-
-async function syncInTurn(...phones) {
-  for (const phone of phones) await phone.sync();
-}
 
 describe('an automatic pause', () => {
   it('on a stale tablet overwrites nothing', async () => {

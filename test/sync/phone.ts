@@ -154,3 +154,7 @@ export class Phone {
     });
   }
 }
+
+export async function syncInTurn(...phones: Phone[]) {
+  for (const phone of phones) await phone.sync();
+}

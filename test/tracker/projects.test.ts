@@ -116,7 +116,7 @@ test('deleting a project leaves nothing of it', () => {
 test('edits on another screen and counts overwrite nothing of each other', () => {
   const {id, store, enter, project} = maker();
   enter('row', 2);
-  projects.saveDetails(store, id, {name: 'Blanket', yarn: 'Aran'});
+  projects.saveDetails(store, id, {name: 'Blanket', yarn: 'Aran'}, store.get('projectDetails', id));
   enter('row');
   projects.pauseQuietly(store, id);
   expect(project()).toMatchObject({name: 'Blanket', row: 3});

@@ -1,16 +1,18 @@
 import {useMediaUri, useStore} from '@hooks/data';
 import type {Pattern} from '@loopling/contract';
 import {useNavigation} from '@react-navigation/native';
-import {editableSchema} from '@storage/patterns';
+import {saveEdited} from '@storage/patterns';
 import {mediaKeysOf} from '@utils/pattern/pictures';
+import {useState} from 'react';
 import {useOpenOriginal} from './useOpenOriginal';
 import {usePatternEditor} from './usePatternEditor';
 
 export function useEditPattern(pattern: Pattern) {
   const navigation = useNavigation();
   const store = useStore();
+  const [opened] = useState(pattern);
   const editor = usePatternEditor(pattern.id, {pattern, termsConfirmed: true}, edited => {
-    store.update('pattern', pattern.id, editableSchema.parse(edited));
+    saveEdited(store, opened, edited);
     navigation.goBack();
   });
   const {leaveQuestion} = editor;

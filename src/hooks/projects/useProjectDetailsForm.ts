@@ -5,6 +5,7 @@ import {useNavigation} from '@react-navigation/native';
 import {NO_DETAILS, saveDetails} from '@storage/projects';
 import {calendarDay} from '@utils/dates';
 import {projectFormSchema} from '@utils/projectForm';
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 const dayOf = (instant: string | undefined) => (instant ? calendarDay(new Date(instant)) : '');
@@ -14,7 +15,8 @@ export function useProjectDetailsForm(projectId: string) {
   const store = useStore();
   const attempt = useAttempt();
   const project = useRecord('project', projectId);
-  const {yarn, tool, gauge, notes} = useRecord('projectDetails', projectId) ?? NO_DETAILS;
+  const [opened] = useState(() => store.get('projectDetails', projectId));
+  const {yarn, tool, gauge, notes} = opened ?? NO_DETAILS;
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
@@ -34,7 +36,7 @@ export function useProjectDetailsForm(projectId: string) {
     attempt(() => {
       // A field left alone may have changed on another device since the form opened.
       const edited = Object.entries(values).filter(([field]) => field in dirtyFields);
-      saveDetails(store, projectId, Object.fromEntries(edited));
+      saveDetails(store, projectId, Object.fromEntries(edited), opened);
       guard.release();
       navigation.goBack();
     }),

@@ -1,4 +1,5 @@
 import {lastSyncedAt} from '@storage/bookkeeping';
+import {ruleOf} from '@storage/conflictRules';
 import {sameJson} from '@storage/json';
 import {unlessFull} from '@storage/keyValues';
 import type {Store} from '@storage/store';
@@ -9,7 +10,7 @@ import type {Tokens} from '../account/tokens';
 import {isApiError, type ApiErrorCode} from '../api/ApiError';
 import type {Api} from '../api/client';
 import type {Services} from '../services';
-import type {Queued} from './batches';
+import {isLiveProject, type Queued} from './batches';
 import {pull} from './pull';
 import {push} from './push';
 import {createScheduler} from './scheduler';
@@ -22,6 +23,10 @@ export interface SyncProgress {
   /** Still on the device. Each is tried again when it changes, and at the next refresh. */
   refused: (Address & {code: ApiErrorCode})[];
 }
+
+/** In case another device has gone on with a deleted record, or has an edit that needs a copy. */
+const waitsForPull = (queued: Queued) =>
+  !queued.entry.record || (!isLiveProject(queued) && 'onConflict' in ruleOf(queued.address.kind));
 
 export type Sync = ReturnType<typeof createSync>;
 
@@ -51,8 +56,7 @@ export function createSync(services: Services, store: Store, api: Api, tokens: T
     const fromGuest = store.settings.get(handover) !== null;
     await claimGuests(run, tokens);
 
-    // A deletion waits for a pull, in case another device has gone on with the record.
-    const pullsFirst = pullWanted || sendable().some(({entry}) => !entry.record);
+    const pullsFirst = pullWanted || sendable().some(waitsForPull);
     pullWanted = false;
     const pulling = pullsFirst ? pull(run) : Promise.resolve();
     // Whatever else keeps a pull from being stored, work done here should still reach the server.

@@ -11,21 +11,39 @@ const remindersOf = (store: Store, id: string) =>
   store.get('projectReminders', id)?.reminders ?? [];
 const countersOf = (store: Store, id: string) => store.get('projectCounters', id)?.counters ?? [];
 
+/** Dates the change of one entry, so that it can be merged with another device's changes. */
+function dated(
+  store: Store,
+  kind: 'projectReminders' | 'projectCounters',
+  id: string,
+  entryId: string,
+) {
+  const before = store.get(kind, id)?.changedAt;
+  const time = Math.max(Date.parse(store.now()), (before?.[entryId] ?? 0) + 1);
+  return {id, changedAt: {...before, [entryId]: time}};
+}
+
 export const saveReminder = (store: Store, id: string, reminder: Reminder) =>
-  store.save('projectReminders', {id, reminders: withEntry(remindersOf(store, id), reminder)});
+  store.save('projectReminders', {
+    ...dated(store, 'projectReminders', id, reminder.id),
+    reminders: withEntry(remindersOf(store, id), reminder),
+  });
 
 export const removeReminder = (store: Store, id: string, reminderId: string) =>
   store.save('projectReminders', {
-    id,
+    ...dated(store, 'projectReminders', id, reminderId),
     reminders: remindersOf(store, id).filter(each => each.id !== reminderId),
   });
 
 export const saveExtraCounter = (store: Store, id: string, counter: ExtraCounter) =>
-  store.save('projectCounters', {id, counters: withEntry(countersOf(store, id), counter)});
+  store.save('projectCounters', {
+    ...dated(store, 'projectCounters', id, counter.id),
+    counters: withEntry(countersOf(store, id), counter),
+  });
 
 export const removeExtraCounter = (store: Store, id: string, counterId: string) =>
   store.save('projectCounters', {
-    id,
+    ...dated(store, 'projectCounters', id, counterId),
     counters: countersOf(store, id).filter(each => each.id !== counterId),
   });
 

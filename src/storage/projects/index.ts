@@ -1,14 +1,13 @@
 export {count, turnPiece, type Input, type Lap} from './counting';
+export * from './details';
 export * from './extras';
 export {
   deleteProject,
   duplicateProject,
   finishProject,
-  NO_DETAILS,
   projectsOfPattern,
   renameProject,
   reopenProject,
-  saveDetails,
   startPlainCounter,
   startPractice,
   startProject,

@@ -1,18 +1,11 @@
-import {
-  PROJECT_LIMITS,
-  type Pattern,
-  type Project,
-  type ProjectDetails,
-  type ProjectSteps,
-} from '@loopling/contract';
+import {PROJECT_LIMITS, type Pattern, type Project, type ProjectSteps} from '@loopling/contract';
 import {inSize, inTerms, lengthOf, type Instructions, type Terms} from '@loopling/craft';
 import {lostProjects} from '../lostProjects';
 import type {Store} from '../store';
+import {NO_DETAILS} from './details';
 import {declinedPlaces} from './otherPlaces';
 
 const PARTS = ['projectSteps', 'projectDetails', 'projectReminders', 'projectCounters'] as const;
-
-export const NO_DETAILS = {yarn: '', tool: '', gauge: '', notes: ''};
 
 const NO_PATTERN: Instructions = {
   craft: 'knit',
@@ -135,22 +128,3 @@ export const finishProject = (store: Store, id: string) =>
 
 export const reopenProject = (store: Store, id: string) =>
   store.update('project', id, {state: 'active', finishedAt: undefined});
-
-type DetailsEdit = Partial<
-  Pick<Project, 'name' | 'startedAt' | 'finishedAt'> & Pick<ProjectDetails, keyof typeof NO_DETAILS>
->;
-
-/** Writes onto the stored records, so that a form left open overwrites no count. */
-export function saveDetails(store: Store, id: string, edit: DetailsEdit) {
-  if (!store.get('project', id)) return;
-  const stored = store.get('projectDetails', id);
-  const {yarn, tool, gauge, notes} = {...NO_DETAILS, ...stored, ...edit};
-  if (stored) store.update('projectDetails', id, {yarn, tool, gauge, notes});
-  else if (yarn || tool || gauge || notes)
-    store.save('projectDetails', {id, yarn, tool, gauge, notes});
-  store.update(
-    'project',
-    id,
-    Object.fromEntries(Object.entries(edit).filter(([field]) => !(field in NO_DETAILS))),
-  );
-}

@@ -86,12 +86,17 @@ export const projectStepsSchema = instructionsSchema.extend({
 export type ProjectSteps = z.infer<typeof projectStepsSchema>;
 
 const detail = z.string().max(PROJECT_LIMITS.detail);
+const time = z.int().min(0);
+
+export const DETAIL_FIELDS = ['yarn', 'tool', 'gauge', 'notes'] as const;
 
 export const projectDetailsSchema = stampedSchema.extend({
   yarn: detail,
   tool: detail,
   gauge: detail,
   notes: z.string().max(PROJECT_LIMITS.notes),
+  /** The times of the edits that each field's text builds on, newest first. */
+  revisions: z.partialRecord(z.enum(DETAIL_FIELDS), listOf(time)).optional(),
 });
 export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
 
@@ -117,14 +122,14 @@ export const extraCounterSchema = z.object({
 });
 export type ExtraCounter = z.infer<typeof extraCounterSchema>;
 
+/** When each entry was last saved or removed, by its id. */
+const changedAt = z.record(idSchema, time).optional();
+
 export const projectRecords = {
   project: projectSchema,
   projectSteps: projectStepsSchema,
   projectDetails: projectDetailsSchema,
-  projectReminders: stampedSchema.extend({
-    reminders: z.array(reminderSchema).max(PROJECT_LIMITS.reminders),
-  }),
-  projectCounters: stampedSchema.extend({
-    counters: z.array(extraCounterSchema).max(PROJECT_LIMITS.counters),
-  }),
+  // Two devices' lists together may be longer than `PROJECT_LIMITS` lets either grow.
+  projectReminders: stampedSchema.extend({reminders: listOf(reminderSchema), changedAt}),
+  projectCounters: stampedSchema.extend({counters: listOf(extraCounterSchema), changedAt}),
 };
