@@ -1,6 +1,6 @@
 import {Toast} from '@components/common';
 import {createContext, useCallback, useEffect, useState, type ReactNode} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 
 export const NoticeContext = createContext<(message: string) => void>(() => {});
 
@@ -20,9 +20,17 @@ export function NoticeProvider({children}: {children: ReactNode}) {
     return () => clearTimeout(timer);
   }, [notice]);
 
+  /** The next touch puts a notice away, so that it never lies over the screen that follows. */
+  function dismiss() {
+    if (notice) setNotice(null);
+    return false;
+  }
+
   return (
     <NoticeContext value={notify}>
-      {children}
+      <View className="flex-1" onStartShouldSetResponderCapture={dismiss}>
+        {children}
+      </View>
       {notice && <Toast message={notice.message} />}
     </NoticeContext>
   );
