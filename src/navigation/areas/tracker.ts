@@ -8,8 +8,8 @@ export const trackerScreens = {
   Tracker: {
     screen: TrackerScreen,
     linking: 'projects/:projectId',
-    // On iOS a knuckle that slides across the plus would otherwise leave the screen.
-    options: {fullScreenGestureEnabled: false},
+    // On iOS, pulling out a panel or sliding across the plus would otherwise leave the screen.
+    options: {gestureEnabled: false},
   },
   Outline: {screen: OutlineScreen, linking: 'projects/:projectId/outline'},
   Reminders: {screen: RemindersScreen, linking: 'projects/:projectId/reminders'},

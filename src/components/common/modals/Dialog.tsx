@@ -1,6 +1,7 @@
 import {ThemeRoot} from '@styles/ThemeContext';
-import type {ReactNode} from 'react';
+import {useLayoutEffect, type ReactNode} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -49,6 +50,10 @@ function Layer({title, onClose, children}: Pick<DialogProps, 'title' | 'onClose'
 /** The one modal shell. It is open while it is mounted, and a later one stacks above an earlier. */
 export function Dialog({title, message, actions = [], onClose, children}: DialogProps) {
   const insets = useSafeAreaInsets();
+  // A keyboard that is already up would cover the buttons: nothing tells a new view to avoid it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <Layer title={title} onClose={onClose}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
