@@ -1,5 +1,8 @@
+import {LoadingState} from '@components/common';
 import {COLUMN_WIDTH} from '@styles/layout';
+import {useTheme} from '@styles/ThemeContext';
 import clsx from 'clsx';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
@@ -13,6 +16,7 @@ const ROOM_FOR_TWO = 520;
 /** Square pictures to swipe through, the close-up last. A wide window shows two at a time. */
 export function Gallery({uris}: {uris: readonly (string | undefined)[]}) {
   const {t} = useTranslation();
+  const {dye} = useTheme();
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
   const [shown, setShown] = useState(0);
@@ -21,8 +25,9 @@ export function Gallery({uris}: {uris: readonly (string | undefined)[]}) {
   const width = measured || expected;
   const abreast = width >= ROOM_FOR_TWO ? 2 : 1;
   const side = width / abreast;
+  const isCloseUp = (at: number) => at === uris.length - 1;
   const nameOf = (at: number) =>
-    t(`library.pattern.${at === uris.length - 1 ? 'closeUp' : 'picture'}`, {number: at + 1});
+    t(`library.pattern.${isCloseUp(at) ? 'closeUp' : 'picture'}`, {number: at + 1});
 
   return (
     <View onLayout={({nativeEvent}) => setMeasured(nativeEvent.layout.width)}>
@@ -36,7 +41,11 @@ export function Gallery({uris}: {uris: readonly (string | undefined)[]}) {
         onScroll={({nativeEvent}) => setShown(Math.round(nativeEvent.contentOffset.x / side))}>
         {uris.map((uri, at) => (
           <View key={at} style={{width: side, height: side}}>
-            <Picture uri={uri} className="flex-1" />
+            <Picture
+              uri={uri}
+              className="flex-1"
+              meanwhile={isCloseUp(at) && <LoadingState message={t('library.pattern.drawing')} />}
+            />
           </View>
         ))}
       </ScrollView>
@@ -53,7 +62,11 @@ export function Gallery({uris}: {uris: readonly (string | undefined)[]}) {
                 'h-12 w-12 rounded-xl p-0.5 active:opacity-70',
                 at === shown ? 'bg-dye-600' : 'bg-surface',
               )}>
-              <Picture uri={uri} className="flex-1 rounded-[10px]" />
+              <Picture
+                uri={uri}
+                className="flex-1 rounded-[10px]"
+                meanwhile={isCloseUp(at) && <ZoomIn size={22} color={dye[700]} />}
+              />
             </Pressable>
           ))}
         </View>

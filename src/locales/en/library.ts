@@ -53,6 +53,7 @@ export const library = {
   pattern: {
     picture: 'Picture {{number}}',
     closeUp: 'Close-up of the stitches',
+    drawing: 'Drawing the close-up…',
     level: 'Level',
     time: 'Time',
     yarn: 'Yarn',
