@@ -128,13 +128,11 @@ function PatternDetail({pattern}: {pattern: Pattern}) {
       <Section title={t('patterns.detail.steps')}>
         <Card>
           <CheckTally tally={outline.tally} />
-          {pattern.craft === 'crochet' && (
-            <TermsChoice
-              label={t('patterns.detail.showIn')}
-              value={shown.terms}
-              onChange={detail.setTerms}
-            />
-          )}
+          <TermsChoice
+            label={t('patterns.detail.showIn')}
+            value={shown.terms}
+            onChange={detail.setTerms}
+          />
           {pattern.sizes.length > 1 && (
             <SizeChoice sizes={pattern.sizes} value={detail.size} onChange={detail.setSize} />
           )}
