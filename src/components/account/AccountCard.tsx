@@ -16,7 +16,7 @@ interface Props {
   status: 'guest' | 'signedIn' | 'expired';
   email: string | null;
   premiumUntil: string | null;
-  conversionsLeft: number;
+  conversionsLeft: number | null;
   sync: SyncState;
   onSignIn(): void;
   onPremium(): void;
@@ -67,7 +67,9 @@ export function AccountCard({
       ) : (
         <View className="flex-row flex-wrap gap-2">
           <Badge label={t('account.plan.free')} />
-          <Badge label={t('account.plan.conversionsLeft', {count: conversionsLeft})} />
+          {conversionsLeft !== null && (
+            <Badge label={t('account.plan.conversionsLeft', {count: conversionsLeft})} />
+          )}
         </View>
       )}
       {status === 'guest' && <PillButton label={t('account.signIn.title')} onPress={onSignIn} />}

@@ -1,7 +1,7 @@
 import {useTask} from '@hooks/common';
+import {useConversionsLeft} from '@hooks/converter/useConversionsLeft';
 import {useAccount, useOnline, useSync, useSyncStatus} from '@hooks/data';
 import {useDownloadTotal} from '@hooks/learn/useDownloads';
-import {FREE_USES} from '@loopling/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDataWarnings} from './useDataWarnings';
@@ -23,7 +23,7 @@ export function useProfile() {
       status: account.status,
       email: account.user?.authId ?? null,
       premiumUntil: account.premium ? (account.user?.premiumUntil ?? null) : null,
-      conversionsLeft: Math.max(0, FREE_USES.convert - (account.user?.convertUsed ?? 0)),
+      conversionsLeft: useConversionsLeft(),
       sync: {unsent, syncing, failed, online: useOnline()},
       onSignIn: () => navigation.navigate('SignIn'),
       onPremium: () => navigation.navigate('Premium'),
