@@ -1,6 +1,6 @@
 import {BALL_PATTERN, makePdf} from '../support/pdf';
-import {button, startAsGuest} from './support/app';
-import {editLine, pdfFile, reviewPdf, savePattern, shown} from './support/converter';
+import {button, shown, startAsGuest} from './support/app';
+import {editLine, pdfFile, reviewPdf, savePattern} from './support/converter';
 import {expect, test} from './support/fixtures';
 
 test('acceptance 10: a converted and edited PDF is in My Patterns, and starts a project', async ({

@@ -1,5 +1,5 @@
 import {MOUSE, SCARF, patternFrom} from '../support/samplePatterns';
-import {button} from './support/app';
+import {button, shown} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   choose,
@@ -11,7 +11,6 @@ import {
   press,
   projectOf,
   rowCount,
-  shown,
 } from './support/tracker';
 
 test('acceptance 5: row plus at row 5, stitch 12 gives row 6, stitch 0', async ({page, server}) => {

@@ -1,6 +1,6 @@
 import {BALL_PATTERN, makePdf} from '../support/pdf';
-import {button, expectAccessible, startAsGuest} from './support/app';
-import {pdfFile, reviewPdf, reviewText, savePattern, shown} from './support/converter';
+import {button, expectAccessible, shown, startAsGuest} from './support/app';
+import {pdfFile, reviewPdf, reviewText, savePattern} from './support/converter';
 import {expect, test} from './support/fixtures';
 
 const cards = page => button(page, /Converted/);

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {BALL_PATTERN} from '../support/pdf';
-import {button, expectAccessible, startAsGuest} from './support/app';
-import {convertAndReview, openConverter, pickFiles, shown} from './support/converter';
+import {button, expectAccessible, shown, startAsGuest} from './support/app';
+import {convertAndReview, openConverter, pickFiles} from './support/converter';
 import {expect, test} from './support/fixtures';
 
 const jpeg = async image => ({

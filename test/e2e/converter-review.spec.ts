@@ -1,6 +1,6 @@
 import {BALL_PATTERN} from '../support/pdf';
-import {button, expectAccessible, field, startAsGuest, tab} from './support/app';
-import {editLine, lineBox, reviewText, savePattern, shown} from './support/converter';
+import {button, expectAccessible, field, shown, startAsGuest, tab} from './support/app';
+import {editLine, lineBox, reviewText, savePattern} from './support/converter';
 import {expect, test} from './support/fixtures';
 
 test.use({viewport: {width: 412, height: 1400}});

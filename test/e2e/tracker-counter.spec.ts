@@ -1,4 +1,4 @@
-import {button, expectAccessible, field} from './support/app';
+import {button, expectAccessible, field, shown} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   choose,
@@ -10,7 +10,6 @@ import {
   press,
   rowCount,
   setVisibility,
-  shown,
 } from './support/tracker';
 
 const stored = page =>

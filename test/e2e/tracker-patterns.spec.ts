@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {makePdf} from '../support/pdf';
 import {HAT, MOUSE, SCARF, patternFrom} from '../support/samplePatterns';
 import {pattern as patternOf} from '../support/records';
-import {button, expectAccessible, field} from './support/app';
+import {button, expectAccessible, field, shown} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   choose,
@@ -15,7 +15,6 @@ import {
   press,
   projectOf,
   rowCount,
-  shown,
 } from './support/tracker';
 
 async function converted(server, lines) {

@@ -1,5 +1,5 @@
 import {MOUSE, patternFrom} from '../support/samplePatterns';
-import {button} from './support/app';
+import {button, shown} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   choose,
@@ -12,7 +12,6 @@ import {
   projectOf,
   rowCount,
   setVisibility,
-  shown,
 } from './support/tracker';
 
 test('a stale browser that is only opened and backgrounded overwrites nothing', async ({

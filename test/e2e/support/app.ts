@@ -4,6 +4,7 @@ import {randomUUID} from 'node:crypto';
 
 export const button = (page, name) => page.getByRole('button', {name, exact: true});
 export const field = (page, name) => page.getByRole('textbox', {name, exact: true});
+export const shown = (page, text) => page.getByText(text, {exact: true}).filter({visible: true});
 export const tab = (page, name) => page.getByRole('tab', {name, exact: true});
 
 export const newEmail = () => `${randomUUID()}@example.com`;

@@ -7,8 +7,6 @@ export const pdfFile = (buffer, name = 'pattern.pdf') => ({
   buffer,
 });
 
-export const shown = (page, text) => page.getByText(text).filter({visible: true});
-
 export async function pickFiles(page, buttonName, files) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, buttonName).click();

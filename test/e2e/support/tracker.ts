@@ -4,7 +4,6 @@ import {accountWith, button, startSignedIn} from './app';
 
 export const rowCount = page => page.getByTestId('row-count');
 export const currentLine = page => page.getByTestId('current-line');
-export const shown = (page, text) => page.getByText(text, {exact: true}).filter({visible: true});
 
 /** A small counter, by what a screen reader says of it: "Stitch: 3 of 24". */
 export const counter = (page, words) => page.getByRole('group', {name: new RegExp(`^${words}\\b`)});
