@@ -1,6 +1,5 @@
 import {HeaderButton, Screen} from '@components/common';
 import {
-  AfterTheCount,
   MissingProject,
   ProgressStrip,
   TrackerButtons,
@@ -45,13 +44,11 @@ function OpenTracker(open: OpenProject) {
     running: tracker.working,
   };
   const strip = (
-    <AfterTheCount>
-      <ProgressStrip
-        progress={tracker.standing.progress}
-        pace={project.pace}
-        timer={switches.timer && !headless ? timer : null}
-      />
-    </AfterTheCount>
+    <ProgressStrip
+      progress={tracker.standing.progress}
+      pace={project.pace}
+      timer={switches.timer && !headless ? timer : null}
+    />
   );
 
   return (

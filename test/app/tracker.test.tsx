@@ -7,7 +7,7 @@ import {createAudioPlayer} from 'expo-audio';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {useKeyEventListener} from 'expo-key-event';
 import {ExpoSpeechRecognitionModule as recogniser} from 'expo-speech-recognition';
-import {AccessibilityInfo, AppState, Dimensions, Platform} from 'react-native';
+import {AccessibilityInfo, AppState, Dimensions, Keyboard, Platform} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {createApp} from '../../App';
 import {makerWith} from '../support/projects';
@@ -19,6 +19,7 @@ const OWN_LANGUAGE = Intl.DateTimeFormat().resolvedOptions().locale;
 const press = name => act(async () => fireEvent.press(screen.getByRole(/button|switch/, {name})));
 const expectRounds = count =>
   expect(screen.getByTestId('row-count')).toHaveTextContent(String(count));
+const nextFrame = () => act(async () => jest.advanceTimersByTime(20));
 const resize = size =>
   Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1, ...size}});
 const say = (transcript, isFinal = false) =>
@@ -71,7 +72,7 @@ test('the app counts with a click and a buzz, says the count, and has it after b
   expectRounds(2);
   expect(stored().row).toBe(2);
   expect(trigger).toHaveBeenCalledTimes(4);
-  await act(async () => jest.advanceTimersByTime(1));
+  await nextFrame();
   expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalledTimes(4);
   const spoken = '2 rounds done. Now: round 3';
   if (Platform.OS === 'ios')
@@ -81,6 +82,26 @@ test('the app counts with a click and a buzz, says the count, and has it after b
   screen.unmount();
   await launch(services);
   expectRounds(2);
+});
+
+test('a row draws its number first, and its line a frame later', async () => {
+  await openTracker();
+  await press('Add a row');
+  expectRounds(1);
+  expect(screen.getByText('Now: round 1')).toBeOnTheScreen();
+  await nextFrame();
+  expect(screen.getByText('Now: round 2')).toBeOnTheScreen();
+});
+
+test('a dialog has the latest count even within that frame, and lowers a raised keyboard', async () => {
+  await openTracker();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await press('Add a row');
+  await press('Edit counts');
+  expect(screen.getByLabelText('Rows done')).toHaveDisplayValue('1');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  Keyboard.isVisible.mockRestore();
 });
 
 test('the click and the buzz each have a switch', async () => {

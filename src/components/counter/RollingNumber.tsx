@@ -1,5 +1,6 @@
+import type {Tracker} from '@hooks/tracker/useTracker';
 import {useTheme} from '@styles/ThemeContext';
-import {memo, useLayoutEffect, useRef} from 'react';
+import {memo, useLayoutEffect, useRef, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 
@@ -40,14 +41,20 @@ const Digit = memo(function Digit({digit, size}: {digit: number; size: number}) 
   );
 });
 
-/** Digits that roll up or down as they change, unless motion is reduced. */
-export function RollingNumber({value, size, label}: {value: number; size: number; label: string}) {
-  const digits = [...String(value)];
+type Props = Pick<Tracker, 'live'> & {size: number};
+
+function Digits({live, size}: Props) {
+  const digits = [...String(useSyncExternalStore(live.watchRow, live.row))];
+  return digits.map((digit, at) => (
+    <Digit key={digits.length - at} digit={Number(digit)} size={size} />
+  ));
+}
+
+/** The row count, whose digits roll up or down as they change, unless motion is reduced. */
+export function RollingNumber({label, ...digits}: Props & {label: string}) {
   return (
     <View accessible role="group" aria-label={label} testID="row-count" className="flex-row">
-      {digits.map((digit, at) => (
-        <Digit key={digits.length - at} digit={Number(digit)} size={size} />
-      ))}
+      <Digits {...digits} />
     </View>
   );
 }

@@ -92,7 +92,7 @@ export function RowDial({tracker, flat, side}: Props) {
           )}
           {!(atEnd && row === 0) && (
             <RollingNumber
-              value={row}
+              live={tracker.live}
               size={size}
               label={t(`tracker.done.${name.unit}`, {count: row})}
             />

@@ -5,10 +5,8 @@ import clsx from 'clsx';
 import type {TFunction} from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AfterTheCount} from './AfterTheCount';
 import {Announcer} from './Announcer';
 import {ButtonRow} from './ButtonRow';
 import {nudgesOf} from './nudges';
@@ -59,9 +57,7 @@ export function Workbench({tracker, layout}: {tracker: Tracker; layout: TrackerL
   const onlyReading = slim && standing.isProse && standing.rows === 0;
   const action =
     restingAction(t, tracker) ?? (onlyReading ? stepActions(t, tracker)[0] : undefined);
-  const scene = `${mood} ${standing.leg.index} ${standing.closed} ${layout.width} ${layout.step}`;
-  const later = (part: ReactNode) => <AfterTheCount scene={scene}>{part}</AfterTheCount>;
-  const stepArea = later(<StepArea tracker={tracker} nudges={nudges} size={layout.step} />);
+  const stepArea = <StepArea tracker={tracker} nudges={nudges} size={layout.step} />;
   const stepShare = !standing.leg.step.text
     ? 0.32
     : standing.isProse && !slim && !action
@@ -77,7 +73,9 @@ export function Workbench({tracker, layout}: {tracker: Tracker; layout: TrackerL
         mood === 'finished' ? 'bg-dye-100' : 'bg-page',
       )}>
       <View style={{width: `${(beside ? COUNTER_SHARE : 1) * 100}%`}}>
-        {mood === 'counting' && <Zones latest={tracker.latest} onInput={tracker.enter} />}
+        {mood === 'counting' && (
+          <Zones watchInput={tracker.live.watchInput} onInput={tracker.enter} />
+        )}
         {voice.on && mood === 'counting' && layout.header && <VoiceLine heard={voice.heard} />}
         {!beside && (
           <View
@@ -89,29 +87,27 @@ export function Workbench({tracker, layout}: {tracker: Tracker; layout: TrackerL
         <View
           className={clsx('flex-1', roundButtons ? 'pb-3 pt-1' : 'pb-1.5', tall && 'gap-1')}
           style={TOUCH.between}>
-          {side &&
-            layout.sidePill &&
-            later(<SidePill side={side} mirrored={mirrored} onPress={tracker.turnSide} />)}
+          {side && layout.sidePill && (
+            <SidePill side={side} mirrored={mirrored} onPress={tracker.turnSide} />
+          )}
           <RowDial tracker={tracker} flat={!tall} side={layout.sidePill ? null : side} />
-          {roundButtons &&
-            later(
-              <ButtonRow tracker={tracker} tall={tall} panelWidth={panelWidth} action={action} />,
-            )}
+          {roundButtons && (
+            <ButtonRow tracker={tracker} tall={tall} panelWidth={panelWidth} action={action} />
+          )}
           {action && !roundButtons ? (
             <PillButton {...action} className="self-center" />
           ) : (
-            mood !== 'finished' &&
-            later(
+            mood !== 'finished' && (
               <StitchPanel
                 tracker={tracker}
                 width={panelWidth}
                 maxHeight={tall ? 176 : 96}
                 withNextStitch={layout.nextStitch}
-              />,
+              />
             )
           )}
         </View>
-        {later(<Announcer tracker={tracker} nudges={nudges} />)}
+        <Announcer tracker={tracker} nudges={nudges} />
       </View>
       {beside && <View className="flex-1 p-3">{stepArea}</View>}
     </View>

@@ -13,26 +13,29 @@ import Animated, {
 type Kind = 'row' | 'rowBack';
 
 interface Props {
-  /** The last input, by touch, voice or key. */
-  latest: {kind: string} | undefined;
+  /** Tells of each input that counted, by touch, voice or key. */
+  watchInput(kind: Kind, listener: () => void): () => void;
   onInput(input: {kind: Kind}): void;
 }
 
 // A change of shade moves nothing, so it stays when motion is reduced.
 const FADE = {duration: 180, reduceMotion: ReduceMotion.Never};
 
-const Zone = memo(function Zone({kind, latest, onInput}: Props & {kind: Kind}) {
+function Zone({kind, watchInput, onInput}: Props & {kind: Kind}) {
   const {t} = useTranslation();
   const {dye} = useTheme();
   const shade = useSharedValue(0);
   const shaded = useAnimatedStyle(() => ({opacity: shade.get()}));
   const adds = kind === 'row';
 
-  useEffect(() => {
-    if (!latest) return;
-    shade.set(1);
-    shade.set(withTiming(0, FADE));
-  }, [latest, shade]);
+  useEffect(
+    () =>
+      watchInput(kind, () => {
+        shade.set(1);
+        shade.set(withTiming(0, FADE));
+      }),
+    [watchInput, kind, shade],
+  );
 
   return (
     <Pressable
@@ -46,20 +49,14 @@ const Zone = memo(function Zone({kind, latest, onInput}: Props & {kind: Kind}) {
       />
     </Pressable>
   );
-});
+}
 
 /** The whole background is the control: minus on the left, plus on the right. */
-export function Zones({latest, onInput}: Props) {
+export const Zones = memo(function Zones(props: Props) {
   return (
     <View className="absolute inset-0 flex-row">
-      {(['rowBack', 'row'] as const).map(kind => (
-        <Zone
-          key={kind}
-          kind={kind}
-          latest={latest?.kind === kind ? latest : undefined}
-          onInput={onInput}
-        />
-      ))}
+      <Zone kind="rowBack" {...props} />
+      <Zone kind="row" {...props} />
     </View>
   );
-}
+});

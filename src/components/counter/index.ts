@@ -1,4 +1,3 @@
-export * from './AfterTheCount';
 export * from './ColourChoice';
 export * from './dialogs/SettingsDialogs';
 export * from './dialogs/TrackerDialogs';

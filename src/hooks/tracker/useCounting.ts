@@ -1,10 +1,11 @@
 import {useAttempt} from '@hooks/common';
 import {useStore} from '@hooks/data';
-import type {Guide} from '@loopling/craft';
+import {positionIn, type Guide} from '@loopling/craft';
 import type {Signal} from '@services/feedback';
 import {count, stepExtraCounter, type CounterSwitches, type Input} from '@storage/projects';
+import {createTopics, type Listener} from '@storage/topics';
 import type {Stopwatch} from '@utils/stopwatch';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useSignals} from './useSignals';
 
 export type Entry = Input | {kind: 'extra'; counterId: string; by: 1 | -1};
@@ -32,8 +33,19 @@ export function useCounting({projectId, guide, stopwatch, switches, blocked, onE
   const store = useStore();
   const attempt = useAttempt();
   const signal = useSignals(switches);
-  /** A new object for each input, so that its zone darkens each time. */
-  const [latest, setLatest] = useState<{kind: Entry['kind']}>();
+  const [inputs] = useState(createTopics<Entry['kind']>);
+  /** For the number and the zones, which answer an input without the screen being drawn again. */
+  const live = useMemo(
+    () => ({
+      row() {
+        const project = store.get('project', projectId);
+        return project ? positionIn(guide, project).row : 0;
+      },
+      watchRow: (listener: Listener) => store.subscribe('project', projectId, listener),
+      watchInput: inputs.subscribe,
+    }),
+    [store, projectId, guide, inputs],
+  );
 
   /** For a dialog's own button. */
   const apply = useCallback(
@@ -47,15 +59,15 @@ export function useCounting({projectId, guide, stopwatch, switches, blocked, onE
         if (reached === 'end') onEnd();
         if (!changed) return;
         stopwatch.nextLap();
-        setLatest({kind: entry.kind});
+        inputs.publish(entry.kind);
         const answer = reached ? 'milestone' : SIGNALS[entry.kind];
         if (answer) signal(answer);
       }),
-    [attempt, store, projectId, guide, stopwatch, signal, onEnd],
+    [attempt, store, projectId, guide, stopwatch, inputs, signal, onEnd],
   );
 
   /** The one entry for touch, voice and keys. */
   const enter = useCallback((entry: Entry) => void (blocked || apply(entry)), [blocked, apply]);
 
-  return {enter, apply, latest};
+  return {enter, apply, live};
 }

@@ -1,7 +1,9 @@
-import {useRecord} from '@hooks/data';
+import {useRecord, useStore} from '@hooks/data';
 import {PROFILE_ID, type Project, type ProjectSteps} from '@loopling/contract';
 import {createGuide, inTerms, type Guide} from '@loopling/craft';
-import {useMemo} from 'react';
+import {sameJson} from '@storage/json';
+import {afterPaint} from '@utils/afterPaint';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
 
 export interface OpenProject {
   project: Project;
@@ -10,8 +12,32 @@ export interface OpenProject {
   guide: Guide;
 }
 
+const stageOf = ({stepIndex, copy, done}: Project) => [stepIndex, copy, done];
+
+/**
+ * A new row draws the big number first, which follows the store by itself, so that a slow phone
+ * still answers at once. The rest follows a frame later. Any other change is drawn all together.
+ */
+function useProjectAfterTheCount(id: string) {
+  const store = useStore();
+  const subscribe = useCallback(
+    (draw: () => void) => {
+      let before = store.get('project', id);
+      return store.subscribe('project', id, () => {
+        const after = store.get('project', id);
+        const sameStage = before && after && sameJson(stageOf(before), stageOf(after));
+        if (sameStage && before?.row !== after.row) afterPaint(draw);
+        else draw();
+        before = after;
+      });
+    },
+    [store, id],
+  );
+  return useSyncExternalStore(subscribe, () => store.get('project', id));
+}
+
 export function useOpenProject(projectId: string): OpenProject | undefined {
-  const project = useRecord('project', projectId);
+  const project = useProjectAfterTheCount(projectId);
   const steps = useRecord('projectSteps', projectId);
   const terms = useRecord('profile', PROFILE_ID)?.terms;
   const guide = useMemo(

@@ -1,5 +1,6 @@
 import {openSounds, vibrate, type Signal} from '@services/feedback';
 import type {CounterSwitches} from '@storage/projects';
+import {afterPaint} from '@utils/afterPaint';
 import {useCallback, useEffect, useRef} from 'react';
 
 /** The click and the buzz that answer a count. */
@@ -19,7 +20,7 @@ export function useSignals({click, haptics}: CounterSwitches) {
     (signal: Signal) => {
       if (haptics) vibrate(signal);
       // Starting a sound takes a moment, and the count is drawn first.
-      setTimeout(() => sounds.current?.play(signal));
+      afterPaint(() => sounds.current?.play(signal));
     },
     [haptics],
   );
