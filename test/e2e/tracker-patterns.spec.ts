@@ -137,6 +137,9 @@ test('a wrong count is traced to its slip, and unravelled in one action', async 
   await expect(shown(page, 'Now: round 5')).toBeVisible();
   await press(page, 'Undo');
   await expect(shown(page, 'Now: round 8')).toBeVisible();
+  await press(page, 'Add a stitch');
+  await press(page, 'I have the wrong count');
+  await expect(page.getByRole('radio', {name: 'Round 7'})).toBeChecked();
 });
 
 test('an open-ended step goes on until the maker says so', async ({page, server}) => {

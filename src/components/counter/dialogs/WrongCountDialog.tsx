@@ -25,7 +25,9 @@ interface Props {
 export function WrongCountDialog({guide, standing, onMove, onClose}: Props) {
   const {t} = useTranslation();
   const rows = checkableRows(guide, standing);
-  const [chosen, choose] = useState(rows.length - 1);
+  const {stitch} = standing.position;
+  const barelyBegun = stitch > 0 && stitch < (standing.stitchTarget ?? 0) / 2;
+  const [chosen, choose] = useState(barelyBegun ? 0 : rows.length - 1);
   const [typed, setTyped] = useState('');
   const spot = rows[chosen];
   const have = typedCount(1).safeParse(typed).data;
