@@ -25,11 +25,12 @@ export const keptPattern = defineSettingById({
   initial: null,
 });
 
-const madeOnAPhone = z.uuid();
+/** A UUID, with more after it for a copy that a conflict left. */
+const MADE_ON_A_PHONE = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/;
 
 /** The user's own ids are never asked of the catalogue, even once their pattern is deleted. */
 export const isCatalogueId = (store: Store, id: string) =>
-  !madeOnAPhone.safeParse(id).success && !store.get('pattern', id);
+  !MADE_ON_A_PHONE.test(id) && !store.get('pattern', id);
 
 /** The catalogue patterns that the user has saved or started. */
 export function patternsInUse(store: Store) {

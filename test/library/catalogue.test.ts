@@ -106,6 +106,7 @@ test('a guest sends nothing of theirs, and unsaving frees the steps and pictures
   await app.save('fox');
   const deleted = {...kept(phone, 'fox'), id: randomUUID()};
   startProject(phone.store, {id: 'of-a-deleted-pattern', pattern: deleted});
+  startProject(phone.store, {id: 'of-its-copy', pattern: {...deleted, id: `${deleted.id}-2`}});
   await app.refresh();
   for (const {line, init} of phone.requests) {
     expect(line).toMatch(/^GET \/(catalog|patterns\/fox|pictures\/.+)$/);
