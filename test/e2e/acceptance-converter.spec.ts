@@ -12,6 +12,7 @@ test('acceptance 10: a converted and edited PDF is in My Patterns, and starts a 
   await savePattern(page);
 
   await button(page, 'Back').click();
+  expect(await page.getByRole('alert').count()).toBe(0);
   await button(page, 'See all: My Patterns').click();
   await button(page, /Pocket Ball/).click();
   await button(page, 'Start project').click();
