@@ -12,7 +12,7 @@ export interface OpenProject {
   guide: Guide;
 }
 
-const stageOf = ({stepIndex, copy, done}: Project) => [stepIndex, copy, done];
+const stageOf = ({stepIndex, copy = 0, done = []}: Project) => [stepIndex, copy, done];
 
 /**
  * A new row draws the big number first, which follows the store by itself, so that a slow phone
