@@ -1,9 +1,9 @@
 import {publishCopies} from '../support/library';
-import {button} from './support/app';
+import {button, shown} from './support/app';
 import {board} from './support/canvas';
 import {expect, test} from './support/fixtures';
 import {heading, openLibrary, tile} from './support/library';
-import {choose, press, shown} from './support/tracker';
+import {choose, press} from './support/tracker';
 
 test.beforeEach(({server}) =>
   publishCopies(server, [{title: 'Fox'}, {title: 'Swan', premium: true}]),

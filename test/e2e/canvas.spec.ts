@@ -1,4 +1,4 @@
-import {button, expectAccessible, field, newEmail, startSignedIn, tab} from './support/app';
+import {button, expectAccessible, field, newEmail, shown, startSignedIn, tab} from './support/app';
 import {
   beginChart,
   board,
@@ -12,7 +12,7 @@ import {
   writtenRow,
 } from './support/canvas';
 import {expect, test} from './support/fixtures';
-import {choose, currentLine, plus, press, shown} from './support/tracker';
+import {choose, currentLine, plus, press} from './support/tracker';
 
 /** In one step, since zooming replaces the element. */
 const gridBox = page =>

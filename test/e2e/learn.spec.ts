@@ -1,4 +1,4 @@
-import {button, expectAccessible, startAsGuest, tab} from './support/app';
+import {button, expectAccessible, shown, startAsGuest, tab} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   caption,
@@ -13,7 +13,7 @@ import {
   setSpeed,
 } from './support/learn';
 import {heading, pick} from './support/library';
-import {plus, rowCount, shown} from './support/tracker';
+import {plus, rowCount} from './support/tracker';
 
 publishForFile();
 
