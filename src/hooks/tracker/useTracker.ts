@@ -39,10 +39,12 @@ export type Tracker = ReturnType<typeof useTracker>;
 const NONE: never[] = [];
 
 export function useTracker(open: OpenProject) {
-  const {project, guide} = open;
+  const store = useStore();
+  const {guide} = open;
+  // A new row reaches `open` a frame late, and a dialog must not start from the old one.
+  const project = store.get('project', open.project.id) ?? open.project;
   const {id: projectId, patternId} = project;
   const {chart} = open.steps;
-  const store = useStore();
   const attempt = useAttempt();
   const navigation = useNavigation();
   const {switches, flip} = useSwitches();
