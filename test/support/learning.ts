@@ -53,7 +53,7 @@ export async function publishLearning(server) {
   const {project, techniques, files, library} = await projectAndTechniques();
   const items = [project, ...techniques];
   const [imageUrl] = project.body.imageUrls;
-  const card = {kind: 'skill', topic: 'Lessons', summary: 'A first go.', premium: false, imageUrl};
+  const card = {kind: 'lesson', topic: 'Lessons', summary: 'A first go.', premium: false, imageUrl};
 
   const footage = {from: 'rows', instructions: SWATCH, colours: {}};
   const tutorial = {...card, craft: 'crochet', kind: 'stitch-pattern', topic: 'Textures', footage};

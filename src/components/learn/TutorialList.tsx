@@ -7,10 +7,9 @@ import {
   MenuChip,
   SearchField,
 } from '@components/common';
-import {Picture} from '@components/library';
+import {CraftChip, Picture} from '@components/library';
 import type {Tutorials} from '@hooks/learn/useTutorials';
 import type {VideoCard} from '@loopling/contract';
-import {CRAFTS} from '@loopling/craft';
 import type {FlashListRef} from '@shopify/flash-list';
 import {COLUMN} from '@styles/layout';
 import {formatClock} from '@utils/dates';
@@ -65,15 +64,7 @@ export function TutorialList({tutorials}: {tutorials: Tutorials}) {
     <View className="gap-2 pb-3">
       {tutorials.feed.state === 'offline' && <Banner kind="offline" message={t('learn.offline')} />}
       <View className="flex-row flex-wrap items-center gap-2">
-        <MenuChip
-          label={t('library.filter.craft')}
-          options={[
-            {value: 'both' as const, label: t('library.filter.anyCraft')},
-            ...CRAFTS.map(value => ({value, label: t(`common.craft.${value}`)})),
-          ]}
-          value={filters.craft}
-          onChange={tutorials.setCraft}
-        />
+        <CraftChip value={filters.craft} onChange={tutorials.setCraft} />
         <MenuChip
           label={t('learn.topic')}
           options={[

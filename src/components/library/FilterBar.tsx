@@ -1,11 +1,11 @@
 import {AppText, Chip, MenuChip} from '@components/common';
 import {LEVELS, type PatternCard} from '@loopling/contract';
-import {CRAFTS} from '@loopling/craft';
 import type {Filters} from '@utils/library/filters';
 import clsx from 'clsx';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
+import {CraftChip} from './CraftChip';
 import type {Tiles} from './PatternTile';
 import {Picture} from './Picture';
 
@@ -73,15 +73,7 @@ export const FilterBar = memo(function FilterBar({filters, emblems, tiles, onCha
           value={filters.level}
           onChange={level => onChange({level})}
         />
-        <MenuChip
-          label={t('library.filter.craft')}
-          options={[
-            {value: 'both' as const, label: t('library.filter.anyCraft')},
-            ...CRAFTS.map(value => ({value, label: t(`common.craft.${value}`)})),
-          ]}
-          value={filters.craft}
-          onChange={craft => onChange({craft})}
-        />
+        <CraftChip value={filters.craft} onChange={craft => onChange({craft})} />
         {(['quick', 'free'] as const).map(name => (
           <Chip
             key={name}

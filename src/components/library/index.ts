@@ -1,4 +1,5 @@
 export * from './CatalogueIntro';
+export * from './CraftChip';
 export * from './FeedStates';
 export * from './FilterBar';
 export * from './MissingSteps';

@@ -19,7 +19,8 @@ export function Caption({player}: {player: Player}) {
   const caption = usePlayState(playback, ({time}) => captionAt(video, time));
   const [choosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
-  const narrow = useWindowDimensions().width < NARROW;
+  const {width, height} = useWindowDimensions();
+  const narrow = Math.min(width, height) < NARROW;
   const lettering = {variant: narrow ? 'label' : 'strong', maxFontSizeMultiplier: 1.5} as const;
   const longest = useMemo(
     () => say(video.cues.reduce((most, {text}) => (text.length > most.length ? text : most), '')),
