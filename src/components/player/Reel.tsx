@@ -37,9 +37,9 @@ export function Reel({uri, playback, current, onShown, onBroken}: Props) {
 
   useEffect(() => {
     if (!leading) return;
-    const timer = setTimeout(() => onShown(uri), SEEK_MS);
+    const timer = setTimeout(() => onShown(uri), playback.state().time > 0 ? SEEK_MS : 0);
     return () => clearTimeout(timer);
-  }, [leading, onShown, uri]);
+  }, [leading, playback, onShown, uri]);
 
   const reportBroken = useEffectEvent(onBroken);
   useEffect(() => {

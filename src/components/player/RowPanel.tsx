@@ -85,7 +85,7 @@ export function RowPanel({player}: {player: Player}) {
       </View>
       {beat?.shownAs && (
         <AppText variant="small" colour="muted">
-          {t('player.shownAs', {stitch: say(beat.name), shown: say(beat.shownAs)})}
+          {t('player.shownAs', {shown: say(beat.shownAs)})}
         </AppText>
       )}
     </Card>

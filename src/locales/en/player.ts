@@ -24,7 +24,7 @@ export const player = {
   stitchOf: 'Stitch {{number}} of {{total}}',
   size: 'Size {{size}}',
   soFar: 'The piece so far',
-  shownAs: 'Your stitch is {{stitch}}. The video shows a close relation: {{shown}}.',
+  shownAs: 'Here the video shows something similar: “{{shown}}”. Go by the words.',
   seePremium: 'See Premium',
   absent: {
     offline: {
