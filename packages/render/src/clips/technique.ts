@@ -13,6 +13,8 @@ export interface Technique extends Pick<Clip, 'title' | 'craft' | 'summary'> {
   cameras: Cameras;
   /** Yarn fades into the ground between these distances from the front camera's target. */
   fade?: [from: number, to: number];
+  /** How far through the take its poster is, from 0 to 1. */
+  posterAt?: number;
   perform(): Footage;
 }
 

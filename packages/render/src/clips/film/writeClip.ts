@@ -50,7 +50,7 @@ export async function writeClip(folder: string, id: string, technique: Technique
   }
   const poster = new View(technique, 'front', width, height);
   const action = takes.quick ?? frames;
-  poster.draw(action[Math.floor(0.6 * action.length)]!);
+  poster.draw(action[Math.round((technique.posterAt ?? 0.6) * (action.length - 1))]!);
   await sharp(poster.rgb(), {raw: {width, height, channels: 3}})
     .webp({quality: 78})
     .toFile(join(folder, 'poster.webp'));

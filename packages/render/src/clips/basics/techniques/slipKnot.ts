@@ -110,6 +110,8 @@ export const slipKnot: Technique = {
     side: {target: [-3, -15, 0], azimuth: 30, elevation: 42},
     close: {target: [0, -15, 0], azimuth: -16, elevation: 4, span: 62},
   }),
+  // The first lessons show it as what the finished knot should look like.
+  posterAt: 1,
   perform() {
     const stage = new Stage();
     const [tailEnd, ...bight] = twistedBight(0);
