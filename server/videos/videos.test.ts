@@ -4,14 +4,14 @@ import {join} from 'node:path';
 import {publishContent} from '@loopling/backoffice';
 import {afterAll, beforeEach, expect, test} from 'vitest';
 import {publishPatterns} from '../../test/support/catalogue';
-import {serverForFile} from '../test/fixtures';
+import {member, serverForFile} from '../test/fixtures';
 import {readClip} from './mp4';
 
 let hoursAhead = 0;
 const server = await serverForFile({clock: () => Date.now() + hoursAhead * 3_600_000});
 beforeEach(async () => {
   hoursAhead = 0;
-  await publishPatterns(server, ['bramble-bear', 'first-whale']);
+  await publishPatterns(server, ['beekeepers-cowl', 'first-whale']);
 });
 
 const videoOf = async id => (await server.call('GET', `/videos/${id}`)).body;
@@ -44,6 +44,34 @@ test('an address serves ranges, for its own file only, until it expires', async 
   }
   hoursAhead = 14;
   expect((await download(url)).status).toBe(404);
+});
+
+test('a free user gets no premium video or lesson, by its id or by a free address', async () => {
+  const {id, token} = await member(server);
+  const get = (path, token?) => server.call('GET', path, {token});
+  const premiumFor = days =>
+    server.sql(`update users set premium_until = now() + $2 * interval '1 day' where id = $1`, [
+      id,
+      days,
+    ]);
+  await premiumFor(1);
+  const {videoId} = (await get('/lessons/round-flat-circle', token)).body;
+  const videos = [videoId, 'beekeepers-cowl--step-1'].map(each => `/videos/${each}`);
+  const [{url: free}] = (await videoOf('technique-sc')).angles;
+  for (const video of videos) {
+    const [{url}] = (await get(video, token)).body.angles;
+    expect((await download(url, {range: 'bytes=0-7'})).status).toBe(206);
+    const [unsigned] = url.split('?');
+    const borrowed = `${unsigned}?${free.split('?')[1]}`;
+    const tries = [unsigned, borrowed, borrowed.replace(video, '/videos/technique-sc')];
+    for (const path of tries) expect((await download(path)).status).toBeOneOf([400, 404]);
+  }
+
+  await premiumFor(-1);
+  for (const path of [...videos, '/lessons/round-flat-circle'])
+    for (const caller of [undefined, token])
+      expect(await get(path, caller)).toMatchObject({status: 402, body: {code: 'premium_needed'}});
+  expect(JSON.stringify((await get('/catalog')).body)).not.toMatch(/\.mp4|"footage"|"sections"/);
 });
 
 const content = mkdtempSync(join(tmpdir(), 'content-'));
