@@ -82,6 +82,11 @@ test.each([
     'Single crochet from {right} to {left}, right side up.',
     'Double crochet from left to right, right side up.',
   ],
+  ['Binding off leaves a bound-off edge.', 'Casting off leaves a cast-off edge.'],
+  [
+    'Gauge in stockinette, or stockinette stitch.',
+    'Tension in stocking stitch, or stocking stitch.',
+  ],
   ['A US single crochet is a UK double crochet.', 'A US single crochet is a UK double crochet.'],
 ])('for a left-handed Briton: %s', (text, expected) => {
   expect(worded(text, 'both', {leftHanded: true, terms: 'uk'})).toBe(expected);
