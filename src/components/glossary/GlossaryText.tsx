@@ -1,10 +1,10 @@
 import {AppText} from '@components/common';
-import {findTerms, spellOut, type FoundTerm, type Span} from '@loopling/craft';
+import {findTerms, spellOut, type Craft, type FoundTerm, type Span} from '@loopling/craft';
 import {useTheme} from '@styles/ThemeContext';
 import {useMemo, type ComponentProps} from 'react';
 import {Text} from 'react-native';
 
-export type Term = FoundTerm & {written: string};
+export type Term = FoundTerm & {written: string; craft: Craft};
 export type Language = Parameters<typeof findTerms>[1];
 
 interface Props extends Omit<ComponentProps<typeof AppText>, 'children'> {
@@ -46,7 +46,8 @@ export function GlossaryText({text, language, onTermPress, lit = [], spelledOut,
             role={term && 'link'}
             onPress={
               term &&
-              (() => onTermPress({...term, written: text.slice(term.span.start, term.span.end)}))
+              (() =>
+                onTermPress({...term, craft, written: text.slice(term.span.start, term.span.end)}))
             }
             style={[
               term && {

@@ -7,7 +7,7 @@ import type {Term} from './GlossaryText';
 import {StitchMark} from './StitchMark';
 
 export function TermDialog({
-  term: {name, meaning, form, written},
+  term,
   videos,
   onClose,
 }: {
@@ -16,7 +16,8 @@ export function TermDialog({
   onClose(): void;
 }) {
   const {t} = useTranslation();
-  const openVideo = form && videos.techniqueLink(form);
+  const {name, meaning, form, written} = term;
+  const openVideo = videos.techniqueLink(term);
   const watch = {
     label: t('learn.watch.stitch'),
     onPress() {

@@ -1,7 +1,6 @@
 import {useLock} from '@hooks/library/useLock';
 import {techniqueVideoId, type LessonCard} from '@loopling/contract';
-import type {StitchForm} from '@loopling/craft';
-import {techniqueOf} from '@loopling/render';
+import {techniqueOf, type WrittenTerm} from '@loopling/render';
 import {useCatalogue} from '@providers/CatalogueProvider';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
@@ -12,8 +11,8 @@ export type VideoParams = {videoId: string; stepIndex?: number; rowsDone?: numbe
 export interface VideoLinks {
   openVideo(params: VideoParams, item?: {premium: boolean}): void;
   openLesson(lesson: LessonCard): void;
-  /** Opens the video that teaches a stitch; undefined where there is none. */
-  techniqueLink(form: StitchForm): (() => void) | undefined;
+  /** Opens the video that teaches a term; undefined where there is none. */
+  techniqueLink(term: WrittenTerm): (() => void) | undefined;
 }
 
 /** A locked item opens under Premium, so that a purchase returns to it. */
@@ -34,8 +33,8 @@ export function useVideoLinks(): VideoLinks {
         navigation.navigate('Lesson', {lessonId: lesson.id});
         offerPremium(lesson);
       },
-      techniqueLink(form) {
-        const clip = techniqueOf(form);
+      techniqueLink(term) {
+        const clip = techniqueOf(term);
         const card = clip && cache.get('videos', techniqueVideoId(clip));
         return card ? () => navigation.navigate('Video', {videoId: card.id}) : undefined;
       },

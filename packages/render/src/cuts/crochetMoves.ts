@@ -10,7 +10,7 @@ import {
   type Mover,
   type Phrasebook,
 } from './moves';
-import {exactly, shotsOf, type Target} from './shots';
+import {exactly, isInvisibleDecrease, shotsOf, type Target} from './shots';
 
 const CHANGE_COLOUR = 'change-colour-crochet';
 const JOINS_NEW_YARN = /\b(?:[Rr]ej|[Jj])oin (?:[A-H]|MC|CC|(?:the )?yarn)\b/;
@@ -70,10 +70,8 @@ export function crochetMover({notes, abbreviations}: Instructions): Mover {
     return kind === 'stitch' && below === 'chain' ? 'chain' : kind;
   }
 
-  function isInvisible({stitch, uses, loop}: WorkedStitch, words: string) {
-    if (stitch !== 'sc' || uses !== 2 || loop) return false;
-    return /\binv/i.test(words) || (decIsInvisible && /\bdec/i.test(words));
-  }
+  const isInvisible = (stitch: WorkedStitch, words: string) =>
+    isInvisibleDecrease(stitch, decIsInvisible ? words.replace(/\bdec/i, 'inv dec') : words);
 
   return {
     work(work, stitches) {

@@ -1,4 +1,4 @@
 export * from './cut';
+export * from './glossary';
 export * from './scenes';
-export {techniqueOf} from './shots';
 export type {ClipLibrary} from './takes';

@@ -118,5 +118,6 @@ export function shotsOf(form: StitchForm, target: Target = 'stitch'): Shots | nu
   return varied ? nearly(...shots.clips) : shots;
 }
 
-/** The clip that teaches what is new in a stitch, for a link from its abbreviation. */
-export const techniqueOf = (form: StitchForm) => shotsOf(form)?.clips.at(-1) ?? null;
+/** The reader counts it as any other decrease, so only its words tell it apart. */
+export const isInvisibleDecrease = ({stitch, uses, loop}: StitchForm, words: string) =>
+  stitch === 'sc' && uses === 2 && !loop && /\binv/i.test(words);
