@@ -10,9 +10,11 @@ import {
   scenesOf,
   stitchesIn,
   withOnePass,
+  withoutLongRepeats,
   type Clip,
   type ClipAngle,
   type Cut,
+  type Scene,
 } from '@loopling/render';
 import type {PatternBody} from '../catalogue/items';
 
@@ -53,6 +55,13 @@ const ROUTINE = [
   'weave-in',
 ];
 
+/** Whoever looks up a stitch pattern can already make a slip knot, and repeat a row. */
+const asTutorial = (ofStep: Scene[]) =>
+  withoutLongRepeats(ofStep).map(scene => ({
+    ...scene,
+    moves: scene.moves.filter(({clips}) => clips[0] !== 'slip-knot'),
+  }));
+
 const NO_ROWS = {instructions: null, colours: {}, patternId: null};
 
 function screeningOf(
@@ -81,14 +90,10 @@ export function screenVideo(
       return screeningOf(card, cutTechniques(footage.ids.map(id => library.get(id)!)), library);
     case 'rows': {
       const {instructions, colours} = footage;
-      const scenes = scenesOf(instructions).flatMap(step => step ?? []);
-      // Whoever looks up a stitch pattern can already make a slip knot.
-      const begun = scenes.map(scene => ({
-        ...scene,
-        moves: scene.moves.filter(({clips}) => clips[0] !== 'slip-knot'),
-      }));
+      const byStep = scenesOf(instructions).map(scenes => scenes ?? []);
+      const shown = card.kind === 'lesson' ? byStep.flat() : byStep.flatMap(asTutorial);
       return {
-        ...screeningOf(card, cutScenes(withOnePass(begun), library, ROUTINE), library),
+        ...screeningOf(card, cutScenes(withOnePass(shown), library, ROUTINE), library),
         instructions,
         colours,
       };

@@ -1,7 +1,7 @@
 import {AppText, PillButton, RowGroup, Section} from '@components/common';
 import type {Player} from '@hooks/learn/usePlayer';
 import {formatClock} from '@utils/dates';
-import {indexAt} from '@utils/player/timeline';
+import {indexAt, passesRowsOver} from '@utils/player/timeline';
 import clsx from 'clsx';
 import {createContext, use, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -25,6 +25,11 @@ export function Chapters({player: {video, playback, say}}: {player: Player}) {
   const first = all ? 0 : Math.max(0, Math.min(current - 1, chapters.length - AT_FIRST));
   return (
     <Section title={t('player.chapters')}>
+      {passesRowsOver(video) && (
+        <AppText variant="small" colour="muted">
+          {t('player.onePass')}
+        </AppText>
+      )}
       <RowGroup>
         {chapters.slice(first, all ? undefined : first + AT_FIRST).map(({t: start, label}, at) => {
           const lit = first + at === current;

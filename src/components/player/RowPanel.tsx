@@ -3,7 +3,7 @@ import {FabricPicture} from '@components/fabric';
 import type {Player} from '@hooks/learn/usePlayer';
 import {readSteps, type Instructions, type Span} from '@loopling/craft';
 import type {Wording} from '@utils/learn/wording';
-import {beatAt, indexAt, lineAt, workUpTo, type FilmedLine} from '@utils/player/timeline';
+import {beatAt, countOf, indexAt, lineAt, workUpTo, type FilmedLine} from '@utils/player/timeline';
 import {capitalised} from '@utils/trackerWords';
 import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -64,7 +64,7 @@ export function RowPanel({player}: {player: Player}) {
   const instructions = useDeferredValue(video.instructions, null);
   if (!line) return null;
 
-  const count = line.total && beat?.count ? {number: beat.count, total: line.total} : null;
+  const count = beat && countOf(line, beat);
   const [size] = video.instructions?.sizes ?? [];
   return (
     <Card>

@@ -19,6 +19,7 @@ export const player = {
   terms: 'Stitch names',
   legend: 'What the colours mean',
   chapters: 'Chapters',
+  onePass: 'Rows that repeat are shown once. Work them as often as the pattern says.',
   allChapters: 'Show all {{total}} chapters',
   fewerChapters: 'Show fewer',
   stitchOf: 'Stitch {{number}} of {{total}}',

@@ -39,6 +39,14 @@ export function beatAt(video: Video, time: number) {
   return beats[indexAt(beats, time)];
 }
 
+/** The 9 and the 18 of "stitch 9 of 18", in a row or in a starting chain or cast-on. */
+export function countOf({total, beats}: FilmedLine, beat: FilmedLine['beats'][number]) {
+  if (total !== null) return total && beat.count ? {number: beat.count, total} : null;
+  const run = beats.filter(({span}) => span && span.start === beat.span?.start);
+  if (run.length < 2) return null;
+  return {number: beat.count || run.indexOf(beat) + 1, total: run.at(-1)!.count || run.length};
+}
+
 /** A stitch at working speed has no cue, so its name is the caption. */
 export function captionAt(video: Video, time: number) {
   const cue = video.cues[indexAt(video.cues, time)];
@@ -47,6 +55,12 @@ export function captionAt(video: Video, time: number) {
 
 export const captionText = (caption: NonNullable<ReturnType<typeof captionAt>>) =>
   'text' in caption ? caption.text : caption.name;
+
+export const passesRowsOver = ({lines}: Video) =>
+  lines.some(({stepIndex, rowsDone}, at) => {
+    const before = lines[at - 1];
+    return before?.stepIndex === stepIndex && rowsDone > before.rowsDone + 1;
+  });
 
 /** Where a step's row is shown: itself, or the same row in the one pass of a repeat. */
 export function timeOfRow({lines, instructions}: Video, stepIndex: number, rowsDone: number) {

@@ -86,7 +86,9 @@ export function cutTechniques(clips: Clip[]): Cut {
     append(clip, 'slow');
     if (!clip.takes.quick) continue;
     chapter('At working speed');
+    const start = cut.seconds;
     for (let encore = 0; encore < ENCORES; encore++) append(clip, 'quick');
+    cut.cues.push({start, end: cut.seconds, text: 'Watch it again, at working speed.'});
   }
   return cut;
 }
@@ -108,7 +110,7 @@ export function cutScenes(
 
   const hasPieces = new Set(scenes.flatMap(({piece}) => piece ?? [])).size > 1;
   let shown = 0;
-  for (const {label, piece, moves, ...line} of scenes) {
+  for (const {label, piece, moves, text, stepIndex, rowsDone, total} of scenes) {
     const beats = moves.flatMap(({clips, near, name, count, span}): Beat[] => {
       if (clips.length === 0) return [];
       const t = starts[shown]!;
@@ -121,7 +123,7 @@ export function cutScenes(
     const {name} = beats.find(({span}) => span) ?? first;
     const heading = label ?? name.replace(/^./, letter => letter.toUpperCase());
     cut.chapters.push({t: first.t, label: hasPieces && piece ? `${piece} · ${heading}` : heading});
-    cut.lines.push({...line, t: first.t, beats});
+    cut.lines.push({text, stepIndex, rowsDone, total, t: first.t, beats});
   }
   return cut;
 }

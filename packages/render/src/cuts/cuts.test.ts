@@ -2,7 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {composeSteps} from '@loopling/craft';
 import {describe, expect, test} from 'vitest';
 import {cutScenes, cutTechniques} from './cut';
-import {scenesOf, stitchesIn, withOnePass} from './scenes';
+import {scenesOf, stitchesIn, withOnePass, withoutLongRepeats} from './scenes';
 
 const library = new Map(
   readdirSync('content/clips').map(id => [
@@ -126,10 +126,35 @@ describe('knitting', () => {
     expect(lines.at(-1)!.beats[1]).toMatchObject({name: 'bind off in rib', shownAs: 'Bind off'});
   });
 
+  test('a stranded colour is joined once, and named at each stitch', () => {
+    const cut = atSpeed(
+      'knit',
+      'With A, cast on 8 sts. / Row 1: *K2 with A, k2 with B; rep from * to end.',
+    );
+    expect(takes(cut)).toMatch(/ k\*2 change-colour-knit k\*5$/);
+    const stitches = cut.lines[1]!.beats.filter(({span}) => span);
+    expect(stitches.map(({name}) => name)).toEqual(
+      [...'AABBAABB'].map(yarn => `knit with ${yarn}`),
+    );
+  });
+
+  test('one pass of a repeat keeps the short repeats inside it', () => {
+    const ridges = scenes(
+      'knit',
+      'Cast on 4 sts. / Row 1: Knit. / Row 2: Purl. / Rows 3-4: Repeat rows 1-2. / Rows 5-6: Knit. / Rows 7-18: Repeat rows 1-6 twice more. / Bind off.',
+    );
+    expect(withoutLongRepeats(ridges)).toEqual([...ridges.slice(0, 7), ridges.at(-1)]);
+  });
+
   test('a long step shows one pass of its repeat', () => {
     const long = scenes('knit', 'Cast on 100 sts. / Rows 1-40: Knit.');
     expect([stitchesIn(long), stitchesIn(withOnePass(long))]).toEqual([4100, 200]);
   });
+});
+
+test('a technique has a caption to its very end', () => {
+  const {cues, chapters, seconds} = cutTechniques([library.get('bind-off')]);
+  expect(cues.at(-1)).toMatchObject({start: chapters.at(-1)!.t, end: seconds});
 });
 
 test('the legend is that of the clip on screen', () => {

@@ -31,6 +31,8 @@ const PHRASES: Phrasebook = [
 export function knitMover(): Mover {
   let previous: WorkedStitch | undefined;
   let colour: string | null = null;
+  /** A colour is joined once. After that it is only picked up, as in stranded knitting. */
+  const joined = new Set<string>();
   /** Null at an edge, where the yarn goes to either side without passing between the needles. */
   let yarnInFront: boolean | null = null;
   let isJoined = false;
@@ -42,11 +44,13 @@ export function knitMover(): Mover {
       if (yarnInFront === !wanted) yield between(wanted ? 'yarn-forward' : 'yarn-back', count);
       yarnInFront = wanted;
     }
-    if (colour && stitch.colour && stitch.colour !== colour)
+    if (!stitch.colour) return;
+    if (colour && !joined.has(stitch.colour))
       yield clips[0] === 'k'
         ? between(CHANGE_COLOUR, count)
         : likened('take up the new colour', CHANGE_COLOUR, count);
-    colour = stitch.colour ?? colour;
+    colour = stitch.colour;
+    joined.add(colour);
   }
 
   /** The slip knot is the first stitch cast on, and a bind-off runs one knit stitch ahead. */
@@ -64,6 +68,7 @@ export function knitMover(): Mover {
       const isRound = work.kind === 'row' && work.unit === 'round';
       const moves = isRound && !isJoined && previous?.stitch === 'cast-on' ? [between(JOIN)] : [];
       isJoined ||= isRound;
+      const colours = new Set([colour, ...stitches.map(stitch => stitch.colour)].filter(Boolean));
       let count = 0;
       for (const stitch of stitches) {
         const alone = shotsOf(stitch);
@@ -72,7 +77,9 @@ export function knitMover(): Mover {
         moves.push(...lead(stitch, shots, count));
         count += stitch.counts;
         const how = stitch.stitch === 'bind-off' ? NOT_KNITWISE.exec(work.text)?.[0] : undefined;
-        moves.push(...stitchMoves(stitch, how ? {...shots, near: true} : shots, count, how));
+        const namesYarn = colours.size > 1 && stitch.colour && stitch.stitch !== 'slip';
+        const detail = how ?? (namesYarn ? ` with ${stitch.colour}` : '');
+        moves.push(...stitchMoves(stitch, how ? {...shots, near: true} : shots, count, detail));
         [previous, isCut] = [stitch, false];
       }
       if (stitches.at(-1)?.stitch === 'bind-off' && count === 0) {

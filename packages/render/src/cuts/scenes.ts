@@ -10,6 +10,8 @@ export interface Scene {
   piece: string | undefined;
   text: string;
   stepIndex: number;
+  /** The line of the step that asks for a row: its own, or one that repeats it. */
+  askedBy?: number;
   rowsDone: number;
   total: number | null;
   moves: Move[];
@@ -18,6 +20,7 @@ export interface Scene {
 /** Past this many stitches, a project is split by step and a repeat is shown once. */
 export const MOST_STITCHES = 3000;
 const SHOWN_OF_A_RUN = 4;
+const ROWS_OF_A_SHORT_REPEAT = 4;
 
 /** Each step's scenes, in working order; null for a step with a stitch that cannot be shown. */
 export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
@@ -32,14 +35,9 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
     const scenes: Scene[] = [];
     let [rowsDone, linesDone, shown] = [0, 0, true];
 
-    function add(
-      text: string,
-      moves: Move[],
-      label: string | null = null,
-      total: number | null = null,
-    ) {
+    function add(text: string, moves: Move[], row?: Pick<Scene, 'label' | 'total' | 'askedBy'>) {
       if (moves.some(({clips}) => clips.length > 0))
-        scenes.push({label, piece, text, stepIndex, rowsDone, total, moves});
+        scenes.push({label: null, total: null, ...row, piece, text, stepIndex, rowsDone, moves});
     }
     function finishLinesBefore(lineIndex: number) {
       for (const {text, verdict} of reading.lines.slice(linesDone, lineIndex)) {
@@ -56,12 +54,8 @@ export function scenesOf(instructions: Instructions): (Scene[] | null)[] {
       if (moves?.length !== 0) lastWork.set(mover, moves ?? []);
       if (work.kind === 'setup') add(work.text, moves ?? []);
       else {
-        add(
-          work.text,
-          moves ?? [],
-          `${work.unit === 'row' ? 'Row' : 'Round'} ${work.number ?? rowsDone + 1}`,
-          work.total,
-        );
+        const label = `${work.unit === 'row' ? 'Row' : 'Round'} ${work.number ?? rowsDone + 1}`;
+        add(work.text, moves ?? [], {label, total: work.total, askedBy: work.lineIndex});
         rowsDone++;
       }
     }
@@ -88,6 +82,16 @@ function abridged(moves: Move[]) {
   );
   for (let at = moves.length - 1; at >= 0; at--) kept[at] ??= kept[at + 1] ?? true;
   return moves.filter((_, at) => kept[at]);
+}
+
+/** One pass of each long repeat. A short one stays, since it is often a part of that pass. */
+export function withoutLongRepeats(ofStep: Scene[]): Scene[] {
+  return ofStep.filter(
+    ({label, text, askedBy}, at) =>
+      !label ||
+      ofStep.findIndex(scene => scene.text === text) === at ||
+      ofStep.filter(scene => scene.askedBy === askedBy).length <= ROWS_OF_A_SHORT_REPEAT,
+  );
 }
 
 /** A long step with each of its rows once and, if that is still long, its runs cut short too. */
