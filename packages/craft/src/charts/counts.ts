@@ -6,7 +6,7 @@ import type {ChartStitch} from './palette';
 export type Misfit =
   /** The row needs another number of stitches than the row below leaves. */
   | {kind: 'count'; uses: number; available: number}
-  /** A chain or skip at the end of a row has nothing to hold it. */
+  /** A chain or skip at either end of a row has nothing to hold it. */
   | {kind: 'edge'};
 
 export interface RowCount {
@@ -42,7 +42,7 @@ export function countRows(chart: Chart): (RowCount | null)[] {
       uses += stitch.uses * times[x]!;
       makes += stitch.makes * times[x]!;
     }
-    const loose = isLoose(last) || (chart.worked === 'flat' && isLoose(first));
+    const loose = isLoose(first) || isLoose(last);
     return {number, uses, makes, misfit: loose ? {kind: 'edge'} : null};
   }
 
