@@ -1,6 +1,6 @@
 import {isWrongSide, widthOf, type Area, type Chart, type RowCount} from '@loopling/craft';
 import type {Lens} from '@utils/canvas/tools';
-import {useDeferredValue, useEffect, useImperativeHandle, useState, type Ref} from 'react';
+import {useEffect, useImperativeHandle, useState, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {scheduleOnUI} from 'react-native-worklets';
@@ -8,7 +8,8 @@ import {Marks} from './Marks';
 import {Rulers} from './Rulers';
 import {Tiles} from './Tiles';
 import {useChartGestures, type Trace} from './useChartGestures';
-import {useViewport, type Size} from './useViewport';
+import {useSight} from './useSight';
+import {useViewport, type Size, type Viewport} from './useViewport';
 import {useWheel} from './useWheel';
 
 const STEP = {zoom: 1.5, scroll: 80};
@@ -28,6 +29,34 @@ interface Props {
   lens?: Ref<Lens>;
 }
 
+function Scene({
+  chart,
+  counts,
+  selection,
+  litRow,
+  viewport,
+}: Omit<Props, 'label'> & {viewport: Viewport}) {
+  const sight = useSight(viewport);
+  const leftParity = isWrongSide(chart, 1) ? 1 : isWrongSide(chart, 2) ? 0 : null;
+  return (
+    sight && (
+      <View aria-hidden style={untouchable}>
+        <Tiles key={sight.tileCell} chart={chart} viewport={viewport} sight={sight}>
+          <Marks
+            columns={viewport.columns}
+            rows={viewport.rows}
+            cell={sight.tileCell}
+            brackets={chart.brackets}
+            selection={selection}
+            litRow={litRow}
+          />
+        </Tiles>
+        <Rulers viewport={viewport} sight={sight} counts={counts} leftParity={leftParity} />
+      </View>
+    )
+  );
+}
+
 function FramedChart({
   frame,
   chart,
@@ -38,9 +67,7 @@ function FramedChart({
   onTrace,
   lens,
 }: Props & {frame: Size}) {
-  const {viewport, sight: latestSight} = useViewport(frame, widthOf(chart), chart.rows.length);
-  // New tiles are drawn between frames, while the old ones go on moving.
-  const sight = useDeferredValue(latestSight) ?? latestSight;
+  const viewport = useViewport(frame, widthOf(chart), chart.rows.length);
   const gestures = useChartGestures(viewport, onTrace);
   const wheel = useWheel(viewport);
 
@@ -60,26 +87,11 @@ function FramedChart({
     if (litRow !== undefined) scheduleOnUI(viewport.showRow, litRow, litFromLeft);
   }, [viewport, litRow, litFromLeft]);
 
-  const leftParity = isWrongSide(chart, 1) ? 1 : isWrongSide(chart, 2) ? 0 : null;
   return (
     <View ref={wheel} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={{flex: 1}}>
-          {sight && (
-            <View aria-hidden style={untouchable}>
-              <Tiles key={sight.tileCell} chart={chart} viewport={viewport} sight={sight}>
-                <Marks
-                  columns={viewport.columns}
-                  rows={viewport.rows}
-                  cell={sight.tileCell}
-                  brackets={chart.brackets}
-                  selection={selection}
-                  litRow={litRow}
-                />
-              </Tiles>
-              <Rulers viewport={viewport} sight={sight} counts={counts} leftParity={leftParity} />
-            </View>
-          )}
+          <Scene {...{chart, counts, selection, litRow, viewport}} />
         </View>
       </GestureDetector>
     </View>

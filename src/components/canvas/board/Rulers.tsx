@@ -1,12 +1,27 @@
 import type {RowCount} from '@loopling/craft';
 import {useTheme} from '@styles/ThemeContext';
 import {memo, type ReactNode} from 'react';
-import {Text, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {ORIGIN} from './Tiles';
-import {GUTTER, TILE, type Sight, type Viewport} from './useViewport';
+import {TILE, type Sight} from './useSight';
+import {GUTTER, type Viewport} from './useViewport';
 
 const LINE = 18;
+/** In doublings. A pinch hides numbers that it has stretched further than this. */
+const MOST_STRETCH = 0.7;
+
+const styles = StyleSheet.create({
+  numeral: {
+    position: 'absolute',
+    width: GUTTER,
+    height: LINE,
+    lineHeight: LINE,
+    fontSize: 12,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
+});
 
 type Edge = 'left' | 'right' | 'bottom';
 
@@ -25,10 +40,10 @@ const Numeral = memo(function Numeral({
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={1}
       style={[
-        {position: 'absolute', left, bottom, width: GUTTER, lineHeight: LINE},
-        {fontSize: 12, fontWeight: '600', textAlign: 'center', color: muted},
+        styles.numeral,
+        {left, bottom, color: muted},
+        warns && number < 100 && {left: left + (GUTTER - LINE) / 2, width: LINE},
         warns && {color: premiumSoft, backgroundColor: premium, borderRadius: LINE / 2},
       ]}>
       {number}
@@ -58,7 +73,8 @@ function Ruler({
       bottom: left.get(),
     };
     const up = edge === 'bottom' ? Math.max(0, bottom.get() - (LINE + 2) * scale) : bottom.get();
-    return {transform: [{translateX: across[edge]}, {translateY: -up}, {scale}]};
+    const opacity = Math.abs(Math.log2(scale)) > MOST_STRETCH ? 0 : 1;
+    return {opacity, transform: [{translateX: across[edge]}, {translateY: -up}, {scale}]};
   });
   const strip =
     edge === 'bottom'

@@ -3,7 +3,8 @@ import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {ChartPart} from './ChartPart';
-import {TILE, type Sight, type Viewport} from './useViewport';
+import {TILE, type Sight} from './useSight';
+import type {Viewport} from './useViewport';
 
 /** Below this a symbol cannot be made out. */
 const SMALLEST_SYMBOL = 16;
@@ -40,7 +41,7 @@ function looksTheSame(before: TileProps, {chart, left, right, bottom, top}: Tile
 
 const Tile = memo(function Tile({chart, cell, ...area}: TileProps) {
   return (
-    <View style={placeOf(area, cell)}>
+    <View style={placeOf(area, cell)} className="web:contain-strict">
       <ChartPart
         chart={chart}
         area={area}

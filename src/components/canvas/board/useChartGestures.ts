@@ -20,7 +20,7 @@ export function useChartGestures(viewport: Viewport, onTrace?: (trace: Trace) =>
   const square = useSharedValue<Square>({x: 0, y: 0});
 
   return useMemo(() => {
-    const {squareAt, moveBy, zoomBy, glide} = viewport;
+    const {squareAt, moveBy, stretchBy, settle, glide} = viewport;
 
     function send(trace: Trace) {
       'worklet';
@@ -79,7 +79,8 @@ export function useChartGestures(viewport: Viewport, onTrace?: (trace: Trace) =>
         }),
       Gesture.Pinch()
         .onStart(startPanning)
-        .onChange(({scaleChange, focalX, focalY}) => zoomBy(scaleChange, focalX, focalY)),
+        .onChange(({scaleChange, focalX, focalY}) => stretchBy(scaleChange, focalX, focalY))
+        .onEnd(settle),
     );
   }, [viewport, onTrace, phase, square]);
 }

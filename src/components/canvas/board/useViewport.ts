@@ -1,21 +1,13 @@
 import type {Square} from '@loopling/craft';
-import {useEffect, useMemo, useState} from 'react';
-import {
-  clamp,
-  useAnimatedReaction,
-  useSharedValue,
-  withDecay,
-  withTiming,
-} from 'react-native-reanimated';
-import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
+import {useEffect, useMemo} from 'react';
+import {clamp, useSharedValue, withDecay, withTiming} from 'react-native-reanimated';
+import {scheduleOnUI} from 'react-native-worklets';
 
 /** Room round the chart for its numbers. */
 export const GUTTER = 28;
-/** Android gives each Svg a bitmap of its own size, so a chart is drawn in squares of this side. */
-export const TILE = 256;
 const CELL = {opening: {least: 26, most: 52}, most: 88};
-/** Tiles this near to the frame are drawn before they slide in. */
-const READY = 40;
+/** How far a pinch stretches what is drawn before it is drawn afresh. */
+const STRETCH = {least: 0.5, most: 3};
 /** A lower frame gives all its height to rows, and has no stitch numbers. */
 const STRIP_BELOW = 120;
 
@@ -24,26 +16,14 @@ export interface Size {
   height: number;
 }
 
-/** What is in view, rounded so that it changes only now and then while the chart moves. */
-export interface Sight {
-  /** The cell sizes at which tiles and numbers are drawn. A transform makes up the difference. */
-  tileCell: number;
-  rulerCell: number;
-  /** In tiles. */
-  left: number;
-  right: number;
-  bottom: number;
-  top: number;
-}
-
 function within(value: number, range: [number, number]) {
   'worklet';
   return clamp(value, range[0], range[1]);
 }
 
-export type Viewport = ReturnType<typeof useViewport>['viewport'];
+export type Viewport = ReturnType<typeof useViewport>;
 
-/** Where a chart lies in its frame. It moves on the UI thread, and React hears only of the sight. */
+/** Where a chart lies in its frame. It moves on the UI thread. */
 export function useViewport({width, height}: Size, columns: number, rows: number) {
   const isStrip = height < STRIP_BELOW;
   const floor = isStrip ? 0 : GUTTER;
@@ -51,6 +31,7 @@ export function useViewport({width, height}: Size, columns: number, rows: number
   const fitting = Math.max(0.5, Math.min(roomAcross / columns, roomUp / rows, CELL.opening.most));
   const opening = Math.max(fitting, CELL.opening.least);
   const cell = useSharedValue(opening);
+  const settledCell = useSharedValue(opening);
   // From the frame's bottom left corner to the chart's. It opens where row 1 starts.
   const [spareAcross, spareUp] = [roomAcross - columns * opening, roomUp - rows * opening];
   const left = useSharedValue(GUTTER + Math.min(spareAcross, spareAcross / 2));
@@ -70,18 +51,32 @@ export function useViewport({width, height}: Size, columns: number, rows: number
       bottom.set(within(bottom.get() - down, travel(floor, roomUp, rows)));
     }
 
+    function settle() {
+      'worklet';
+      settledCell.set(cell.get());
+    }
+
     /** What is under the given point of the frame stays there. */
-    function zoomBy(factor: number, x: number, y: number) {
+    function stretchBy(factor: number, x: number, y: number) {
       'worklet';
       const size = clamp(cell.get() * factor, Math.min(fitting, CELL.opening.least), CELL.most);
       const growth = size / cell.get() - 1;
+      const stretch = size / settledCell.get();
       cell.set(size);
+      if (stretch < STRETCH.least || stretch > STRETCH.most) settle();
       moveBy((left.get() - x) * growth, (height - y - bottom.get()) * growth);
+    }
+
+    function zoomBy(factor: number, x: number, y: number) {
+      'worklet';
+      stretchBy(factor, x, y);
+      settle();
     }
 
     function showAll() {
       'worklet';
       cell.set(fitting);
+      settle();
       moveBy(0, 0);
     }
 
@@ -107,9 +102,22 @@ export function useViewport({width, height}: Size, columns: number, rows: number
       };
     }
 
-    const moves = {moveBy, zoomBy, showAll, glide, showRow};
-    return {...moves, squareAt, cell, left, bottom, width, height, columns, rows, isStrip};
+    const moves = {moveBy, stretchBy, settle, zoomBy, showAll, glide, showRow};
+    return {
+      ...moves,
+      squareAt,
+      cell,
+      settledCell,
+      left,
+      bottom,
+      width,
+      height,
+      columns,
+      rows,
+      isStrip,
+    };
   }, [
+    settledCell,
     cell,
     left,
     bottom,
@@ -126,25 +134,5 @@ export function useViewport({width, height}: Size, columns: number, rows: number
 
   useEffect(() => scheduleOnUI(viewport.moveBy, 0, 0), [viewport]);
 
-  const [sight, setSight] = useState<Sight | null>(null);
-  useAnimatedReaction(
-    (): Sight => {
-      const octaves = Math.log2(cell.get());
-      const tileCell = 2 ** clamp(Math.round(octaves + 0.15), 1, 6);
-      const side = (TILE * cell.get()) / tileCell;
-      return {
-        tileCell,
-        rulerCell: 2 ** (Math.round(2 * octaves) / 2),
-        left: Math.max(0, Math.floor((-READY - left.get()) / side)),
-        right: Math.floor((width + READY - left.get()) / side),
-        bottom: Math.max(0, Math.floor((-READY - bottom.get()) / side)),
-        top: Math.floor((height + READY - bottom.get()) / side),
-      };
-    },
-    (now, before) => {
-      if (JSON.stringify(now) !== JSON.stringify(before)) scheduleOnRN(setSight, now);
-    },
-  );
-
-  return {viewport, sight};
+  return viewport;
 }
