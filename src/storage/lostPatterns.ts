@@ -1,4 +1,5 @@
 import {PATTERN_LIMITS, patternTextSchema, type Pattern} from '@loopling/contract';
+import {scatter} from '@utils/hash';
 import {sameJson} from './json';
 import type {Store} from './store';
 
@@ -12,10 +13,12 @@ export const sameText = (one: Pattern, other: Pattern) =>
  * stamp, in its id too, so every device makes the same one and none undoes its deletion.
  */
 export function keepLostPattern({replica}: Store, loser: Pattern, winner: Pattern | null) {
-  // A designed pattern is written from its chart, which has its own copy.
-  if (!winner || loser.source === 'designed' || sameText(loser, winner)) return;
+  // A charted pattern is written from its design, which has its own copy.
+  if (!winner || loser.chart || sameText(loser, winner)) return;
   const {updatedAt} = loser;
-  const id = `${loser.id.slice(0, 80)}-${Date.parse(updatedAt).toString(36)}`;
+  // Two edits can have one stamp, and then only their words tell them apart.
+  const mark = scatter(updatedAt + JSON.stringify(patternTextSchema.parse(loser)));
+  const id = `${loser.id.slice(0, 80)}-${mark.toString(36).slice(2)}`;
   const address = {kind: 'pattern', id} as const;
   if (replica.entries.get(address)) return;
   const roomy = loser.title.length + SECOND.length <= PATTERN_LIMITS.name;
