@@ -25,10 +25,17 @@ test('a free pattern is customised as a chart or as text, and a locked one is no
   await press(page, 'Draw on the chart of Head');
   await expect(board(page)).toBeVisible();
   await expect(button(page, /^Round 1 /)).toContainText('6 sc in ring');
+  await choose(page, 'Name, notes and shape');
+  await page.getByRole('radio', {name: 'Joined'}).click();
+  await press(page, 'Done');
+  await expect(button(page, /^Round 1 /)).toContainText('ch 1, 6 sc in ring, join');
   await choose(page, 'Preview as written steps');
   await expect(heading(page, 'Fox (my version)')).toBeVisible();
+  await press(page, /^Customise/);
+  await expect(heading(page, 'Fox (my version) (my version)')).toBeVisible();
+  await expect(button(page, /^Round 1 /)).toContainText('ch 1, 6 sc in ring, join');
 
-  await press(page, 'Back', 2);
+  await press(page, 'Back', 3);
   await expect(heading(page, 'Fox')).toBeVisible();
   await press(page, /^Customise/);
   await press(page, 'Edit the words');

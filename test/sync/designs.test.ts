@@ -6,7 +6,7 @@ import {
   revised,
   unpackChart,
 } from '@loopling/craft';
-import {copyAsChart, createDesign, openDraft} from '@storage/designs';
+import {copyAsChart, copyAsText, copyDesign, createDesign, openDraft} from '@storage/designs';
 import {NO_SURROUNDINGS} from '@utils/canvas/writtenPattern';
 import {describe, expect, it} from 'vitest';
 import {crowdedChart} from '../support/charts';
@@ -76,6 +76,25 @@ describe('a design', () => {
     await drawOnPhone();
     onTablet.write();
     expect(heights(tablet)).toEqual({Lace: 7, 'Lace (2)': 3});
+  });
+
+  it('is copied with its repeats and colours', () => {
+    const phone = newPhone();
+    const brackets = [{axis: 'rows', from: 0, to: 0, times: 3}];
+    const chart = {...swatch, yarns: ['#123456'], brackets};
+    copyDesign(phone.store, begin(phone, chart), {id: 'second', title: 'Second'});
+    expect(unpackChart(phone.store.get('pattern', 'second').chart)).toEqual(chart);
+  });
+
+  it('copied as text, and reworded on two devices at once, keeps both wordings', async () => {
+    const {phone, tablet} = await sharedDesign();
+    copyAsText(phone.store, phone.store.get('pattern', 'lace'), {id: 'words', title: 'Words'});
+    await syncInTurn(phone, tablet);
+    tablet.store.update('pattern', 'words', {notes: 'In silk.'});
+    phone.store.update('pattern', 'words', {notes: 'In wool.'});
+    await syncInTurn(phone, tablet, tablet, phone);
+    const notes = phone.store.list('pattern').map(each => each.notes);
+    expect(new Set(notes)).toEqual(new Set(['', 'In silk.', 'In wool.']));
   });
 
   it('made from one piece of a pattern keeps the other pieces and the credit', () => {

@@ -56,12 +56,12 @@ export function useChartEdits(draft: DesignDraft, terms: Terms) {
           return chart.yarns[yarn] === colour ? chart : {...chart, yarns};
         }),
 
-      describe({title, notes, worked, firstSide}: DesignDetails) {
+      describe({title, notes, worked, firstSide, spiral}: DesignDetails) {
         draft.change({title, notes});
         edit(chart =>
-          chart.worked === worked && chart.firstSide === firstSide
+          chart.worked === worked && chart.firstSide === firstSide && chart.spiral === spiral
             ? chart
-            : {...chart, worked, firstSide},
+            : {...chart, worked, firstSide, ...(spiral !== undefined && {spiral})},
         );
       },
     };

@@ -5,7 +5,7 @@ import {useLock} from '@hooks/library/useLock';
 import {DESIGN_LIMITS, type Pattern} from '@loopling/contract';
 import {chartPieces, inSize, type ChartedPiece} from '@loopling/craft';
 import {useNavigation} from '@react-navigation/native';
-import {copyAsChart, copyAsText} from '@storage/designs';
+import {copyAsChart, copyAsText, copyDesign} from '@storage/designs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -28,17 +28,17 @@ export function useCustomise(pattern: Pattern) {
         id: newId(),
         title: title.length > DESIGN_LIMITS.title ? pattern.title : title,
       };
-      if (piece) {
-        copyAsChart(store, inSize(pattern, 0), naming, piece);
-        navigation.navigate('Canvas', {designId: naming.id});
-      } else {
-        copyAsText(store, pattern, naming);
-        navigation.navigate('EditPattern', {patternId: naming.id});
-      }
+      const design = store.get('design', pattern.id);
+      if (design) copyDesign(store, design, naming);
+      else if (piece) copyAsChart(store, inSize(pattern, 0), naming, piece);
+      else copyAsText(store, pattern, naming);
+      if (design || piece) navigation.navigate('Canvas', {designId: naming.id});
+      else navigation.navigate('EditPattern', {patternId: naming.id});
     });
 
   return {
     start() {
+      if (store.get('design', pattern.id)) return void copy();
       const found = chartPieces(inSize(pattern, 0), Object.values(YARN_COLOURS));
       if (found.length > 0) setPieces(found);
       else void copy();

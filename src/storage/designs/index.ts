@@ -1,2 +1,2 @@
 export * from './draft';
-export {copyAsChart, copyAsText, createDesign, keepLostDesign} from './lifecycle';
+export {copyAsChart, copyAsText, copyDesign, createDesign, keepLostDesign} from './lifecycle';

@@ -58,6 +58,12 @@ type Naming = Pick<Pattern, 'id' | 'title'>;
 export const copyAsText = (store: Store, pattern: Pattern, naming: Naming) =>
   store.save('pattern', {...ownCopyOf(pattern), ...naming, publishedAt: store.now()});
 
+/** A design's copy is made from its cells, as its words would lose repeats, gaps and colours. */
+export function copyDesign(store: Store, design: CanvasDesign, naming: Naming) {
+  const copy = store.save('design', {...design, ...naming, patternId: naming.id, edits: undefined});
+  writePattern(store, copy, store.get('pattern', design.id));
+}
+
 /** A copy of the whole pattern, in which one piece is drawn. */
 export function copyAsChart(
   store: Store,
@@ -89,6 +95,5 @@ export function keepLostDesign(store: Store, loser: CanvasDesign, winner: Canvas
   if ((winner && contentOf(winner) === content) || store.get('design', id)) return;
   const roomy = loser.title.length + SECOND.length <= DESIGN_LIMITS.title;
   const title = roomy ? loser.title + SECOND : loser.title;
-  const copy = store.save('design', {...loser, id, title, patternId: id, edits: undefined});
-  writePattern(store, copy, store.get('pattern', loser.id));
+  copyDesign(store, loser, {id, title});
 }

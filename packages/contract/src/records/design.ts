@@ -20,6 +20,7 @@ const chartShape = {
   craft: z.enum(CRAFTS),
   worked: z.enum(WAYS_OF_WORKING),
   firstSide: z.enum(['right', 'wrong']),
+  spiral: z.boolean().optional(),
   width: side,
   height: side,
   cells: z.array(z.array(z.string().max(400)).max(CHART_LIMITS.side)).max(CHART_LIMITS.side),

@@ -49,6 +49,8 @@ export interface Chart {
   worked: (typeof WAYS_OF_WORKING)[number];
   /** The side that faces the maker on row 1 of flat work. */
   firstSide: Side;
+  /** Whether crochet rounds run on without a join. Unless it is set, those of a ring do. */
+  spiral?: boolean;
   /** Row 1 first, one character a cell: see `cells.ts`. */
   rows: readonly string[];
   /** The colours of yarns A, B and so on. */
@@ -73,6 +75,9 @@ export const yarnLetter = (yarn: number) => String.fromCharCode(65 + yarn);
 /** `number` counts the rows that are worked, from 1. */
 export const isWrongSide = ({worked, firstSide}: Chart, number: number) =>
   worked === 'flat' && (number % 2 === 0) === (firstSide === 'right');
+
+export const isSpiral = ({craft, worked, spiral}: Pick<Chart, 'craft' | 'worked' | 'spiral'>) =>
+  craft === 'crochet' && worked !== 'flat' && (spiral ?? worked === 'ring');
 
 /** The same chart where nothing differs, so that an idle edit is no undo step. */
 export const withRows = (chart: Chart, rows: readonly string[]): Chart =>

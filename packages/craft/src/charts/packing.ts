@@ -35,7 +35,7 @@ export function packChart({rows, ...rest}: Chart): SavedChart {
 
 /** Null where the cells are not this craft's, or do not fill the stated size. */
 export function unpackChart(saved: SavedChart): Chart | null {
-  const {craft, worked, firstSide, yarns, brackets, width, height} = saved;
+  const {craft, worked, firstSide, spiral, yarns, brackets, width, height} = saved;
   const known = new Map([['', NO_STITCH]]);
   for (const stitch of stitchByCode.values())
     if (stitch.craft === craft)
@@ -53,5 +53,6 @@ export function unpackChart(saved: SavedChart): Chart | null {
     if (cells.reduce((sum, each) => sum + (each?.length ?? NaN), 0) !== width) return null;
     rows.push(cells.join(''));
   }
-  return rows.length === height ? {craft, worked, firstSide, yarns, brackets, rows} : null;
+  if (rows.length !== height) return null;
+  return {craft, worked, firstSide, ...(spiral !== undefined && {spiral}), yarns, brackets, rows};
 }

@@ -2,7 +2,7 @@ import type {Terms} from '../pattern';
 import {stitchAbbreviation, type StitchForm} from '../stitches';
 import type {Inked} from './cells';
 import {yarnLetter} from './chart';
-import {fromOtherSide} from './palette';
+import {fromOtherSide, type ChartStitch} from './palette';
 import {findRepeats, totalOf, type Part, type Repeat} from './repeats';
 
 export interface Voice {
@@ -10,12 +10,19 @@ export interface Voice {
   wrongSide: boolean;
   /** Whether each run names its yarn. */
   coloured: boolean;
+  /** Spirals are toys' work, whose patterns say "inc" and "dec". */
+  spiral: boolean;
   /** How a repeat that ends the row ends: "to end". Null counts every repeat instead. */
   toEnd: string | null;
 }
 
-export const timesInWords = (times: number) => (times === 2 ? 'twice' : `${times} times`);
+const timesInWords = (times: number) => (times === 2 ? 'twice' : `${times} times`);
 export const stitchesInWords = (count: number) => (count === 1 ? '1 st' : `${count} sts`);
+
+export const abbreviated = ({code, form}: ChartStitch, {terms, wrongSide, spiral}: Voice) =>
+  spiral && (code === 'inc' || code === 'dec')
+    ? code
+    : stitchAbbreviation(wrongSide ? fromOtherSide(form) : form, terms);
 
 const bracketed = (words: string, times: number) =>
   times > 1 ? `[${words}] ${timesInWords(times)}` : words;
@@ -30,15 +37,19 @@ function counted(form: StitchForm, short: string, times: number, knitted: boolea
 }
 
 function inWords(parts: Part<Inked>[], voice: Voice): string {
-  const phrases = parts.map(part => {
+  const phrases = parts.map((part, at) => {
     if ('parts' in part) return bracketed(inWords(part.parts, voice), part.times);
     const {stitch, yarn} = part.item;
     const form = voice.wrongSide ? fromOtherSide(stitch.form) : stitch.form;
-    const short = stitchAbbreviation(form, voice.terms);
+    const short = abbreviated(stitch, voice);
     const knitted = stitch.craft === 'knit';
     const inYarn = (words: string) => {
       if (!voice.coloured || !stitch.takesYarn) return words;
-      return knitted ? `${words} in ${yarnLetter(yarn)}` : `with ${yarnLetter(yarn)} ${words}`;
+      if (knitted) return `${words} in ${yarnLetter(yarn)}`;
+      const last = parts[at - 1];
+      const inHand =
+        last && 'item' in last && last.item.stitch.takesYarn && last.item.yarn === yarn;
+      return inHand ? words : `with ${yarnLetter(yarn)}, ${words}`;
     };
     const run = counted(form, short, part.times, knitted);
     return run ? inYarn(run) : bracketed(inYarn(short), part.times);

@@ -1,10 +1,11 @@
 import type {Craft, Instructions} from '../pattern';
-import {readSteps, type StepReading} from '../steps';
-import {CHART_LIMITS, isWrongSide, yarnLetter, type Chart} from './chart';
+import {readSteps, type StepReading, type WorkedRow} from '../steps';
+import {CHART_LIMITS, isSpiral, isWrongSide, yarnLetter, type Chart} from './chart';
 import {countRows} from './counts';
-import {noteOf} from './notes';
 import {cellsOfRow} from './readRow';
+import {remarksOf} from './remarks';
 import {centred} from './typedRow';
+import {createRowWriter} from './writeRow';
 
 export interface ChartedPiece {
   /** Undefined in a pattern of one unnamed piece. */
@@ -23,6 +24,28 @@ function yarnNamesOf(colours: (string | null)[]) {
   const met = [...new Set(colours)];
   const places = met.map(name => LETTERS.indexOf(name ?? 'A'));
   return places.includes(-1) ? met : LETTERS.slice(0, Math.max(...places) + 1);
+}
+
+const UNTURNED = /\b(?:(?:do not|don.t|without) turn|slide)/i;
+const ELSEWHERE = /\b(?:below|spike|layers|thicknesses|(?:other|opposite) side)\b/i;
+
+const isJoined = (row: WorkedRow) =>
+  row.stitches()!.some(({role}) => role === 'join' || role === 'turning');
+
+/** Whether the chart's steps turn, join and place their stitches as the pattern's rows do. */
+function isWorkedAlike(chart: Chart, rows: WorkedRow[]) {
+  const writer = createRowWriter(chart, 'us');
+  return rows.every((row, y) => {
+    if (ELSEWHERE.test(row.text)) return false;
+    if (row.stitches()!.some(({into}) => into.kind === 'space' || into.kind === 'between'))
+      return false;
+    if (chart.worked === 'flat')
+      return (
+        !UNTURNED.test(row.text) && row.side !== (isWrongSide(chart, y + 1) ? 'right' : 'wrong')
+      );
+    const turns = /\bturn\b/i.test(row.text) && !UNTURNED.test(row.text);
+    return !turns && (chart.craft === 'knit' || isJoined(row) !== writer.spirals(y));
+  });
 }
 
 function chartOf(craft: Craft, steps: StepReading[], colours: readonly string[]) {
@@ -63,22 +86,10 @@ function chartOf(craft: Craft, steps: StepReading[], colours: readonly string[])
   if (width > CHART_LIMITS.side) return null;
 
   const chart = {...blank, rows: drawn.map(row => centred(row, width))};
-  return countRows(chart).some(row => row?.misfit) ? null : {chart, yarnNames};
-}
-
-/** What the lines say besides their stitches, as notes that find their way back into the steps. */
-function remarksOf(steps: StepReading[], chart: Chart) {
-  let done = 0;
-  return steps.flatMap(step => {
-    const work = step.work();
-    return step.lines.flatMap(({text, from}, at) => {
-      const own = work.filter(({lineIndex}) => lineIndex === at);
-      const finished = done === chart.rows.length;
-      done += own.filter(({kind}) => kind === 'row').length;
-      const openEnded = step.rowCount === null && from === null && own[0]?.kind === 'row';
-      return own.length === 0 || finished || openEnded ? noteOf(chart, done, text) : [];
-    });
-  });
+  const spiral = craft === 'crochet' && chart.worked !== 'flat' && !rows.every(isJoined);
+  if (spiral !== isSpiral(chart)) chart.spiral = spiral;
+  const fits = countRows(chart).every(row => !row?.misfit);
+  return fits && isWorkedAlike(chart, rows) ? {chart, yarnNames} : null;
 }
 
 /** The pieces of a pattern that a grid can show stitch for stitch, in yarns of these colours. */
@@ -92,6 +103,7 @@ export function chartPieces(
     const own = readings.filter((_, at) => steps[at]!.piece === piece);
     const together = readings.indexOf(own.at(-1)!) - readings.indexOf(own[0]!) < own.length;
     const charted = together && chartOf(craft, own, colours);
-    return charted ? {...charted, piece, remarks: remarksOf(own, charted.chart)} : [];
+    const remarks = charted && remarksOf(own, charted.chart, charted.yarnNames);
+    return remarks ? {...charted, piece, remarks} : [];
   });
 }

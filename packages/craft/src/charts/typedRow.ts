@@ -4,11 +4,13 @@ import {readLines} from '../steps/line';
 import {insertBand} from './bands';
 import {spreadOut} from './brackets';
 import {cellsIn, NO_STITCH} from './cells';
-import {CHART_LIMITS, isWrongSide, widthOf, withRows, yarnLetter, type Chart} from './chart';
+import {CHART_LIMITS, isWrongSide, keyOf, widthOf, withRows, yarnLetter, type Chart} from './chart';
 import {countRows, workingOrder} from './counts';
 import {cellsOfRow, type Undrawable} from './readRow';
 
 export type TypingProblem = Undrawable | {problem: 'unread' | 'tooWide' | 'bracket'};
+
+const MAIN_AND_CONTRAST: Record<string, string> = {MC: 'A', CC: 'B'};
 
 /** Lays cells over columns, among which a repeat's come more than once. Null if they do not suit. */
 function layOver(cells: string, columns: number[], width: number) {
@@ -74,9 +76,13 @@ export function withTypedRow(
   if (!stitches?.length) return {problem: 'unread'};
 
   const letters = chart.yarns.map((_, yarn) => yarnLetter(yarn));
-  const cells = cellsOfRow(stitches, isWrongSide(chart, before + 1), colour =>
-    letters.includes(colour ?? 'A') ? letters.indexOf(colour ?? 'A') : null,
-  );
+  // Words that name no yarn leave a stripe in its own.
+  const [own = 0] = keyOf({...chart, rows: [chart.rows[y]!]}).yarns;
+  const cells = cellsOfRow(stitches, isWrongSide(chart, before + 1), colour => {
+    const name = colour?.toUpperCase();
+    const yarn = name ? letters.indexOf(MAIN_AND_CONTRAST[name] ?? name) : own;
+    return yarn < 0 ? null : yarn;
+  });
   if (cells === '') return {problem: 'unread'};
   return typeof cells === 'string' ? withCells(chart, y, cells) : cells;
 }

@@ -3,14 +3,15 @@ import {PATTERN_LIMITS, type Instructions, type Terms} from '../pattern';
 import {kindsIn} from './cells';
 import {isWrongSide, type Chart} from './chart';
 import {countRows, workingOrder} from './counts';
-import type {Aside} from './notes';
-import {stitchesInWords, timesInWords} from './phrases';
+import {finishes, openingOf, type Aside} from './notes';
+import {stitchesInWords} from './phrases';
 import {findRepeats, type Part} from './repeats';
 import {createRowWriter} from './writeRow';
 
 const REMARKS = {
   wrongSideFirst: 'The wrong side faces you first.',
   spiral: 'Work in a spiral, marking the first stitch of each round.',
+  partSpiral: 'Rounds that do not begin with a chain are worked in a spiral.',
   chains: 'Each chain within a row counts as a stitch.',
   fromBehind:
     'Note: cables and bobbles are named as they look from the right side, so knits and purls change places when you make one from the wrong side.',
@@ -37,9 +38,11 @@ export function writeChart(chart: Chart, terms: Terms, asides: Aside[] = []): st
   const unit = chart.worked === 'flat' ? 'Row' : 'Rnd';
   const label = (from: number, to: number) =>
     from === to ? `${unit} ${from}` : `${unit}s ${from}-${to}`;
-  const lines = [writer.beginning(first, counts[first]!.uses)];
+  const beginning = writer.beginning(first, counts[first]!.uses);
+  const [lines, later] = openingOf(chart.craft, terms, beginning, asides);
   if (isWrongSide(chart, 1) && rows[0] === rows[1]) lines.push(REMARKS.wrongSideFirst);
-  if (writer.spiral) lines.push(REMARKS.spiral);
+  if (order.some(writer.spirals))
+    lines.push(order.every(writer.spirals) ? REMARKS.spiral : REMARKS.partSpiral);
   if (writer.key.stitches.some(({code}) => code === 'ch')) lines.push(REMARKS.chains);
   if (order.some((y, before) => isWrongSide(chart, before + 1) && hasRelief(chart.rows[y]!)))
     lines.push(REMARKS.fromBehind);
@@ -58,17 +61,22 @@ export function writeChart(chart: Chart, terms: Terms, asides: Aside[] = []): st
     part.parts.forEach(tell);
     const [to, again] = [done, part.times - 1];
     done += (to - from + 1) * again;
-    const often = again > 1 ? `, ${timesInWords(again)}` : '';
+    const often = {1: '', 2: ' twice more'}[again] ?? ` another ${again} times`;
     lines.push(`${label(to + 1, done)}: rep ${label(from, to).toLowerCase()}${often}.`);
   }
-  for (const {after, text} of asides) {
+  const closing = asides.filter(({after}) => after === Infinity);
+  for (const {after, text} of later.filter(aside => !closing.includes(aside))) {
     findRepeats(rows.slice(done, after)).forEach(tell);
     lines.push(text);
   }
   findRepeats(rows.slice(done)).forEach(tell);
 
-  if (asides.at(-1)?.after === Infinity) return lines;
-  return [...lines, chart.craft === 'knit' ? 'Bind off.' : 'Fasten off.', 'Weave in the ends.'];
+  if (!asides.some(aside => aside.after >= rows.length && finishes(aside)))
+    lines.push(chart.craft === 'knit' ? 'Bind off.' : 'Fasten off.');
+  return [
+    ...lines,
+    ...(closing.length > 0 ? closing.map(({text}) => text) : ['Weave in the ends.']),
+  ];
 }
 
 /** A chart's lines in as few stretches as a step has room for. */

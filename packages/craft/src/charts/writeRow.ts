@@ -1,13 +1,16 @@
 import type {Terms} from '../pattern';
-import {stitchAbbreviation, STITCHES} from '../stitches';
+import {STITCHES} from '../stitches';
 import {spreadOut} from './brackets';
-import {cellOf, inkedAt, kindsIn, type Inked} from './cells';
-import {isWrongSide, keyOf, yarnLetter, type Chart} from './chart';
+import {cellOf, inkedAt, type Inked} from './cells';
+import {isSpiral, isWrongSide, keyOf, yarnLetter, type Chart} from './chart';
 import {fromOtherSide, stitchByCode} from './palette';
-import {phraseStitches, stitchesInWords, type Voice} from './phrases';
+import {abbreviated, phraseStitches, stitchesInWords, type Voice} from './phrases';
 
 const chainFor = ({stitch}: Pick<Inked, 'stitch'>) =>
   Math.max(1, STITCHES[stitch.form.stitch].turningChain);
+
+/** A round that begins with a stitch of so many chains is too tall to run on from the last. */
+const TALL = 3;
 
 const ordinal = (number: number) => ({2: '2nd', 3: '3rd'})[number] ?? `${number}th`;
 
@@ -19,14 +22,14 @@ const forRing = (stitches: Inked[]) =>
   });
 
 /** "knit", or "dc in each st across", for a row of one simple stitch. */
-function evenRow(stitches: Inked[], {terms, wrongSide, toEnd}: Voice, place: string) {
+function evenRow(stitches: Inked[], voice: Voice, place: string) {
   const [first] = stitches;
   if (!first || stitches.length < 2 || stitches.some(each => each !== first)) return null;
-  const {code, form, craft} = first.stitch;
-  const worked = wrongSide ? fromOtherSide(form) : form;
-  if (code === 'k' || code === 'p') return STITCHES[worked.stitch].name[terms];
-  if (craft === 'knit' || code !== form.stitch || code === 'ch' || code === 'skip') return null;
-  return `${stitchAbbreviation(worked, terms)} in each ${place} ${toEnd}`;
+  const {code, form, craft, uses} = first.stitch;
+  const worked = voice.wrongSide ? fromOtherSide(form) : form;
+  if (code === 'k' || code === 'p') return STITCHES[worked.stitch].name[voice.terms];
+  if (craft === 'knit' || uses > 1 || form.post || code === 'ch' || code === 'skip') return null;
+  return `${abbreviated(first.stitch, voice).replace(' in next st', '')} in each ${place} ${voice.toEnd}`;
 }
 
 /** A first row, which names the chain that its first stitch goes in. */
@@ -49,8 +52,8 @@ export function createRowWriter(chart: Chart, terms: Terms) {
   const columns = spreadOut(chart, 'columns');
   const key = keyOf(chart);
   const namesYarns = key.yarns.some(yarn => yarn > 0);
-  const spiral =
-    worked === 'ring' && kindsIn(chart.rows.slice(0, 1)).every(each => chainFor(each) === 1);
+  const spiral = isSpiral(chart);
+  const runsOn = ([first]: Inked[]) => spiral && chainFor(first!) < TALL;
   const toEnd = craft === 'knit' ? 'to end' : worked === 'flat' ? 'across' : 'around';
 
   /** In working order. */
@@ -73,12 +76,13 @@ export function createRowWriter(chart: Chart, terms: Terms) {
       body = `${inRing.includes(',') ? `(${inRing})` : inRing} in ring`;
     }
     if (worked === 'flat') return `${lift}, turn, ${body}`;
-    return spiral ? body : `${lift}, ${body}, join`;
+    return runsOn(stitches) ? body : `${lift}, ${body}, join`;
   }
 
   return {
     key,
-    spiral,
+    /** Whether a round runs on from the last, with no chain or join. */
+    spirals: (y: number) => spiral && runsOn(stitchesOf(y, 1)),
 
     /** The line before row 1, which is row `y` and takes `uses` stitches. */
     beginning(y: number, uses: number) {
@@ -102,11 +106,17 @@ export function createRowWriter(chart: Chart, terms: Terms) {
       const stitches = stitchesOf(y, number);
       if (stitches.length === 0) return '';
       const yarns = new Set(stitches.filter(each => each.stitch.takesYarn).map(({yarn}) => yarn));
-      const voice = {terms, toEnd, wrongSide: isWrongSide(chart, number), coloured: yarns.size > 1};
+      const voice = {
+        terms,
+        toEnd,
+        spiral,
+        wrongSide: isWrongSide(chart, number),
+        coloured: yarns.size > 1,
+      };
       const words =
         craft === 'knit'
           ? (evenRow(stitches, voice, 'st') ?? phraseStitches(stitches, voice))
-          : crochetRow(stitches, voice, number === 1);
+          : crochetRow(stitches, voice, number === 1).replaceAll(', with ', '; with ');
       return namesYarns && yarns.size === 1
         ? `with ${yarnLetter([...yarns][0]!)}, ${words}`
         : words;

@@ -31,7 +31,7 @@ describe('a chart as text', () => {
       'Cast on 10 sts.',
       'Row 1 (RS): k2, *yo, k2tog; rep from * to last 2 sts, k2. (10 sts)',
       'Row 2 (WS): purl. (10 sts)',
-      'Rows 3-6: rep rows 1-2, twice.',
+      'Rows 3-6: rep rows 1-2 twice more.',
       'Bind off.',
       'Weave in the ends.',
     ]);
@@ -95,6 +95,18 @@ describe('a chart as text', () => {
     expect(verdictsOf(chart)).toEqual(['agreed', 'disagreed']);
   });
 
+  it('names a crochet yarn where it changes', () => {
+    const chart = drawn(['sc:B sc:B hdc sc', 'sc sc sc sc'], {worked: 'ring'});
+    expect(createRowWriter(chart, 'us').write(1, 2)).toBe('with A, 1 sc, 1 hdc; with B, 2 sc');
+  });
+
+  it('binds off before a closing note, unless the note does', () => {
+    const endWith = notes => writeChart(drawn(['k k']), 'us', splitNotes(notes).asides).slice(2);
+    expect(endWith('To finish: Block it.')).toEqual(['Bind off.', 'Block it.']);
+    expect(endWith('To finish: Cast off in rib.')).toEqual(['Cast off in rib.']);
+    expect(endWith('To finish: Leave on a holder.')).toEqual(['Leave on a holder.']);
+  });
+
   it('has a symbol of its own for every stitch', () => {
     for (const [craft, least] of [
       ['knit', 20],
@@ -111,7 +123,10 @@ describe('text as a chart', () => {
   it('gives back the chart that wrote it, and every row adds up', () => {
     fc.assert(
       fc.property(soundCharts, terms, (chart, inTerms) => {
-        expect({...readBack(chart, inTerms), yarns: COLOURS}).toEqual(chart);
+        const back = readBack(chart, inTerms);
+        // Tall rounds are joined even in a spiral, so only the words can show which it is.
+        expect({...back, yarns: COLOURS, spiral: chart.spiral}).toEqual(chart);
+        expect(writeChart(back, inTerms)).toEqual(writeChart(chart, inTerms));
         expect(new Set(verdictsOf(chart))).toEqual(new Set(['agreed']));
       }),
     );
@@ -138,6 +153,14 @@ describe('text as a chart', () => {
     );
   });
 
+  it('leaves a stripe in its yarn, unless the typed row names another', () => {
+    const stripe = drawn(['k:B k:B k:B']);
+    const typed = text => withTypedRow(stripe, 0, text, 'us').rows;
+    expect(typed('k1, p2')).toEqual(drawn(['p:B p:B k:B']).rows);
+    for (const text of ['k1 in b, k2 in a', 'k1 CC, k2 MC'])
+      expect(typed(text)).toEqual(drawn(['k k k:B']).rows);
+  });
+
   it('names what stops a typed row', () => {
     const problemOf = (chart, text) => withTypedRow(chart, 0, text, 'us').problem;
     expect(problemOf(plain, 'make it pretty')).toBe('unread');
@@ -161,9 +184,9 @@ describe('text as a chart', () => {
     expect(readBack(chart)).toEqual(chart);
     expect(writeChart(chart, 'us', splitNotes(remarks.join('\n')).asides).slice(2)).toEqual([
       'Rnd 1: 6 sc in ring. (6 sts)',
-      'Rnd 2: [2 sc in next st] 6 times. (12 sts)',
+      'Rnd 2: inc in each st around. (12 sts)',
       'Stuff firmly.',
-      'Rnd 3: *1 sc, sc2tog; rep from * around. (8 sts)',
+      'Rnd 3: *1 sc, dec; rep from * around. (8 sts)',
       'Fasten off, leaving a long tail.',
     ]);
   });

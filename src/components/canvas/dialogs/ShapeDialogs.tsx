@@ -4,6 +4,7 @@ import {DESIGN_LIMITS} from '@loopling/contract';
 import {
   CHART_LIMITS,
   CRAFTS,
+  isSpiral,
   resizeChart,
   WAYS_OF_WORKING,
   widthOf,
@@ -145,10 +146,17 @@ export function DetailsDialog({
   const {t} = useTranslation();
   const form = useForm({
     resolver: zodResolver(detailsForm),
-    defaultValues: {title, notes, worked: chart.worked, firstSide: chart.firstSide},
+    defaultValues: {
+      title,
+      notes,
+      worked: chart.worked,
+      firstSide: chart.firstSide,
+      spiral: chart.spiral,
+    },
   });
   const {control} = form;
   const side = useController({control, name: 'firstSide'}).field;
+  const spiral = useController({control, name: 'spiral'}).field;
   const worked = useWatch({control, name: 'worked'});
   const keep = form.handleSubmit(details => {
     describe(details);
@@ -180,6 +188,17 @@ export function DetailsDialog({
             }))}
             value={side.value}
             onChange={side.onChange}
+          />
+        )}
+        {worked !== 'flat' && chart.craft === 'crochet' && (
+          <Choices
+            label={t('canvas.fields.rounds')}
+            options={(['joined', 'spiral'] as const).map(value => ({
+              value,
+              label: t(`canvas.fields.${value}`),
+            }))}
+            value={isSpiral({...chart, worked, spiral: spiral.value}) ? 'spiral' : 'joined'}
+            onChange={picked => spiral.onChange(picked === 'spiral')}
           />
         )}
       </FormProvider>

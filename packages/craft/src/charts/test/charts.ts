@@ -52,12 +52,13 @@ export const soundCharts = fc
     return fc.record({
       craft: fc.constant(craft),
       worked: fc.constantFrom('flat', 'round'),
+      spiral: fc.boolean(),
       stitches: fc.integer({min: 2, max: 24}),
       motifs: fc.array(motif, {minLength: 1, maxLength: 4}),
       height: fc.integer({min: 1, max: 9}),
     });
   })
-  .map(({craft, worked, stitches, motifs, height}) => {
+  .map(({craft, worked, spiral, stitches, motifs, height}) => {
     let available = stitches;
     const rows = Array.from({length: height}, (_, y) => {
       const row = rowOn(available, motifs[y % motifs.length], PALETTES[craft][0]);
@@ -68,5 +69,6 @@ export const soundCharts = fc
     const padded = rows.map(row =>
       (NO_STITCH.repeat((width - row.length) >> 1) + row).padEnd(width, NO_STITCH),
     );
-    return {craft, worked, firstSide: 'right', brackets: [], yarns: COLOURS, rows: padded};
+    const chart = {craft, worked, firstSide: 'right', brackets: [], yarns: COLOURS, rows: padded};
+    return spiral && craft === 'crochet' && worked === 'round' ? {...chart, spiral} : chart;
   });
