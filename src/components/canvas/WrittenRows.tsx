@@ -1,8 +1,8 @@
-import {AppText, EdgePanel} from '@components/common';
+import {AppText, EdgePanel, VirtualList} from '@components/common';
 import {VerdictMark} from '@components/pattern/VerdictMark';
 import type {Canvas} from '@hooks/canvas/useCanvas';
 import type {RowCount} from '@loopling/craft';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {misfitWords, rowName} from '@utils/canvas/words';
 import clsx from 'clsx';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -66,7 +66,7 @@ export const WrittenRows = memo(function WrittenRows(props: Props) {
     void list.current?.scrollToIndex({index: currentRow, viewPosition: 0.5});
   }, [currentRow]);
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={written.counts.map(count => count ?? false)}
       initialScrollIndex={firstRow}

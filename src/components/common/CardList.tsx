@@ -1,8 +1,9 @@
-import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
 import {COLUMN, LIST_PADDING} from '@styles/layout';
 import clsx from 'clsx';
 import type {Ref} from 'react';
 import {View} from 'react-native';
+import {VirtualList} from './VirtualList';
 
 const Gap = () => <View className="h-3" />;
 
@@ -10,7 +11,7 @@ const Gap = () => <View className="h-3" />;
 export function CardList<Item>(props: FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}) {
   return (
     <View className={clsx(COLUMN, 'flex-1')}>
-      <FlashList
+      <VirtualList
         contentContainerStyle={LIST_PADDING}
         ItemSeparatorComponent={Gap}
         keyboardShouldPersistTaps="handled"

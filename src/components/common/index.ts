@@ -26,6 +26,7 @@ export * from './Section';
 export * from './Swatches';
 export * from './TickMark';
 export * from './Toast';
+export * from './VirtualList';
 export * from './modals/ConfirmDialog';
 export * from './modals/Dialog';
 export * from './modals/MenuDialog';

@@ -1,5 +1,6 @@
+import {VirtualList} from '@components/common';
 import type {PatternCard} from '@loopling/contract';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {GRID, GRID_WIDTH} from '@styles/layout';
 import clsx from 'clsx';
 import {useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement} from 'react';
@@ -52,7 +53,7 @@ export function PatternGrid({cards, tiles, header, empty, view}: Props) {
 
   return (
     <View className={clsx(GRID, 'flex-1')}>
-      <FlashList
+      <VirtualList
         ref={list}
         testID="pattern-grid"
         data={laidOut}
