@@ -1,5 +1,6 @@
 import {patternSchema, patternTextSchema, type Draft, type Pattern} from '@loopling/contract';
 import type {PatternText} from '@loopling/craft';
+import {BLANK_PATTERN} from '@utils/pattern/blank';
 import {mediaPath, mediaKeysOf} from '@utils/pattern/pictures';
 import {z} from 'zod';
 import type {Conversion} from './conversions';
@@ -32,15 +33,7 @@ export const originalOf = ({input, name}: Conversion, {pageKeys}: Draft): Patter
 /** Stores a new pattern of the user's own. */
 export function saveWritten(store: Store, id: string, text: PatternText & Partial<Pattern>) {
   return store.save('pattern', {
-    source: 'designed',
-    ownerId: null,
-    category: 'other',
-    // Every pattern has a level, but only the catalogue's are judged and shown.
-    level: 'intermediate',
-    minutes: 0,
-    collectionIds: [],
-    imageUrls: [],
-    premium: false,
+    ...BLANK_PATTERN,
     publishedAt: store.now(),
     ...text,
     id,

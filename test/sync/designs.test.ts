@@ -7,7 +7,7 @@ import {
   unpackChart,
 } from '@loopling/craft';
 import {copyAsChart, copyAsText, copyDesign, createDesign, openDraft} from '@storage/designs';
-import {NO_SURROUNDINGS} from '@utils/canvas/writtenPattern';
+import {BLANK_PATTERN} from '@utils/pattern/blank';
 import {describe, expect, it} from 'vitest';
 import {crowdedChart} from '../support/charts';
 import {setUpHousehold} from './household';
@@ -110,7 +110,7 @@ describe('a design', () => {
         'Sew up the sides.',
       ].join('\n'),
     );
-    const pattern = {...NO_SURROUNDINGS, ...text, copyright: '© The mill'};
+    const pattern = {...BLANK_PATTERN, ...text, copyright: '© The mill'};
     copyAsChart(
       store,
       pattern,

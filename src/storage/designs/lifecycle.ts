@@ -1,6 +1,7 @@
 import {DESIGN_LIMITS, pieceChartSchema, type CanvasDesign, type Pattern} from '@loopling/contract';
 import {packChart, yarnLetter, type Chart, type ChartedPiece} from '@loopling/craft';
-import {NO_SURROUNDINGS, writtenPattern, type Surroundings} from '@utils/canvas/writtenPattern';
+import {writtenPattern, type Surroundings} from '@utils/canvas/writtenPattern';
+import {BLANK_PATTERN} from '@utils/pattern/blank';
 import {coloursFor} from '@utils/canvas/yarns';
 import {scatter} from '@utils/hash';
 import {coverKeysOf, mediaPath} from '@utils/pattern/pictures';
@@ -23,7 +24,7 @@ export function writePattern(store: Store, design: CanvasDesign, around?: Surrou
   )
     return old;
   return store.save('pattern', {
-    ...writtenPattern(design, old ?? around ?? NO_SURROUNDINGS),
+    ...writtenPattern(design, old ?? around ?? BLANK_PATTERN),
     publishedAt: old?.publishedAt ?? store.now(),
   });
 }
@@ -39,7 +40,7 @@ export function createDesign(
     userId: null,
     patternId: fields.id,
   });
-  writePattern(store, design, {...NO_SURROUNDINGS, ...around});
+  writePattern(store, design, {...BLANK_PATTERN, ...around});
   return design;
 }
 

@@ -18,28 +18,6 @@ export type Surroundings = Omit<
   'id' | 'updatedAt' | 'publishedAt' | 'title' | 'craft' | 'notes'
 >;
 
-export const NO_SURROUNDINGS: Surroundings = {
-  source: 'designed',
-  ownerId: null,
-  terms: 'us',
-  category: 'other',
-  level: 'intermediate',
-  minutes: 0,
-  collectionIds: [],
-  imageUrls: [],
-  premium: false,
-  designer: '',
-  copyright: '',
-  materials: [],
-  yarnWeight: '',
-  toolSize: '',
-  gauge: '',
-  finishedSize: '',
-  sizes: [],
-  abbreviations: [],
-  steps: [],
-};
-
 const NOTHING_DRAWN: Step = {
   index: 0,
   text: '',
