@@ -33,6 +33,7 @@ const mouse = {
   description: 'A small grey friend.',
   keywords: [],
   photos: 0,
+  videoId: null,
   minutes: 94,
   imageUrls: ['/pictures/mouse.webp'],
 };
