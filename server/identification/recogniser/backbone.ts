@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import type {Sharp} from 'sharp';
 import {WEIGHTS_FILE, weightsPath} from './weights';
 
-export const GRAPH = new URL('./dinov2-small.onnx', import.meta.url);
+export const GRAPH = new URL('./dinov2-base.onnx', import.meta.url);
 const SIDE = 224;
 
 /** Centred squares, as shares of the short edge: the fabric is often a small part of the photo. */
@@ -22,7 +22,7 @@ export async function cropOf(photo: Sharp, share: number) {
 }
 
 /**
- * DINOv2-small. Its features are the mean patch of layers 4, 6, 8, 10 and 12, since texture shows
+ * DINOv2-base. Its features are the mean patch of layers 4, 6, 8, 10 and 12, since texture shows
  * in the middle layers, and the class token; they are averaged over the crops given.
  */
 export async function loadBackbone(modelDir: string, threads: number) {

@@ -6,8 +6,8 @@ import {writeWhole} from '../../catalogue/files';
 
 /** The graph beside this file has no weights: its tensors are offsets into this one. */
 export const WEIGHTS_FILE = 'model.safetensors';
-const ADDRESS = `https://huggingface.co/facebook/dinov2-small/resolve/main/${WEIGHTS_FILE}`;
-const SHA_256 = 'ae1e99fcefd534ed978cdeb8326f08030c96e28b7a81ffcbc98a857c84d14be1';
+const ADDRESS = `https://huggingface.co/facebook/dinov2-base/resolve/main/${WEIGHTS_FILE}`;
+const SHA_256 = 'd73036b56966966d07975d696bde331762f37297e2f095de8cea0040c3aa0841';
 
 export const weightsPath = (modelDir: string) => join(modelDir, WEIGHTS_FILE);
 
