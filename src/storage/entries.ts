@@ -40,8 +40,6 @@ const show = ({record, overlay}: Entry) =>
 
 const pathOf = ({kind, id}: Address) => `${kind}/${id}`;
 
-export type Entries = ReturnType<typeof createEntries>;
-
 /** One account's records and its queue: a key for each, parsed when first read. */
 export function createEntries(keyValues: KeyValues, onDamaged: (address: Address) => void) {
   const slots = new Map<string, Slot>();

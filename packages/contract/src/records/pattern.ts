@@ -83,6 +83,5 @@ export const savedPatternSchema = stampedSchema.extend({
   patternId: idSchema,
   savedAt: instantSchema,
 });
-export type SavedPattern = z.infer<typeof savedPatternSchema>;
 
 export const patternRecords = {pattern: patternSchema, savedPattern: savedPatternSchema};

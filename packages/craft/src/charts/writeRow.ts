@@ -44,8 +44,6 @@ function fromChain(chain: string, stitches: Inked[], voice: Voice) {
   return rest ? `${placed}, ${rest}` : placed;
 }
 
-export type RowWriter = ReturnType<typeof createRowWriter>;
-
 /** Words a chart's rows. `y` is a row of the chart, and `number` says when it is being worked. */
 export function createRowWriter(chart: Chart, terms: Terms) {
   const {craft, worked} = chart;
